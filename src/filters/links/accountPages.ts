@@ -1,0 +1,36 @@
+import type { Service } from '../settings';
+import { GOOGLE_DOMAINS } from './googleDomains';
+import { matchesPagePattern, type PagePattern } from './urlParts';
+
+/** Facebook has a feed and reels of its own, so only the steps of its login stay in the tab. */
+const FACEBOOK_LOGIN_PATHS = [
+    /^\/(login|login\.php|ig\/login_via|recover)(\/|$)/,
+    /^\/(oidc|oauth|x\/oauth|(v[\d.]+\/)?dialog\/oauth|fxauth|fxreauth)(\/|$)/,
+    /^\/(checkpoint|two_factor|two_step_verification|auth_platform)(\/|$)/,
+    /^\/(privacy|cookie)\/consent/,
+];
+
+const ACCOUNT_PAGES: Record<Service, PagePattern[]> = {
+    photo: [
+        { domains: ['instagram.com'], subdomains: ['accountscenter', 'privacycenter', 'help', 'about'] },
+        { domains: ['meta.com'], subdomains: ['auth', 'accounts', 'accountscenter'] },
+        { domains: ['facebook.com'], subdomains: ['accountscenter'] },
+        ...FACEBOOK_LOGIN_PATHS.map(path => ({ domains: ['facebook.com'], subdomains: ['', 'www', 'm', 'web'], path })),
+    ],
+    video: [
+        { domains: GOOGLE_DOMAINS, subdomains: ['accounts', 'consent', 'myaccount', 'gds'] },
+        // `/sorry/` is the CAPTCHA that Google shows to a shared IP address.
+        { domains: GOOGLE_DOMAINS, subdomains: ['', 'www'], path: /^\/(accounts|sorry)(\/|$)/ },
+        { domains: ['youtube.com'], subdomains: ['accounts', 'consent', 'studio'] },
+        { domains: ['youtube.com'], subdomains: ['', 'www'], path: /^\/(signin|signin_prompt|logout)(\/|$)/ },
+    ],
+};
+
+/** True for the login, consent, account and help pages of `service` that are outside its origin. */
+export function isAccountPage(url: URL, service: Service): boolean {
+    return (
+        url.protocol === 'https:' &&
+        url.port === '' &&
+        ACCOUNT_PAGES[service].some(pattern => matchesPagePattern(url, pattern))
+    );
+}
