@@ -1,0 +1,27 @@
+import { Command } from 'commander';
+import { emailSchema } from '../features/auth/schemas.js';
+import { deleteAccount, findProfileByEmail } from '../features/profile/service.js';
+import { parseArgument } from './arguments.js';
+import { runWithDatabase } from './database.js';
+import { printLines } from './output.js';
+
+export function createAccountsCommand(): Command {
+    const command = new Command('accounts').description('manage accounts');
+    command
+        .command('delete <email>')
+        .description('permanently delete an account with its votes and threads')
+        .action(runDelete);
+    return command;
+}
+
+async function runDelete(emailArgument: string): Promise<void> {
+    const email = parseArgument('email', emailSchema, emailArgument);
+    await runWithDatabase(async database => {
+        const profile = await findProfileByEmail(database, email);
+        if (!profile) {
+            throw new Error(`No account has the e-mail address ${email}.`);
+        }
+        await deleteAccount(database, profile);
+    });
+    printLines([`Deleted the account of ${email}.`]);
+}

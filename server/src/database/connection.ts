@@ -1,0 +1,54 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from './errors.js';
+
+/** Applies to acquiring a connection and to each query, so that an outage fails within the app's 10 s timeout. */
+const DATABASE_TIMEOUT_MS = 3_000;
+
+export type Database = NodePgDatabase & { $client: Pool };
+
+/** The database, or a transaction on it. */
+export type QueryRunner = PgDatabase<NodePgQueryResultHKT>;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+    const pool = new Pool({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+        query_timeout: DATABASE_TIMEOUT_MS,
+    });
+    // An `error` event without a listener ends the process. The pool listens to idle clients only. A client in
+    // use also rejects its query, and the error is reported there.
+    pool.on('error', error => logger.warn({ err: error }, 'Idle database connection lost'));
+    pool.on('connect', client => client.on('error', () => {}));
+    return drizzle(pool);
+}
+
+/**
+ * Use this in place of `database.transaction`, which leaks its connection if BEGIN fails and returns it to the
+ * pool with the transaction open if ROLLBACK times out.
+ */
+export async function runTransaction<Result>(
+    database: Database,
+    runQueries: (transaction: QueryRunner) => Promise<Result>,
+): Promise<Result> {
+    const client = await database.$client.connect();
+    let isConnectionBroken = false;
+    try {
+        return await drizzle(client).transaction(runQueries);
+    } catch (error) {
+        isConnectionBroken = isDatabaseUnavailable(error);
+        throw error;
+    } finally {
+        client.release(isConnectionBroken);
+    }
+}
+
+/** For statements that always return a row, such as INSERT … RETURNING. */
+export function getFirstRow<Row>([row]: Row[]): Row {
+    if (row === undefined) {
+        throw new Error('Expected at least 1 row, received 0.');
+    }
+    return row;
+}
