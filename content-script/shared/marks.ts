@@ -1,0 +1,31 @@
+import type { ScriptConfig } from '../../src/filters/scriptConfig';
+import { MARK_ATTRIBUTES, type MarkKind } from '../../src/filters/markAttributes';
+import { pauseMedia, preventPlayback } from './media';
+import { addRouteListener } from './routeEvents';
+import { createStyleToggle } from './stylesheet';
+
+const HIDDEN = `[${MARK_ATTRIBUTES.hidden}]`;
+const MASKED = `[${MARK_ATTRIBUTES.masked}]`;
+
+/** Marks `element` with the id of the rule that filters it; a null `ruleId` shows it again. Detaches nothing. */
+export function setMark(element: Element, kind: MarkKind, ruleId: string | null): void {
+    const attribute = MARK_ATTRIBUTES[kind];
+    if (ruleId === null) {
+        element.removeAttribute(attribute);
+    } else if (element.getAttribute(attribute) !== ruleId) {
+        element.setAttribute(attribute, ruleId);
+        pauseMedia(element);
+    }
+}
+
+export function startMarks({ text }: ScriptConfig): void {
+    const setStylesEnabled = createStyleToggle(
+        `${HIDDEN}{display:none!important}` +
+            `${MASKED},${MASKED} *{visibility:hidden!important}` +
+            `:where(${MASKED}){position:relative}` +
+            `${MASKED}::after{content:"${CSS.escape(text.hiddenByFilters)}";visibility:visible;position:absolute;` +
+            'inset:0;display:grid;place-items:center;font:14px system-ui,sans-serif;color:#767676}',
+    );
+    addRouteListener(() => setStylesEnabled(true));
+    preventPlayback(media => media.closest(`${HIDDEN},${MASKED}`) !== null);
+}

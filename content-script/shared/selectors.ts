@@ -1,0 +1,38 @@
+import { type RuleIdentity, selectActiveRules } from '../../src/filters/activeRules';
+import type { FilterSwitches } from '../../src/filters/settings';
+import { setFailing } from './health';
+
+/** `querySelector` alone accepts an unclosed bracket, quote or comment, which swallows the next selector of a list. */
+function isValidSelector(selector: string): boolean {
+    try {
+        new DocumentFragment().querySelector(selector);
+        new CSSStyleSheet().insertRule(`${selector}{}`);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** Returns the selectors that are safe to query and to join with commas, and reports `rule` if any is not. */
+export function keepValidSelectors(rule: RuleIdentity, selectors: string[]): string[] {
+    const validSelectors = selectors.filter(isValidSelector);
+    if (validSelectors.length < selectors.length) {
+        setFailing({ id: `selector ${rule.id}`, settingKey: rule.settingKey }, true);
+    }
+    return validSelectors;
+}
+
+/** Returns the rules whose switch is on, without their invalid selectors. */
+export function prepareRules<Rule extends RuleIdentity & { selectors: string[] }>(
+    rules: Rule[],
+    switches: FilterSwitches,
+): Rule[] {
+    return selectActiveRules(rules, switches).map(rule => ({
+        ...rule,
+        selectors: keepValidSelectors(rule, rule.selectors),
+    }));
+}
+
+export function containsMatch(root: ParentNode, selectors: string[]): boolean {
+    return selectors.some(selector => root.querySelector(selector) !== null);
+}

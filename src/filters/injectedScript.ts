@@ -1,0 +1,15 @@
+import { CONTENT_SCRIPTS } from '../generated/contentScript';
+import type { RuleFile } from './ruleSchema';
+import type { ScriptConfig } from './scriptConfig';
+import type { Service } from './settings';
+
+export interface InjectedScriptOptions extends ScriptConfig<RuleFile> {
+    service: Service;
+}
+
+/** Returns the service's content script with its configuration, which enters the page only as a JSON value. */
+export function buildInjectedScript({ service, ...config }: InjectedScriptOptions): string {
+    // With "<" escaped, rule data cannot end a script element that embeds the result.
+    const configJson = JSON.stringify(config).replace(/</g, '\\u003c');
+    return `(SCRIPT_CONFIG=>{${CONTENT_SCRIPTS[service]}})(${configJson});`;
+}
