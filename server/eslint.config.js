@@ -14,4 +14,6 @@ export default defineConfig(
     },
     { rules: { curly: 'error', eqeqeq: 'error' } },
     { files: ['src/**'], ignores: ['src/admin/**', 'src/bin/**'], rules: { 'no-console': 'error' } },
+    // Vitest requires a destructuring pattern as the first parameter of a fixture.
+    { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 );
