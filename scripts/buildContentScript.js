@@ -15,6 +15,7 @@ function bundleService(service) {
         bundle: true,
         format: 'iife',
         minify: true,
+        charset: 'utf8',
         // The first version with both `:has()` and the Navigation API.
         target: 'chrome105',
         write: false,

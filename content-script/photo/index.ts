@@ -1,19 +1,37 @@
-import type { PhotoRuleFile } from '../../src/filters/photoRuleSchema';
-import { applyRouteRules, matchRoute } from '../../src/filters/routes';
-import type { ScriptConfig } from '../../src/filters/scriptConfig';
-import { postPageMessage } from '../shared/bridge';
+import { decidePhotoRoute } from '../../src/filters/photoRoutes';
+import { updatePageState } from '../shared/bridge';
+import { addRouteListener } from '../shared/routeEvents';
 import { runContentScript } from '../shared/runContentScript';
+import type { PhotoConfig } from './config';
+import { startElementRules } from './elementRules';
+import { startFeedObserver } from './feed/feedObserver';
+import { startHiddenFeedNotice } from './feed/hiddenFeedNotice';
+import { startReelPostGuard } from './reelPostGuard';
+import { startResponsePruning } from './responses/responsePruning';
+import { returnToChat, startMessageViewer } from './viewer/messageViewer';
+import { getViewerContext, startViewerContext } from './viewer/viewerContext';
 
 /** The parameter of the function that `buildInjectedScript` wraps around this bundle. */
-declare const SCRIPT_CONFIG: ScriptConfig<PhotoRuleFile>;
+declare const SCRIPT_CONFIG: PhotoConfig;
 
-const { rules, switches } = SCRIPT_CONFIG;
+function startChatReporting(): void {
+    addRouteListener(({ route }) => updatePageState({ isChatOpen: route.name === 'chat' }));
+}
 
 runContentScript(
     SCRIPT_CONFIG,
     {
-        decideRoute: url => applyRouteRules(rules.routeRules, switches, matchRoute(rules.routes, url).name),
-        returnToChat: () => postPageMessage({ type: 'returnToChat' }),
+        decideRoute: url => decidePhotoRoute(url, SCRIPT_CONFIG.rules, SCRIPT_CONFIG.switches, getViewerContext()),
+        returnToChat,
     },
-    [],
+    [
+        startViewerContext,
+        startChatReporting,
+        startResponsePruning,
+        startElementRules,
+        startFeedObserver,
+        startHiddenFeedNotice,
+        startReelPostGuard,
+        startMessageViewer,
+    ],
 );

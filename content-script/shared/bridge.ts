@@ -31,7 +31,7 @@ export function updatePageState(changes: Partial<PageState>): void {
 }
 
 export function addCommandListener(command: PageCommand, listener: () => void): void {
-    window.addEventListener(PAGE_COMMAND_EVENT, event => {
+    addEventListener(PAGE_COMMAND_EVENT, event => {
         if (event instanceof CustomEvent && event.detail === command) {
             listener();
         }
@@ -39,5 +39,5 @@ export function addCommandListener(command: PageCommand, listener: () => void): 
 }
 
 export function dispatchCommand(command: PageCommand): void {
-    window.dispatchEvent(new CustomEvent(PAGE_COMMAND_EVENT, { detail: command }));
+    dispatchEvent(new CustomEvent(PAGE_COMMAND_EVENT, { detail: command }));
 }

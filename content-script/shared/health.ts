@@ -3,15 +3,16 @@ import type { SettingKey } from '../../src/filters/settings';
 import { updatePageState } from './bridge';
 
 const failures = new Map<string, SettingKey | null>();
+let isolatedCount = 0;
 
-/** Records or clears a failure of `rule`. The app shows its banner while any failure is recorded. */
-export function setFailing(rule: RuleIdentity, isFailing: boolean): void {
-    const failureKey = `${rule.id} ${rule.settingKey}`;
+/** Records or clears a failure of a rule. The app shows its banner while any failure is recorded. */
+export function setFailing({ id, settingKey }: RuleIdentity, isFailing: boolean, cause = ''): void {
+    const failureKey = id + settingKey + cause;
     if (failures.has(failureKey) === isFailing) {
         return;
     }
     if (isFailing) {
-        failures.set(failureKey, rule.settingKey);
+        failures.set(failureKey, settingKey);
     } else {
         failures.delete(failureKey);
     }
@@ -20,19 +21,16 @@ export function setFailing(rule: RuleIdentity, isFailing: boolean): void {
 
 /** Keeps an error in `action` from reaching other rules or the site. `rule` is failing until a run succeeds. */
 export function runIsolated(rule: RuleIdentity, action: () => void): void {
-    const failure = { id: `error ${rule.id}`, settingKey: rule.settingKey };
     try {
         action();
-        setFailing(failure, false);
+        setFailing(rule, false, 'error');
     } catch {
-        setFailing(failure, true);
+        setFailing(rule, true, 'error');
     }
 }
 
-let isolatedCount = 0;
-
 /** Wraps a callback that belongs to no single rule in `runIsolated`. */
 export function isolateCallback<Args extends unknown[]>(callback: (...args: Args) => void): (...args: Args) => void {
-    const identity = { id: String(isolatedCount++), settingKey: null };
+    const identity = { id: `${isolatedCount++}`, settingKey: null };
     return (...args) => runIsolated(identity, () => callback(...args));
 }

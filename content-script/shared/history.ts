@@ -3,7 +3,7 @@ const REDIRECT_WINDOW_MS = 15_000;
 const MAX_REPEATED_REDIRECTS = 2;
 
 interface RedirectRecord {
-    sourceUrl: string;
+    path: string;
     at: number;
 }
 
@@ -20,14 +20,12 @@ export function returnToEntry(isTarget: (url: URL) => boolean, fallbackUrl: stri
     }
 }
 
-/** Records a redirect away from `sourceUrl`. Returns false when the site keeps sending the page back there. */
-export function registerRedirect(sourceUrl: string): boolean {
+/** Records a redirect away from `path`. Returns false when the site keeps sending the page back there. */
+export function registerRedirect(path: string): boolean {
     const at = Date.now();
     const storedRecords: RedirectRecord[] = JSON.parse(sessionStorage.getItem(REDIRECT_STORAGE_KEY) ?? '[]');
-    const records = storedRecords.filter(
-        record => record.sourceUrl === sourceUrl && at - record.at < REDIRECT_WINDOW_MS,
-    );
-    sessionStorage.setItem(REDIRECT_STORAGE_KEY, JSON.stringify([...records, { sourceUrl, at }]));
+    const records = storedRecords.filter(record => record.path === path && at - record.at < REDIRECT_WINDOW_MS);
+    sessionStorage.setItem(REDIRECT_STORAGE_KEY, JSON.stringify([...records, { path, at }]));
     return records.length < MAX_REPEATED_REDIRECTS;
 }
 

@@ -3,17 +3,14 @@ import { isolateCallback } from './health';
 /** Edits `value` in place. `text` is its source, where the browser exposes it. */
 export type JsonFilter = (value: unknown, text?: string) => void;
 
-/**
- * Passes every JSON value to `filter` before the site sees it. `Response.json` and an XHR with `responseType = 'json'`
- * do not call `JSON.parse`, so each has its own hook. An error in `filter` never reaches the site.
- */
-export function interceptJson(filter: JsonFilter): void {
+/** Passes each result of `JSON.parse` and `Response.json` to `filter` first. An error in it never reaches the site. */
+export function interceptJsonParsers(filter: JsonFilter): void {
     const filterValue = isolateCallback(filter);
 
     JSON.parse = new Proxy(JSON.parse, {
         apply(parse, receiver, args): unknown {
             const value: unknown = Reflect.apply(parse, receiver, args);
-            filterValue(value, typeof args[0] === 'string' ? args[0] : undefined);
+            filterValue(value, String(args[0]));
             return value;
         },
     });
@@ -25,7 +22,13 @@ export function interceptJson(filter: JsonFilter): void {
             return value;
         },
     });
+}
 
+/** Also covers an XHR with `responseType = 'json'`, which calls neither parser. */
+export function interceptJson(filter: JsonFilter): void {
+    interceptJsonParsers(filter);
+
+    const filterValue = isolateCallback(filter);
     const filteredValues = new WeakSet<object>();
     const getResponse = Object.getOwnPropertyDescriptor(XMLHttpRequest.prototype, 'response')?.get;
     Object.defineProperty(XMLHttpRequest.prototype, 'response', {

@@ -18,14 +18,19 @@ export function setMark(element: Element, kind: MarkKind, ruleId: string | null)
     }
 }
 
+/** Also true within a marked element. */
+export function isMarked(element: Element): boolean {
+    return element.closest(`${HIDDEN},${MASKED}`) !== null;
+}
+
 export function startMarks({ text }: ScriptConfig): void {
     const setStylesEnabled = createStyleToggle(
         `${HIDDEN}{display:none!important}` +
             `${MASKED},${MASKED} *{visibility:hidden!important}` +
             `:where(${MASKED}){position:relative}` +
             `${MASKED}::after{content:"${CSS.escape(text.hiddenByFilters)}";visibility:visible;position:absolute;` +
-            'inset:0;display:grid;place-items:center;font:14px system-ui,sans-serif;color:#767676}',
+            'inset:0;display:grid;place-items:center;font:14px system-ui;color:#767676}',
     );
     addRouteListener(() => setStylesEnabled(true));
-    preventPlayback(media => media.closest(`${HIDDEN},${MASKED}`) !== null);
+    preventPlayback(isMarked);
 }

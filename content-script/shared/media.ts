@@ -1,10 +1,14 @@
-export function pauseMedia(root: ParentNode = document): void {
-    root.querySelectorAll<HTMLMediaElement>('video,audio').forEach(media => media.pause());
+export function findMedia(root: ParentNode = document): HTMLMediaElement[] {
+    return root instanceof HTMLMediaElement ? [root] : [...root.querySelectorAll<HTMLMediaElement>('video,audio')];
+}
+
+export function pauseMedia(root?: ParentNode): void {
+    findMedia(root).forEach(media => media.pause());
 }
 
 /** Pauses each media element that starts to play while `isForbidden` holds: hidden media is still audible. */
 export function preventPlayback(isForbidden: (media: HTMLMediaElement) => boolean): void {
-    window.addEventListener(
+    addEventListener(
         'play',
         ({ target }) => {
             if (target instanceof HTMLMediaElement && isForbidden(target)) {

@@ -1,6 +1,6 @@
 import { matchRoute, type RouteDecision } from '../../src/filters/routes';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
-import { addCommandListener, updatePageState } from './bridge';
+import { addCommandListener, postPageState, updatePageState } from './bridge';
 import { isolateCallback } from './health';
 import { clearRedirects, registerRedirect, returnToEntry } from './history';
 import { pauseMedia } from './media';
@@ -71,10 +71,20 @@ export function startNavigationGuard({ rules }: ScriptConfig, policy: Navigation
         }
     }
 
+    /** A page from the back/forward cache resumes without a new injection. */
+    function handlePageShow(event: PageTransitionEvent): void {
+        if (event.persisted) {
+            guardedUrl = '';
+            guardCurrentUrl();
+            postPageState();
+        }
+    }
+
     // Unlike a wrapper around `pushState`, this event also fires for a reference that the site took before us.
     navigation.addEventListener('currententrychange', isolateCallback(guardCurrentUrl));
-    window.addEventListener('click', clearRedirects, true);
-    window.addEventListener('click', event => guardLinkClick(event, policy), true);
+    addEventListener('pageshow', handlePageShow);
+    addEventListener('click', clearRedirects, true);
+    addEventListener('click', event => guardLinkClick(event, policy), true);
     addCommandListener('leaveBlockedContent', leaveBlockedContent);
     addCommandListener('closeViewer', policy.returnToChat);
     guardCurrentUrl();

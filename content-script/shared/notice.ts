@@ -10,44 +10,43 @@ export interface Notice {
     parent?: Element | null;
 }
 
-const CARD_STYLE =
-    'box-sizing:border-box;margin:16px;padding:16px;border:1px solid #8884;border-radius:14px;text-align:center;' +
-    'color-scheme:light dark;background:Canvas;color:CanvasText;font:15px/1.4 system-ui,sans-serif;';
-const FLOATING_STYLE = 'position:fixed;inset:40% 0 auto';
-const BUTTON_STYLE =
-    'display:block;width:100%;min-height:48px;margin-top:12px;border:1px solid #8886;border-radius:10px;' +
-    'background:none;color:inherit;font:inherit;font-weight:600;text-align:center';
+const BOX_STYLE =
+    'padding:14px;border:1px solid #8886;border-radius:14px;text-align:center;' +
+    'color-scheme:light dark;background:Canvas;color:CanvasText;font:15px/1.4 system-ui;';
 
-let card: HTMLElement | null = null;
+let visibleCard: HTMLElement | undefined;
+
+function createBox(tagName: string, text: string, style: string): HTMLElement {
+    const box = document.createElement(tagName);
+    box.style.cssText = BOX_STYLE + style;
+    box.append(text);
+    return box;
+}
 
 export function hideNotice(): void {
-    card?.remove();
-    card = null;
+    visibleCard?.remove();
+    visibleCard = undefined;
 }
 
 /** Explains a page that the filters left empty. Replaces the previous notice. */
 export function showNotice({ text, actions = [], parent }: Notice): void {
-    hideNotice();
-    const newCard = document.createElement('div');
-    card = newCard;
-    newCard.setAttribute('role', 'status');
-    newCard.style.cssText = parent ? CARD_STYLE : CARD_STYLE + FLOATING_STYLE;
-    newCard.textContent = text;
+    // The bottom margin clears the site's fixed tab bar.
+    const card = createBox('div', text, parent ? 'margin:16px 16px 72px' : 'position:fixed;inset:40% 16px auto');
+    card.role = 'status';
     for (const { label, onPress } of actions) {
-        const button = newCard.appendChild(document.createElement('button'));
-        button.style.cssText = BUTTON_STYLE;
-        button.textContent = label;
-        button.addEventListener('click', onPress);
+        card.appendChild(createBox('button', label, 'width:100%;margin-top:12px;font-weight:600')).onclick = onPress;
     }
+    hideNotice();
+    visibleCard = card;
 
     function attachCard(): void {
-        if (card === newCard) {
-            (parent ?? document.body).append(newCard);
+        if (visibleCard === card) {
+            (parent ?? document.body).append(card);
         }
     }
     if (document.body) {
         attachCard();
     } else {
-        document.addEventListener('DOMContentLoaded', attachCard);
+        addEventListener('DOMContentLoaded', attachCard);
     }
 }

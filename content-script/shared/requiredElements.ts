@@ -3,7 +3,7 @@ import type { RequiredElement } from '../../src/filters/ruleFields';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
 import { setFailing } from './health';
 import { addRouteListener } from './routeEvents';
-import { containsMatch, keepValidSelectors, prepareRules } from './selectors';
+import { containsMatch, prepareRules, prepareSelector } from './selectors';
 
 const CHECK_DELAY_MS = 3000;
 
@@ -13,7 +13,7 @@ const CHECK_DELAY_MS = 3000;
  */
 export function startRequiredElements({ rules, switches }: ScriptConfig): void {
     const requirements = prepareRules(rules.requiredElements, switches);
-    const loadingSelectors = keepValidSelectors({ id: 'loading', settingKey: null }, rules.loadingSelectors);
+    const loadingSelector = prepareSelector(rules.loadingSelectors);
     const observer = new MutationObserver(scheduleCheck);
     let missingRequirements: RequiredElement[] = [];
     let wasLoaded = false;
@@ -22,9 +22,7 @@ export function startRequiredElements({ rules, switches }: ScriptConfig): void {
     /** An app shell that has rendered nothing yet has no link. */
     function isPageLoaded(): boolean {
         return (
-            document.readyState === 'complete' &&
-            document.links.length > 0 &&
-            !containsMatch(document, loadingSelectors)
+            document.readyState === 'complete' && document.links.length > 0 && !document.querySelector(loadingSelector)
         );
     }
 
@@ -34,7 +32,7 @@ export function startRequiredElements({ rules, switches }: ScriptConfig): void {
         for (const requirement of requirements) {
             setFailing(requirement, isLoaded && wasLoaded && missingRequirements.includes(requirement));
         }
-        if (missingRequirements.length > 0 && isLoaded && !wasLoaded) {
+        if (isLoaded && !wasLoaded) {
             scheduleCheck();
         } else if (missingRequirements.length > 0) {
             observer.observe(document, { childList: true, subtree: true });
@@ -50,7 +48,7 @@ export function startRequiredElements({ rules, switches }: ScriptConfig): void {
         }
     }
 
-    window.addEventListener('load', scheduleCheck);
+    addEventListener('load', scheduleCheck);
     addRouteListener(({ route, decision }) => {
         requirements.forEach(requirement => setFailing(requirement, false));
         missingRequirements = decision.action === 'allow' ? selectRouteRules(requirements, route.name) : [];

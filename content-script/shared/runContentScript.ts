@@ -15,7 +15,7 @@ function startPageControls(): void {
     addCommandListener('reportState', postPageState);
     addCommandListener('pauseMedia', pauseMedia);
     addCommandListener('exitFullscreen', () => document.fullscreenElement && document.exitFullscreen());
-    window.addEventListener(
+    addEventListener(
         'fullscreenchange',
         () => updatePageState({ isFullscreen: document.fullscreenElement !== null }),
         true,

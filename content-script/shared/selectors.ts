@@ -17,7 +17,7 @@ function isValidSelector(selector: string): boolean {
 export function keepValidSelectors(rule: RuleIdentity, selectors: string[]): string[] {
     const validSelectors = selectors.filter(isValidSelector);
     if (validSelectors.length < selectors.length) {
-        setFailing({ id: `selector ${rule.id}`, settingKey: rule.settingKey }, true);
+        setFailing(rule, true, 'selector');
     }
     return validSelectors;
 }
@@ -34,5 +34,15 @@ export function prepareRules<Rule extends RuleIdentity & { selectors: string[] }
 }
 
 export function containsMatch(root: ParentNode, selectors: string[]): boolean {
-    return selectors.some(selector => root.querySelector(selector) !== null);
+    return selectors.some(selector => root.querySelector(selector));
+}
+
+/** Returns a selector list, or a selector that matches nothing if `selectors` is empty. */
+export function joinSelectors(selectors: string[]): string {
+    return selectors.join() || ':not(*)';
+}
+
+/** Joins the valid `selectors` of a rule file's field that describes the site and belongs to no switch. */
+export function prepareSelector(selectors: string[]): string {
+    return joinSelectors(keepValidSelectors({ id: 'site', settingKey: null }, selectors));
 }

@@ -1,5 +1,6 @@
 import { selectRouteRules } from '../../src/filters/activeRules';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
+import { findMedia, preventPlayback } from './media';
 import { addRouteListener } from './routeEvents';
 import { prepareRules } from './selectors';
 
@@ -34,12 +35,20 @@ export function startStyleRules({ rules, switches }: ScriptConfig): void {
     const sheet = new CSSStyleSheet();
     let appliedSelectors: string[] = [];
 
+    function isHidden(media: HTMLMediaElement): boolean {
+        return appliedSelectors.some(selector => media.closest(selector));
+    }
+
+    preventPlayback(isHidden);
     addRouteListener(({ route }) => {
         const selectors = selectRouteRules(styleRules, route.name).flatMap(rule => rule.selectors);
         if (selectors.join() !== appliedSelectors.join()) {
             appliedSelectors = selectors;
             sheet.replaceSync('');
             selectors.forEach(selector => insertHidingRule(sheet, selector));
+            findMedia()
+                .filter(isHidden)
+                .forEach(media => media.pause());
         }
         adoptSheet(sheet);
     });

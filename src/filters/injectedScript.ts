@@ -9,7 +9,9 @@ export interface InjectedScriptOptions extends ScriptConfig<RuleFile> {
 
 /** Returns the service's content script with its configuration, which enters the page only as a JSON value. */
 export function buildInjectedScript({ service, ...config }: InjectedScriptOptions): string {
+    const otherService = service === 'photo' ? 'video' : 'photo';
+    const text = { ...config.text, [otherService]: undefined };
     // With "<" escaped, rule data cannot end a script element that embeds the result.
-    const configJson = JSON.stringify(config).replace(/</g, '\\u003c');
+    const configJson = JSON.stringify({ ...config, text }).replace(/</g, '\\u003c');
     return `(SCRIPT_CONFIG=>{${CONTENT_SCRIPTS[service]}})(${configJson});`;
 }
