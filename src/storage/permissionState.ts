@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { PermissionStatus } from '../native/NativePermissions';
+import type { StoredSlice } from './persistSlice';
+
+const schema = v.object({
+    accessibilityEnabled: v.boolean(),
+    serviceRunning: v.boolean(),
+    usageAccess: v.boolean(),
+    disclosureAcceptedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+});
+
+type PermissionState = v.InferOutput<typeof schema>;
+
+const initialState: PermissionState = {
+    accessibilityEnabled: false,
+    serviceRunning: false,
+    usageAccess: false,
+    disclosureAcceptedAt: null,
+};
+
+const slice = createSlice({
+    name: 'permissionState',
+    initialState,
+    reducers: {
+        setPermissionStatus: (state, action: PayloadAction<PermissionStatus>): PermissionState => ({
+            ...state,
+            ...action.payload,
+        }),
+        setDisclosureAcceptedAt(state, action: PayloadAction<string>): void {
+            state.disclosureAcceptedAt = action.payload;
+        },
+    },
+});
+
+export const { setPermissionStatus, setDisclosureAcceptedAt } = slice.actions;
+
+export const permissionStateSlice: StoredSlice<PermissionState> = { ...slice, schema, formatVersion: 1 };

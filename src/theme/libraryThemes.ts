@@ -1,0 +1,43 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { BACKDROP_COLOR, type ColorScheme, type Palette } from './palette';
+import { FONT_FAMILY } from './typography';
+
+export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD3Theme {
+    const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+    return {
+        ...baseTheme,
+        fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
+        colors: {
+            ...baseTheme.colors,
+            primary: palette.accent,
+            onPrimary: palette.onAccent,
+            background: palette.background,
+            surface: palette.surface,
+            onSurface: palette.text,
+            surfaceVariant: palette.raisedSurface,
+            onSurfaceVariant: palette.mutedText,
+            outline: palette.controlBorder,
+            outlineVariant: palette.border,
+            error: palette.danger,
+            inverseSurface: palette.text,
+            inverseOnSurface: palette.background,
+            backdrop: BACKDROP_COLOR,
+        },
+    };
+}
+
+export function createNavigationTheme(colorScheme: ColorScheme, palette: Palette): NavigationTheme {
+    return {
+        dark: colorScheme === 'dark',
+        fonts: DefaultTheme.fonts,
+        colors: {
+            primary: palette.accent,
+            background: palette.background,
+            card: palette.surface,
+            text: palette.text,
+            border: palette.border,
+            notification: palette.danger,
+        },
+    };
+}

@@ -1,0 +1,5 @@
+import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
+
+export function playHapticTick(): void {
+    void performAndroidHapticsAsync(AndroidHaptics.Context_Click);
+}
