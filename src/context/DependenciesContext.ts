@@ -31,6 +31,7 @@ export interface Dependencies {
         typeof FileSystem,
         'pickFile' | 'read' | 'readDir' | 'unlink' | 'CachesDirectoryPath' | 'ExternalDirectoryPath'
     >;
+    fetch: typeof fetch;
     serviceOrigins: ServiceOrigins;
     apiBaseUrl: string;
 }

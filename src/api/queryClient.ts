@@ -1,0 +1,63 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryCache, QueryClient, type QueryKey, type Updater } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { Dependencies } from '../context/DependenciesContext';
+import { ApiError } from './client';
+
+/** The prefix of the queries that are stored for offline use. */
+export const API_KEY = ['api'];
+
+/** The prefix of the queries that are removed when a session ends. */
+export const MEMBER_KEY = [...API_KEY, 'member'];
+
+export const API_CACHE_STORAGE_KEY = 'apiCache';
+
+export function createQueryClient(onUnauthorized: () => void): QueryClient {
+    function checkAuthorization(error: Error): void {
+        if (error instanceof ApiError && error.code === 'unauthorized') {
+            onUnauthorized();
+        }
+    }
+
+    function handleMutationError(error: Error): void {
+        checkAuthorization(error);
+        if (!(error instanceof ApiError)) {
+            // The screen turns read-only if its query fails too.
+            void queryClient.invalidateQueries({ queryKey: API_KEY });
+        }
+    }
+
+    const queryClient = new QueryClient({
+        queryCache: new QueryCache({ onError: checkAuthorization }),
+        mutationCache: new MutationCache({ onError: handleMutationError }),
+        defaultOptions: {
+            queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+            // The default mode queues an offline mutation and replays it later.
+            mutations: { networkMode: 'always', gcTime: 0 },
+        },
+    });
+    return queryClient;
+}
+
+export function createPersistOptions(
+    storage: Dependencies['storage'],
+): PersistQueryClientProviderProps['persistOptions'] {
+    return {
+        persister: createAsyncStoragePersister({ storage, key: API_CACHE_STORAGE_KEY }),
+        maxAge: Infinity,
+        dehydrateOptions: {
+            // The default drops a query whose last fetch failed, which would empty the cache while offline.
+            shouldDehydrateQuery: query => query.queryKey[0] === API_KEY[0] && query.state.data !== undefined,
+        },
+    };
+}
+
+/** Stores a mutation's result. A fetch that is in flight would overwrite it with older data. */
+export async function updateQueryData<Data>(
+    queryClient: QueryClient,
+    queryKey: QueryKey,
+    updater: Updater<Data | undefined, Data | undefined>,
+): Promise<void> {
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    queryClient.setQueryData(queryKey, updater);
+}

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../context/DependenciesContext';
+import { buildInjectedScript } from '../../filters/injectedScript';
+import type { Service } from '../../filters/settings';
+import { useAppSelector } from '../../storage/hooks';
+import { useFilterRules } from '../useFilterRules';
+
+export function useInjectedScript(service: Service, allowedVideoId: string | null): string {
+    const { t } = useTranslation();
+    const origin = useDependencies().serviceOrigins[service];
+    const switches = useAppSelector(state => state.filterSettings[service]);
+    const rules = useFilterRules(service);
+
+    return useMemo(() => {
+        const text = t('page', { returnObjects: true });
+        return buildInjectedScript({ service, origin, switches, rules, text, allowedVideoId });
+    }, [service, origin, switches, rules, t, allowedVideoId]);
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../context/DependenciesContext';
+import { useShowSnackbar } from '../context/SnackbarContext';
+import { useAppSelector } from '../storage/hooks';
+import { createPalette } from '../theme/palette';
+import { logError } from '../utils/logger';
+import { useAppStateEffect } from './useAppStateEffect';
+import { useRefreshPermissions } from './useRefreshPermissions';
+
+/** Copies the rules and the theme to the accessibility service, and the permission status to the store. */
+export function useNativeSync(): void {
+    const { t } = useTranslation();
+    const { blocking, permissions } = useDependencies();
+    const showSnackbar = useShowSnackbar();
+    const refreshPermissions = useRefreshPermissions();
+    const rules = useAppSelector(state => state.blockRules.byPackageName);
+    const { themeMode, accentId } = useAppSelector(state => state.appearance);
+
+    useEffect(() => {
+        blocking.setRules(Object.values(rules)).catch(() => showSnackbar(t('blocking.saveFailed')));
+    }, [blocking, rules, showSnackbar, t]);
+
+    useEffect(() => {
+        blocking
+            .setOverlayTheme({
+                themeMode,
+                light: createPalette('light', accentId),
+                dark: createPalette('dark', accentId),
+            })
+            .catch(error => logError('Blocking.setOverlayTheme failed.', error));
+    }, [blocking, themeMode, accentId]);
+
+    useAppStateEffect('active', refreshPermissions);
+    useEffect(() => {
+        void refreshPermissions();
+        const subscription = permissions.onServiceStateChanged(() => void refreshPermissions());
+        return () => subscription.remove();
+    }, [permissions, refreshPermissions]);
+}
