@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { SPACING } from '../theme/metrics';
+import { ActionButton } from './ActionButton';
+import { Panel } from './Panel';
+import { Typography } from './Typography';
+
+interface AppDialogProps {
+    isVisible: boolean;
+    title: string;
+    description: string;
+    onCancel: () => void;
+    /** Any fields, then the confirming button. The dialog adds Cancel. */
+    children: ReactNode;
+}
+
+export function AppDialog({ isVisible, title, description, onCancel, children }: AppDialogProps): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <Portal>
+            <Modal
+                visible={isVisible}
+                onDismiss={onCancel}
+                overlayAccessibilityLabel={t('common.close')}
+                contentContainerStyle={styles.container}
+            >
+                <Panel style={styles.panel}>
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                        <Typography role="heading" variant="heading">
+                            {title}
+                        </Typography>
+                        <Typography color="mutedText">{description}</Typography>
+                        {children}
+                        <ActionButton label={t('common.cancel')} emphasis="secondary" onPress={onCancel} />
+                    </ScrollView>
+                </Panel>
+            </Modal>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flexShrink: 1, margin: SPACING.xl, elevation: 0 },
+    panel: { flexShrink: 1, padding: 0 },
+    content: { gap: SPACING.md, padding: 20 },
+});

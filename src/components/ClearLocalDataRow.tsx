@@ -1,0 +1,40 @@
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowSnackbar } from '../context/SnackbarContext';
+import { useClearLocalData } from '../hooks/useClearLocalData';
+import { ActionButton } from './ActionButton';
+import { AppDialog } from './AppDialog';
+import { LinkRow } from './LinkRow';
+
+export function ClearLocalDataRow(): ReactElement {
+    const { t } = useTranslation();
+    const showSnackbar = useShowSnackbar();
+    const clearLocalData = useClearLocalData();
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    async function confirmClearing(): Promise<void> {
+        const isComplete = await clearLocalData();
+        showSnackbar(t(isComplete ? 'settings.clearData.done' : 'settings.clearData.failed'));
+    }
+
+    return (
+        <>
+            <LinkRow
+                icon={TrashIcon}
+                tone="danger"
+                title={t('settings.clearData.title')}
+                description={t('settings.clearData.summary')}
+                onPress={() => setIsConfirming(true)}
+            />
+            <AppDialog
+                isVisible={isConfirming}
+                title={t('settings.clearData.question')}
+                description={t('settings.clearData.description')}
+                onCancel={() => setIsConfirming(false)}
+            >
+                <ActionButton label={t('settings.clearData.confirm')} emphasis="danger" onPress={confirmClearing} />
+            </AppDialog>
+        </>
+    );
+}

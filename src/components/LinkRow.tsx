@@ -1,0 +1,27 @@
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { TouchableRipple } from 'react-native-paper';
+import { useAppTheme } from '../context/AppThemeContext';
+import { DISABLED_OPACITY } from '../theme/metrics';
+import { InfoRow, type InfoRowProps } from './InfoRow';
+
+interface LinkRowProps extends InfoRowProps {
+    onPress: () => void;
+    disabled?: boolean;
+}
+
+export function LinkRow({ onPress, disabled = false, trailing, ...rowProps }: LinkRowProps): ReactElement {
+    const { palette } = useAppTheme();
+    return (
+        <TouchableRipple
+            role="button"
+            aria-label={rowProps.title}
+            accessibilityHint={rowProps.description}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={disabled && { opacity: DISABLED_OPACITY }}
+        >
+            <InfoRow {...rowProps} trailing={trailing ?? <ChevronRightIcon size={18} color={palette.mutedText} />} />
+        </TouchableRipple>
+    );
+}

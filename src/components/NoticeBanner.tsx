@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useAppTheme } from '../context/AppThemeContext';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { getToneColors, type Tone } from '../theme/palette';
+import { Typography } from './Typography';
+
+interface NoticeBannerProps {
+    icon: LucideIcon;
+    message: string;
+    tone: Tone;
+    onPress?: () => void;
+    /** A button at the end of the banner. */
+    trailing?: ReactNode;
+}
+
+export function NoticeBanner({ icon: Icon, message, tone, onPress, trailing }: NoticeBannerProps): ReactElement {
+    const { color, tint } = getToneColors(useAppTheme().palette, tone);
+    const content = (
+        <View style={styles.content}>
+            <Icon size={18} color={color} />
+            <Typography variant={onPress ? 'captionStrong' : 'caption'} style={styles.fill}>
+                {message}
+            </Typography>
+        </View>
+    );
+
+    return (
+        <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
+            {onPress ? (
+                <TouchableRipple role="button" aria-label={message} onPress={() => onPress()} style={styles.fill}>
+                    {content}
+                </TouchableRipple>
+            ) : (
+                <View style={styles.fill}>{content}</View>
+            )}
+            {trailing}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, overflow: 'hidden' },
+    content: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.md,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.sm,
+    },
+    fill: { flex: 1 },
+});

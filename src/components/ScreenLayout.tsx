@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SPACING } from '../theme/metrics';
+import { HeaderTitle } from './HeaderTitle';
+import { ToolbarButton } from './ToolbarButton';
+
+interface ScreenLayoutProps {
+    title: string;
+    subtitle?: string;
+    /** Stays below the scrolling content, and above the keyboard. */
+    footer?: ReactNode;
+    /** Enables pull to refresh. */
+    onRefresh?: () => Promise<unknown>;
+    children: ReactNode;
+}
+
+/** A header over scrolling content. Outside the tab navigator, the header has a back button. */
+export function ScreenLayout({ title, subtitle, footer, onRefresh, children }: ScreenLayoutProps): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    async function refreshContent(): Promise<void> {
+        setIsRefreshing(true);
+        await onRefresh?.();
+        setIsRefreshing(false);
+    }
+
+    return (
+        <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.fill}>
+            <View style={[styles.header, !isTab && styles.headerWithButton]}>
+                {!isTab && <ToolbarButton icon={ArrowLeftIcon} label={t('common.back')} onPress={navigation.goBack} />}
+                <HeaderTitle title={title} subtitle={subtitle} />
+            </View>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />}
+                contentContainerStyle={styles.content}
+            >
+                {children}
+            </ScrollView>
+            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: 72,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
+    },
+    headerWithButton: { paddingLeft: SPACING.xs },
+    content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch, TouchableRipple } from 'react-native-paper';
+import { DISABLED_OPACITY } from '../theme/metrics';
+import { playHapticTick } from '../utils/haptics';
+import { InfoRow, type InfoRowProps } from './InfoRow';
+
+interface SwitchRowProps extends Omit<InfoRowProps, 'trailing'> {
+    value: boolean;
+    onValueChange: (value: boolean) => void;
+    disabled?: boolean;
+}
+
+/** The whole row is the control, so the switch inside it takes no touches and no screen reader focus. */
+export function SwitchRow({ value, onValueChange, disabled = false, ...rowProps }: SwitchRowProps): ReactElement {
+    function toggleValue(): void {
+        playHapticTick();
+        onValueChange(!value);
+    }
+
+    return (
+        <TouchableRipple
+            role="switch"
+            aria-label={rowProps.title}
+            aria-checked={value}
+            accessibilityHint={rowProps.description}
+            disabled={disabled}
+            onPress={toggleValue}
+            style={disabled && styles.disabled}
+        >
+            <InfoRow
+                {...rowProps}
+                trailing={
+                    <View aria-hidden style={styles.indicator}>
+                        <Switch value={value} disabled={disabled} />
+                    </View>
+                }
+            />
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    indicator: { pointerEvents: 'none' },
+    disabled: { opacity: DISABLED_OPACITY },
+});

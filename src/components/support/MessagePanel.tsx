@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ApiSchemas } from '../../api/client';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { SPACING } from '../../theme/metrics';
+import { getToneColors } from '../../theme/palette';
+import { formatDateTime } from '../../utils/dates';
+import { Panel } from '../Panel';
+import { Typography } from '../Typography';
+
+interface MessagePanelProps {
+    message: ApiSchemas['SupportMessage'];
+}
+
+export function MessagePanel({ message }: MessagePanelProps): ReactElement {
+    const { t } = useTranslation();
+    const { tint } = getToneColors(useAppTheme().palette, 'accent');
+
+    return (
+        <Panel style={[styles.panel, message.fromStaff ? styles.staff : [styles.member, { backgroundColor: tint }]]}>
+            <Typography variant="caption" color="mutedText">
+                {t(message.fromStaff ? 'support.fromStaff' : 'support.fromMember', {
+                    time: formatDateTime(message.createdAt),
+                })}
+            </Typography>
+            <Typography selectable>{message.body}</Typography>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { gap: SPACING.xs },
+    staff: { marginRight: SPACING.xl },
+    member: { marginLeft: SPACING.xl },
+});
