@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
+import ImageIcon from 'lucide-react-native/icons/image';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import SquarePlayIcon from 'lucide-react-native/icons/square-play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppTheme } from '../context/AppThemeContext';
+import { useHandoff } from '../context/HandoffContext';
+import { useNativeSync } from '../hooks/useNativeSync';
+import { InsightsScreen } from '../screens/InsightsScreen';
+import { ServiceScreen } from '../screens/ServiceScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
+import { SERVICE_TABS, type TabParamList } from './routes';
+import { useTabBarStyle } from './useTabBarStyle';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+    Photo: ImageIcon,
+    Video: SquarePlayIcon,
+    Insights: ChartColumnIcon,
+    Settings: SettingsIcon,
+};
+
+export function TabNavigator(): ReactElement {
+    const { t } = useTranslation();
+    const { palette } = useAppTheme();
+    const { recentRequest } = useHandoff();
+    const tabBarStyle = useTabBarStyle();
+
+    useNativeSync();
+
+    return (
+        <Tab.Navigator
+            initialRouteName={SERVICE_TABS[recentRequest?.service ?? 'photo']}
+            // Back from a video that was linked in a chat returns to that chat.
+            backBehavior="history"
+            screenOptions={({ route }) => {
+                const Icon = TAB_ICONS[route.name];
+                const title = t(`common.tabs.${route.name}`);
+                return {
+                    title,
+                    headerShown: false,
+                    tabBarAccessibilityLabel: title,
+                    tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
+                    tabBarHideOnKeyboard: true,
+                    tabBarInactiveTintColor: palette.mutedText,
+                    tabBarLabelPosition: 'below-icon',
+                    tabBarLabelStyle: { ...TEXT_VARIANTS.small, fontFamily: FONT_FAMILY },
+                    tabBarStyle,
+                };
+            }}
+        >
+            <Tab.Screen name="Photo" component={ServiceScreen} />
+            <Tab.Screen name="Video" component={ServiceScreen} />
+            <Tab.Screen name="Insights" component={InsightsScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+    );
+}

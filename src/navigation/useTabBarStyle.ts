@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TEXT_VARIANTS } from '../theme/typography';
+
+const HEIGHT_WITHOUT_LABEL = 42;
+
+/** The navigator's default height is fixed, and would clip the labels at large font sizes. */
+export function useTabBarStyle(): { height: number; elevation: number } {
+    const { fontScale } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const height = HEIGHT_WITHOUT_LABEL + TEXT_VARIANTS.small.lineHeight * fontScale + insets.bottom;
+    return useMemo(() => ({ height, elevation: 0 }), [height]);
+}
