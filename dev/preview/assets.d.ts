@@ -1,0 +1,9 @@
+declare module '*.ttf' {
+    const url: string;
+    export default url;
+}
+
+declare module '*.wasm' {
+    const url: string;
+    export default url;
+}
