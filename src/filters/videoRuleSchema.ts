@@ -1,9 +1,61 @@
 import * as v from 'valibot';
-import { commonRulesSchema } from './ruleFields';
+import { commonRulesSchema, jsonPathSchema, nameSchema, selectorsSchema, settingKeySchema } from './ruleFields';
+
+const jsonKeysSchema = v.array(v.pipe(jsonPathSchema, v.excludes('.', 'Expected one JSON key, without dots')));
+const jsonPathsSchema = v.array(jsonPathSchema);
+
+/** Removes a list item that has one of `keys`. `paths` and `suffixes` narrow that down by a value below the key. */
+const itemRuleSchema = v.strictObject({
+    id: nameSchema,
+    settingKey: settingKeySchema,
+    keys: jsonKeysSchema,
+    paths: v.optional(jsonPathsSchema),
+    suffixes: v.optional(v.array(v.pipe(v.string(), v.nonEmpty()))),
+});
+
+/** Deletes the field at the end of each path, at any depth of a response. */
+const fieldRuleSchema = v.strictObject({
+    id: nameSchema,
+    settingKey: settingKeySchema,
+    paths: jsonPathsSchema,
+});
+
+const responseRulesSchema = v.strictObject({
+    /** A parsed value is a response of the site if it has one of these keys. */
+    rootKeys: jsonKeysSchema,
+    /** Large values that hold nothing to filter, and are not traversed. */
+    leafKeys: jsonKeysSchema,
+    /** An object is removed together with the last content under one of these keys. */
+    wrapperKeys: jsonKeysSchema,
+    /** The list item that loads the next page. */
+    continuationKeys: jsonKeysSchema,
+    /** A value other than an array at one of these paths is reported as a failure. */
+    listPaths: jsonPathsSchema,
+    itemRules: v.array(itemRuleSchema),
+    fieldRules: v.array(fieldRuleSchema),
+});
+
+const elementSelectorsSchema = v.strictObject({
+    /** A list of cards: Home, Subscriptions, search results or a channel's tab. */
+    feed: selectorsSchema,
+    /** One video in a feed. */
+    card: selectorsSchema,
+    /** A feed that shows none of these is empty. */
+    feedContent: selectorsSchema,
+    /** Loads the next page when it is in view. */
+    continuation: selectorsSchema,
+    shortsPlayer: selectorsSchema,
+    /** In the Shorts player, the other videos and the controls that lead to them. */
+    nextShort: selectorsSchema,
+});
 
 export const videoRuleFileSchema = v.strictObject({
     ...commonRulesSchema.entries,
     service: v.literal('video'),
+    elements: elementSelectorsSchema,
+    responses: responseRulesSchema,
 });
 
+export type ItemRule = v.InferOutput<typeof itemRuleSchema>;
+export type ResponseRules = v.InferOutput<typeof responseRulesSchema>;
 export type VideoRuleFile = v.InferOutput<typeof videoRuleFileSchema>;

@@ -1,0 +1,134 @@
+import { isFilterActive } from '../../src/filters/settings';
+import { createElementObserver } from '../shared/elementObserver';
+import { setMark } from '../shared/marks';
+import { hideNotice, showNotice } from '../shared/notice';
+import { addRouteListener } from '../shared/routeEvents';
+import { getElementSelector, type VideoConfig } from './config';
+import { addFeedListener, scheduleFeedEvent } from './feedEvents';
+import { addResponseListener } from './responses';
+
+/** With nothing to push it out of view, a feed's continuation would load page after page. */
+const MAX_CONSECUTIVE_EMPTY_PAGES = 3;
+
+/** The lists on these routes are comments, which no filter empties. */
+const PLAYER_ROUTES = ['watch', 'short'];
+
+interface FeedState {
+    hasEmptiedList: boolean;
+    emptyPageCount: number;
+    hiddenContentCount: number;
+    isEmpty: boolean;
+    isPaused: boolean;
+}
+
+const INITIAL_STATE: FeedState = {
+    hasEmptiedList: false,
+    emptyPageCount: 0,
+    hiddenContentCount: 0,
+    isEmpty: false,
+    isPaused: false,
+};
+
+function isVisible(element: Element): boolean {
+    return element.checkVisibility();
+}
+
+/** Returns a function that stops or resumes pagination. A hidden continuation never comes into view. */
+function createPaginationToggle(selector: string): (isPaused: boolean) => void {
+    const setObserving = createElementObserver({
+        selector,
+        onElement: continuation => setMark(continuation, 'hidden', 'paused-continuation'),
+    });
+    return isPaused => {
+        setObserving(isPaused);
+        if (!isPaused) {
+            document.querySelectorAll(selector).forEach(continuation => setMark(continuation, 'hidden', null));
+        }
+    };
+}
+
+/** Explains a feed that the filters leave empty, and stops it from loading filtered pages without end. */
+export function startEmptyFeedHandling(config: VideoConfig): void {
+    const { switches, text } = config;
+    const feedSelector = getElementSelector(config, 'feed');
+    const contentSelector = getElementSelector(config, 'feedContent');
+    const setPaginationPaused = createPaginationToggle(getElementSelector(config, 'continuation'));
+    let pagePath = '';
+    /** Null on a page that shows no feed. */
+    let feedState: FeedState | null = null;
+
+    function resumePagination(state: FeedState): void {
+        state.emptyPageCount = 0;
+        scheduleFeedEvent();
+    }
+
+    /** Covers pages that reach the DOM unpruned, as after a late injection, where only CSS hides their items. */
+    function checkIsEmpty(feed: Element, state: FeedState): boolean {
+        const content = [...feed.querySelectorAll(contentSelector)];
+        if (content.some(isVisible)) {
+            if (state.isEmpty) {
+                state.emptyPageCount = 0;
+            }
+            return false;
+        }
+        if (content.length > state.hiddenContentCount) {
+            state.emptyPageCount++;
+        }
+        state.hiddenContentCount = content.length;
+        return content.length > 0 || state.hasEmptiedList;
+    }
+
+    function updateFeed(state: FeedState): void {
+        // Earlier pages stay in the DOM, hidden.
+        const feed = [...document.querySelectorAll(feedSelector)].find(isVisible);
+        const isEmpty = feed !== undefined && checkIsEmpty(feed, state);
+        const isPaused = state.emptyPageCount >= MAX_CONSECUTIVE_EMPTY_PAGES;
+        if (isEmpty === state.isEmpty && isPaused === state.isPaused) {
+            return;
+        }
+        Object.assign(state, { isEmpty, isPaused });
+        setPaginationPaused(isPaused);
+        const actions = isPaused ? [{ label: text.loadMore, onPress: () => resumePagination(state) }] : [];
+        if (isEmpty) {
+            showNotice({ text: text.video.pageEmpty, actions });
+        } else if (isPaused) {
+            showNotice({ text: text.video.loadingPaused, actions, parent: feed });
+        } else {
+            hideNotice();
+        }
+    }
+
+    addRouteListener(({ url, route }) => {
+        // Search and menus change only the hash, and leave the feed as it is.
+        if (url.pathname + url.search === pagePath) {
+            return;
+        }
+        pagePath = url.pathname + url.search;
+        const isHomeHidden = route.name === 'home' && isFilterActive(switches, 'hideHomeFeed');
+        feedState = isHomeHidden || PLAYER_ROUTES.includes(route.name) ? null : { ...INITIAL_STATE };
+        setPaginationPaused(false);
+        if (isHomeHidden) {
+            showNotice({ text: text.video.homeHidden });
+        } else {
+            hideNotice();
+        }
+    });
+
+    addResponseListener(({ hasEmptiedList, isPageEmptied }) => {
+        if (!feedState) {
+            return;
+        }
+        feedState.hasEmptiedList ||= hasEmptiedList;
+        if (isPageEmptied !== undefined) {
+            feedState.emptyPageCount = isPageEmptied ? feedState.emptyPageCount + 1 : 0;
+            scheduleFeedEvent();
+        }
+    });
+
+    addFeedListener(() => {
+        // A feed that is scrolled and loading normally needs no query, whose cost would grow with its length.
+        if (feedState && (scrollY === 0 || feedState.emptyPageCount > 0 || feedState.isPaused || feedState.isEmpty)) {
+            updateFeed(feedState);
+        }
+    });
+}

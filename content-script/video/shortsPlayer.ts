@@ -1,0 +1,24 @@
+import { isFilterActive } from '../../src/filters/settings';
+import { blockPage } from '../shared/pageBlock';
+import { addRouteListener } from '../shared/routeEvents';
+import { getElementSelector, type VideoConfig } from './config';
+
+/** Blocks the Shorts player by its markup when it plays at a URL that no route names. */
+export function startShortsPlayerGuard(config: VideoConfig): void {
+    if (!isFilterActive(config.switches, 'hideShortVideo')) {
+        return;
+    }
+    const playerSelector = getElementSelector(config, 'shortsPlayer');
+    let isUnknownRoute = false;
+
+    function blockShortsPlayer({ target }: Event): void {
+        if (isUnknownRoute && target instanceof Element && target.closest(playerSelector)?.checkVisibility()) {
+            blockPage('hideShortVideo');
+        }
+    }
+
+    addRouteListener(({ route }) => {
+        isUnknownRoute = route.name === 'other';
+    });
+    window.addEventListener('play', blockShortsPlayer, true);
+}

@@ -1,0 +1,38 @@
+import { applyRouteRules, matchRoute, type RouteDecision } from './routes';
+import type { ScriptConfig } from './scriptConfig';
+import { isFilterActive } from './settings';
+
+type GuardConfig = Pick<ScriptConfig, 'rules' | 'switches' | 'allowedVideoId'>;
+
+const SEARCH_URL = '/#searching';
+const SUBSCRIPTIONS_URL = '/feed/subscriptions';
+const SUBSCRIPTIONS_ONLY_ROUTES = ['subscriptions', 'watch'];
+
+/** Sign-in, consent, account and legal pages, and the outbound redirector, which the app unwraps. */
+const ALWAYS_ALLOWED_PATH =
+    /^\/(signin|logout|account|consent|verify|select_site|channel_switcher|create_channel|upgrade_visitor_cookie|oops|t|redirect)([/_]|$)/;
+
+/** Returns the one Short that this page may play, or null when Shorts are unfiltered or the page is a tab. */
+export function getMessageVideoId({ switches, allowedVideoId }: GuardConfig): string | null {
+    return isFilterActive(switches, 'hideShortVideo') ? allowedVideoId : null;
+}
+
+export function decideVideoRoute(url: URL, config: GuardConfig): RouteDecision {
+    if (ALWAYS_ALLOWED_PATH.test(url.pathname)) {
+        return { action: 'allow' };
+    }
+    const { rules, switches } = config;
+    const route = matchRoute(rules.routes, url);
+    const messageVideoId = getMessageVideoId(config);
+    if (messageVideoId) {
+        return { action: route.id === messageVideoId ? 'allow' : 'returnToChat' };
+    }
+    if (switches.messagesOnly && !SUBSCRIPTIONS_ONLY_ROUTES.includes(route.name)) {
+        return route.name === 'home'
+            ? { action: 'redirect', url: SUBSCRIPTIONS_URL }
+            : { action: 'block', settingKey: 'messagesOnly' };
+    }
+    const decision = applyRouteRules(rules.routeRules, switches, route.name);
+    const isExploreBlocked = decision.action === 'block' && decision.settingKey === 'hideExplore';
+    return isExploreBlocked ? { action: 'redirect', url: SEARCH_URL } : decision;
+}
