@@ -1,5 +1,6 @@
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { MAX_RULE_FILE_BYTES, readRuleFile, selectNewerRules } from '../../src/filters/ruleImport';
+import videoRules from '../../src/filters/rules/video.json';
 import { SERVICES } from '../../src/filters/settings';
 
 const UPDATE = { ...BUILT_IN_RULES.video, version: BUILT_IN_RULES.video.version + 1 };
@@ -51,6 +52,12 @@ describe('readRuleFile', () => {
         ['styleRules.0.settingKey', { styleRules: [{ id: 'ad', settingKey: 'hideAll', selectors: ['a'] }] }],
     ])('names the invalid field %s', (fieldPath, changes) => {
         expect(readUpdate(changes)).toEqual({ ok: false, cause: 'invalidField', detail: fieldPath });
+    });
+
+    test.each(['__proto__', 'contents.constructor.prototype'])('rejects the JSON path %s', path => {
+        const fieldRules = [{ id: 'ad', settingKey: 'hideAds', paths: [path] }];
+        const result = readUpdate({ responses: { ...videoRules.responses, fieldRules } });
+        expect(result).toMatchObject({ cause: 'invalidField', detail: 'responses.fieldRules.0.paths.0' });
     });
 
     test('truncates a long field name', () => {

@@ -1,0 +1,116 @@
+import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
+import { SERVICE_ORIGINS } from '../../src/filters/origins';
+import { DEFAULT_SWITCHES, type FilterSwitches } from '../../src/filters/settings';
+import { decideVideoRoute } from '../../src/filters/videoGuard';
+
+const VIDEO_ID = 'aB3_dE-6gH9';
+const ALLOW = { action: 'allow' };
+
+function decideRoute(path: string, switches: Partial<FilterSwitches> = {}, allowedVideoId: string | null = null) {
+    return decideVideoRoute(new URL(SERVICE_ORIGINS.video + path), {
+        rules: BUILT_IN_RULES.video,
+        switches: { ...DEFAULT_SWITCHES, ...switches },
+        allowedVideoId,
+    });
+}
+
+describe.each([
+    '/shorts',
+    '/shorts/',
+    `/shorts/${VIDEO_ID}`,
+    `/Shorts/${VIDEO_ID}/?feature=share`,
+    '/@maya/shorts',
+    '/channel/UC123/shorts',
+    '/c/maya/shorts',
+    '/user/maya/shorts/',
+    '/hashtag/bread/shorts',
+    `/source/${VIDEO_ID}/shorts?bp=1`,
+    '/feed/subscriptions/shorts',
+])('%s', path => {
+    test('is blocked by default', () => {
+        expect(decideRoute(path)).toEqual({ action: 'block', settingKey: 'hideShortVideo' });
+    });
+
+    test('is allowed while hideShortVideo is off', () => {
+        expect(decideRoute(path, { hideShortVideo: false })).toEqual(ALLOW);
+    });
+});
+
+test.each([
+    '/',
+    `/watch?v=${VIDEO_ID}`,
+    '/results?sp=EgIQAg&search_query=shorts',
+    '/feed/subscriptions',
+    '/feed/history',
+    '/playlist?list=PL1',
+    '/@shorts',
+    '/@shortsmith/videos',
+    '/@maya/podcasts',
+    `/live/${VIDEO_ID}`,
+    '/post/Ugk1',
+])('allows %s by default', path => {
+    expect(decideRoute(path)).toEqual(ALLOW);
+});
+
+describe.each(['/feed/trending', '/feed/explore', '/gaming', '/podcasts/', '/playables/1'])('%s', path => {
+    test('opens search by default', () => {
+        expect(decideRoute(path)).toEqual({ action: 'redirect', url: '/#searching' });
+    });
+
+    test('is allowed while hideExplore is off', () => {
+        expect(decideRoute(path, { hideExplore: false })).toEqual(ALLOW);
+    });
+});
+
+test.each(['/post/Ugk1', '/@maya/posts', '/channel/UC123/community'])('hideStories blocks %s', path => {
+    expect(decideRoute(path, { hideStories: true })).toEqual({ action: 'block', settingKey: 'hideStories' });
+});
+
+describe('Subscriptions only', () => {
+    const switches = { messagesOnly: true, hideShortVideo: false };
+
+    test('redirects Home to Subscriptions', () => {
+        expect(decideRoute('/', switches)).toEqual({ action: 'redirect', url: '/feed/subscriptions' });
+    });
+
+    test.each([
+        '/feed/subscriptions',
+        `/watch?v=${VIDEO_ID}`,
+        '/signin?next=%2F',
+        '/signin_prompt',
+        '/logout',
+        '/select_site',
+        '/t/terms',
+        '/redirect?q=https%3A%2F%2Fexample.com',
+    ])('allows %s', path => {
+        expect(decideRoute(path, switches)).toEqual(ALLOW);
+    });
+
+    test.each(['/results?search_query=a', '/@maya', '/ted', '/gaming', '/feed/subscriptions/shorts'])(
+        'blocks %s',
+        path => {
+            expect(decideRoute(path, switches)).toEqual({ action: 'block', settingKey: 'messagesOnly' });
+        },
+    );
+});
+
+describe('a Short from a chat', () => {
+    test.each([`/shorts/${VIDEO_ID}?cbrd=1`, `/watch?v=${VIDEO_ID}`, '/signin'])('allows %s', path => {
+        expect(decideRoute(path, {}, VIDEO_ID)).toEqual(ALLOW);
+    });
+
+    test('plays under Subscriptions only', () => {
+        expect(decideRoute(`/shorts/${VIDEO_ID}`, { messagesOnly: true }, VIDEO_ID)).toEqual(ALLOW);
+    });
+
+    test.each([`/shorts/${VIDEO_ID.toLowerCase()}`, '/shorts', '/@maya/shorts', '/watch?v=other', '/'])(
+        'returns to the chat from %s',
+        path => {
+            expect(decideRoute(path, {}, VIDEO_ID)).toEqual({ action: 'returnToChat' });
+        },
+    );
+
+    test('allows the next Short while hideShortVideo is off', () => {
+        expect(decideRoute('/shorts/nextShort01', { hideShortVideo: false }, VIDEO_ID)).toEqual(ALLOW);
+    });
+});

@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
+import type { VideoRuleFile } from '../../src/filters/videoRuleSchema';
+import { buildDocument, expect, test } from '../support/site';
+import { buildGrid, buildGridCard, buildList, buildListCard, buildPage, WATCH_PATH } from './markup';
+import { appendHtml, scrollToEnd, waitForFrames } from './pageActions';
+import { buildNextPageResponse, buildSearchResponse, parseInPage, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
+
+const CARDS_PER_PAGE = 20;
+const HOME_PAGE = buildPage(buildGrid(buildGridCard('video')));
+const TERMS_LINK = '<a href="/t/terms">Terms</a>';
+
+const HEALTHY_PAGES: [name: string, path: string, html: string][] = [
+    ['a long feed without ads or Shorts', '/', buildPage(buildGrid(buildGridCard('video').repeat(100)))],
+    ['the empty signed-out Home', '/', buildPage(`<ytm-feed-nudge-renderer>${TERMS_LINK}</ytm-feed-nudge-renderer>`)],
+    ['a slow load', '/', buildPage(`<div class="spinner"></div>${TERMS_LINK}`)],
+    ['a slow navigation from Home to a video', WATCH_PATH, HOME_PAGE],
+    [
+        'the consent dialog',
+        '/',
+        buildPage(`<ytm-consent-bump-v2-renderer>${TERMS_LINK}</ytm-consent-bump-v2-renderer>`),
+    ],
+    ['a sign-in page', '/signin', buildDocument(TERMS_LINK)],
+    ['signed-out Subscriptions', '/feed/subscriptions', buildPage(TERMS_LINK)],
+    ['search results', '/results?search_query=bread', buildPage(buildList(buildListCard('video')))],
+];
+
+const REDESIGNED_ROUTES = [
+    { path: '/', failingSettingKeys: [null, 'hideShortVideo' as const] },
+    { path: '/results?search_query=bread', failingSettingKeys: ['hideShortVideo' as const] },
+    { path: WATCH_PATH, failingSettingKeys: ['hideAds' as const, 'hideSuggested' as const] },
+];
+
+async function renderPages(page: Page, pageCount: number) {
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+        await appendHtml(page, '.rich-grid-renderer-contents', buildGridCard('video').repeat(CARDS_PER_PAGE));
+        await scrollToEnd(page);
+        await waitForFrames(page);
+    }
+}
+
+test.beforeEach(async ({ videoSite }) => {
+    await videoSite.serve('*', HOME_PAGE);
+});
+
+for (const [name, path, html] of HEALTHY_PAGES) {
+    test(`reports no failure for ${name}`, async ({ videoSite, page }) => {
+        await page.clock.install();
+        await videoSite.serve('*', html);
+        await videoSite.open(path);
+
+        await page.clock.runFor(10_000);
+
+        await videoSite.expectState({ failingSettingKeys: [] });
+    });
+}
+
+for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
+    test(`reports a redesign of ${path} and shows its content`, async ({ videoSite, page }) => {
+        await page.clock.install();
+        await videoSite.serve('*', buildDocument(`<new-card><a href="${WATCH_PATH}">Title</a></new-card>`));
+        await videoSite.open(path);
+
+        await page.clock.runFor(10_000);
+
+        await videoSite.expectState({ failingSettingKeys });
+        await expect(page.getByRole('link')).toBeVisible();
+    });
+}
+
+test('passes on a known key with an unknown schema, and reports it until a valid response', async ({
+    videoSite,
+    page,
+}) => {
+    const response = buildSearchResponse({ edges: 'unknown' });
+    await videoSite.open('/');
+
+    expect(await parseInPage(page, response)).toEqual(response);
+    await videoSite.expectState({ failingSettingKeys: [null] });
+
+    await parseInPage(page, buildSearchResponse([VIDEO_ITEM]));
+    await videoSite.expectState({ failingSettingKeys: [] });
+});
+
+test('reports cards that keep rendering without a response, until one is intercepted', async ({ videoSite, page }) => {
+    await videoSite.open('/');
+
+    await renderPages(page, 3);
+    await videoSite.expectState({ failingSettingKeys: [null] });
+
+    await parseInPage(page, buildNextPageResponse([VIDEO_ITEM]));
+    await videoSite.expectState({ failingSettingKeys: [] });
+});
+
+test('reports no failure when one response renders over several scrolls', async ({ videoSite, page }) => {
+    await videoSite.open('/');
+    await parseInPage(page, buildNextPageResponse(Array(5 * CARDS_PER_PAGE).fill(VIDEO_ITEM)));
+
+    await renderPages(page, 5);
+
+    await videoSite.expectState({ failingSettingKeys: [] });
+});
+
+test('reports an invalid element selector, and still prunes responses', async ({ videoSite, page }) => {
+    const rules = structuredClone(BUILT_IN_RULES.video) as VideoRuleFile;
+    rules.elements.feed = ['a[href'];
+
+    await videoSite.open('/', { rules });
+
+    await videoSite.expectState({ failingSettingKeys: [null] });
+    const response = await parseInPage(page, buildSearchResponse([SHORTS_SHELF_ITEM, VIDEO_ITEM]));
+    expect(response).toEqual(buildSearchResponse([VIDEO_ITEM]));
+});

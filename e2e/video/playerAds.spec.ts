@@ -1,0 +1,102 @@
+import { expect, test } from '../support/site';
+import { buildPage, buildVideo, TRUSTED_TYPES_HEADERS, WATCH_PATH } from './markup';
+
+const CLEAN_RESPONSE = { responseContext: {}, videoDetails: { videoId: 'video' }, streamingData: { formats: [] } };
+const AD_RESPONSE = {
+    ...CLEAN_RESPONSE,
+    adPlacements: [{}],
+    adSlots: [{}],
+    playerAds: [{}],
+    adBreakHeartbeatParams: 'Q',
+};
+
+const INLINE_SCRIPTS = `<script>var ytInitialPlayerResponse = null;</script>
+    <script>var ytInitialPlayerResponse = ${JSON.stringify(AD_RESPONSE)};
+        var keysSeenByPlayer = Object.keys(ytInitialPlayerResponse);</script>`;
+
+const ENDPOINTS: Record<string, (playerResponse: object) => object> = {
+    player: playerResponse => playerResponse,
+    get_watch: playerResponse => [{ playerResponse }, { watchNextResponse: {} }],
+    'navigation/resolve_url': playerResponse => ({
+        responseContext: {},
+        endpoint: { watchEndpoint: { unserializedPrefetchData: { playerResponse } } },
+    }),
+};
+
+/** Runs in the page, and returns the response as each way of reading it yields it. */
+function readWithEveryTransport(url: string) {
+    const xhrResults = (['text', 'json'] as const).map(
+        responseType =>
+            new Promise(resolve => {
+                const request = Object.assign(new XMLHttpRequest(), { responseType });
+                request.onload = () =>
+                    resolve(responseType === 'json' ? request.response : JSON.parse(request.response));
+                request.open('POST', url);
+                request.send();
+            }),
+    );
+    return Promise.all([
+        ...xhrResults,
+        fetch(url).then(response => response.json()),
+        fetch(url).then(async response => JSON.parse(await response.text())),
+    ]);
+}
+
+for (const [endpoint, wrapResponse] of Object.entries(ENDPOINTS)) {
+    test(`removes ads from ${endpoint}, by fetch and XHR`, async ({ videoSite, page }) => {
+        await videoSite.serve('*', buildPage(''), TRUSTED_TYPES_HEADERS);
+        await videoSite.serve(`/youtubei/v1/${endpoint}`, wrapResponse(AD_RESPONSE));
+        await videoSite.open(WATCH_PATH);
+
+        const responses = await page.evaluate(readWithEveryTransport, `/youtubei/v1/${endpoint}`);
+
+        expect(responses).toEqual(Array(4).fill(wrapResponse(CLEAN_RESPONSE)));
+    });
+}
+
+test('removes ads from one item of a streamed get_watch', async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage(''));
+    await videoSite.open(WATCH_PATH);
+
+    const firstChunk = `[${JSON.stringify({ playerResponse: AD_RESPONSE })},`;
+    const item = await page.evaluate(chunk => JSON.parse(chunk.slice(1, -1)), firstChunk);
+
+    expect(item).toEqual({ playerResponse: CLEAN_RESPONSE });
+});
+
+for (const hideAds of [true, false]) {
+    test(`the player reads the inline response ${hideAds ? 'without' : 'with'} ads`, async ({ videoSite, page }) => {
+        await videoSite.serve('*', buildPage(INLINE_SCRIPTS), TRUSTED_TYPES_HEADERS);
+
+        await videoSite.open(WATCH_PATH, { switches: { hideAds } });
+
+        expect(await page.evaluate('keysSeenByPlayer')).toEqual(Object.keys(hideAds ? CLEAN_RESPONSE : AD_RESPONSE));
+    });
+}
+
+test('a late injection removes ads from the inline response', async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage(INLINE_SCRIPTS));
+
+    await videoSite.open(WATCH_PATH, { injection: 'late' });
+
+    await videoSite.expectState({ failingSettingKeys: [] });
+    expect(await page.evaluate('ytInitialPlayerResponse')).toEqual(CLEAN_RESPONSE);
+});
+
+const PLAYBACK_CASES = [
+    { name: 'seeks past an ad that plays anyway', playerClass: 'ad-showing', hideAds: true, isSkipped: true },
+    { name: 'never seeks in the video itself', playerClass: 'ad-created', hideAds: true, isSkipped: false },
+    { name: 'lets an ad play while hideAds is off', playerClass: 'ad-showing', hideAds: false, isSkipped: false },
+];
+
+for (const { name, playerClass, hideAds, isSkipped } of PLAYBACK_CASES) {
+    test(name, async ({ videoSite, page }) => {
+        const video = buildVideo('video', 'autoplay onseeking="window.hasSeeked = true"');
+        await videoSite.serve('*', buildPage('', `<div id="movie_player" class="${playerClass}">${video}</div>`));
+
+        await videoSite.open(WATCH_PATH, { switches: { hideAds } });
+
+        await expect(page.getByTestId('video')).toHaveJSProperty('ended', true);
+        await expect.poll(() => page.evaluate(() => 'hasSeeked' in window)).toBe(isSkipped);
+    });
+}
