@@ -3,6 +3,9 @@ import { createTransport, type Transporter } from 'nodemailer';
 /** Applies to each SMTP step, so that an unresponsive server fails within the app's 10 s request timeout. */
 const SMTP_TIMEOUT_MS = 4_000;
 
+/** SMTP replies to RCPT TO that mean an invalid address or an unknown mailbox. */
+const RECIPIENT_REJECTION_CODES = [501, 550, 551, 553];
+
 export type Mailer = Transporter;
 
 export function createMailer(smtpUrl: string, senderAddress: string): Mailer {
@@ -25,6 +28,6 @@ export function isRecipientRejected(error: unknown): boolean {
         'command' in error &&
         error.command === 'RCPT TO' &&
         'responseCode' in error &&
-        Number(error.responseCode) >= 500
+        RECIPIENT_REJECTION_CODES.includes(Number(error.responseCode))
     );
 }

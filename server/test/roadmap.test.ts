@@ -35,7 +35,8 @@ describe('GET /roadmap', () => {
         expect(body.items).toMatchObject([{ id: startedId }, { id: votedId }, { id: plannedId }, { id: doneId }]);
     });
 
-    test('refuses a revoked token', async ({ member }) => {
+    test('refuses a revoked token', async ({ member, database }) => {
+        await insertRoadmapItem(database);
         await member.delete('/auth/session').expect(204);
 
         expectError(await member.get('/roadmap'), 401, 'unauthorized');

@@ -1,12 +1,18 @@
 import type { Request } from 'express';
 import type { AppContext } from '../../context.js';
 import { UnauthorizedError } from '../../errors.js';
+import { computeSha256 } from '../../hashing.js';
 import type { AccessPolicy } from '../../http/route.js';
 import { findSession, type Session } from './sessions.js';
 
-async function requireSession(request: Request, { database }: AppContext): Promise<Session> {
+function readTokenHash(request: Request): Buffer | null {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = token && (await findSession(database, token));
+    return token ? computeSha256(token) : null;
+}
+
+async function requireSession(request: Request, { database }: AppContext): Promise<Session> {
+    const tokenHash = readTokenHash(request);
+    const session = tokenHash && (await findSession(database, tokenHash));
     if (!session) {
         throw new UnauthorizedError();
     }
@@ -25,10 +31,9 @@ export const memberAccess: AccessPolicy<Session> = {
     resolveSession: requireSession,
 };
 
-/** A token is optional, but an invalid one is refused, so that the app learns that its session has ended. */
-export const optionalMemberAccess: AccessPolicy<Session | undefined> = {
+/** Leaves verification of the token to the handler, which can do it within its own query. */
+export const optionalTokenAccess: AccessPolicy<{ unverifiedTokenHash: Buffer | null }> = {
     security: [{}, { bearerToken: [] }],
     errorCodes: ['unauthorized'],
-    resolveSession: async (request, context) =>
-        request.headers.authorization ? await requireSession(request, context) : undefined,
+    resolveSession: request => Promise.resolve({ unverifiedTokenHash: readTokenHash(request) }),
 };

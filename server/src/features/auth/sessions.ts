@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database, QueryRunner } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { sessions } from '../../database/tables.js';
 import { computeSha256 } from '../../hashing.js';
 
@@ -23,11 +24,21 @@ export async function createSession(runner: QueryRunner, userId: string): Promis
     return token;
 }
 
-export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-    const [session] = await database
+const sessionCondition = and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`));
+
+/** A subquery for the member whose session matches the `tokenHash` placeholder. It is null if none does. */
+export const sessionUserId = sql`(select ${sessions.userId} from ${sessions} where ${sessionCondition})`;
+
+const getSessionQuery = definePreparedQuery(database =>
+    database
         .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
         .from(sessions)
-        .where(and(eq(sessions.tokenHash, computeSha256(token)), gt(sessions.expiresAt, sql`now()`)));
+        .where(sessionCondition)
+        .prepare('find_session'),
+);
+
+export async function findSession(database: Database, tokenHash: Buffer): Promise<Session | undefined> {
+    const [session] = await getSessionQuery(database).execute({ tokenHash });
     return session;
 }
 

@@ -1,8 +1,10 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../database/connection.js';
 import { isForeignKeyViolation } from '../../database/errors.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { roadmapItems, votes } from '../../database/tables.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, UnauthorizedError } from '../../errors.js';
+import { sessionUserId } from '../auth/sessions.js';
 import type { RoadmapItem, RoadmapStatus } from './schemas.js';
 
 export type NewRoadmapItem = Pick<RoadmapItem, 'title' | 'description' | 'status'>;
@@ -13,34 +15,49 @@ class ItemNotFoundError extends ApiError {
     }
 }
 
-const votedItemIds = sql`select ${votes.itemId} from ${votes} where ${votes.userId} = ${sql.placeholder('userId')}`;
-
 const itemColumns = {
     id: roadmapItems.id,
     title: roadmapItems.title,
     description: roadmapItems.description,
     status: roadmapItems.status,
     voteCount: roadmapItems.voteCount,
-    hasVoted: sql<boolean>`${roadmapItems.id} in (${votedItemIds})`,
 };
 
 const statusOrder = sql`case ${roadmapItems.status} when 'in_progress' then 0 when 'planned' then 1 else 2 end`;
 
-/** `userId` is null for a visitor who is not signed in. */
-export function listItems(database: Database, userId: string | null): Promise<RoadmapItem[]> {
-    return database
-        .select(itemColumns)
+function createHasVotedColumn(userId: string | SQL): SQL<boolean> {
+    return sql`${roadmapItems.id} in (select ${votes.itemId} from ${votes} where ${eq(votes.userId, userId)})`;
+}
+
+const getItemsQuery = definePreparedQuery(database =>
+    database
+        .select({
+            ...itemColumns,
+            hasVoted: createHasVotedColumn(sessionUserId),
+            hasSession: sql<boolean>`${sessionUserId} is not null`,
+        })
         .from(roadmapItems)
         .orderBy(statusOrder, desc(roadmapItems.voteCount), roadmapItems.createdAt)
-        .execute({ userId });
+        .prepare('list_roadmap_items'),
+);
+
+/**
+ * `tokenHash` is null for a signed-out visitor. It is verified within the query, which saves a round trip, and an
+ * invalid one is refused, so that the app learns that its session has ended.
+ */
+export async function listItems(database: Database, tokenHash: Buffer | null): Promise<RoadmapItem[]> {
+    const items = await getItemsQuery(database).execute({ tokenHash });
+    if (tokenHash && items[0]?.hasSession === false) {
+        throw new UnauthorizedError();
+    }
+    return items;
 }
 
 async function getItem(database: Database, userId: string, itemId: string): Promise<RoadmapItem> {
     const [item] = await database
-        .select(itemColumns)
+        .select({ ...itemColumns, hasVoted: createHasVotedColumn(userId) })
         .from(roadmapItems)
-        .where(eq(roadmapItems.id, itemId))
-        .execute({ userId });
+        .where(eq(roadmapItems.id, itemId));
     if (!item) {
         throw new ItemNotFoundError();
     }
