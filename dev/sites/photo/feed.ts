@@ -27,7 +27,7 @@ export interface FeedVariables {
     variant: string | null;
 }
 
-const EMPTY_NODE: FeedNode = {
+export const EMPTY_NODE: FeedNode = {
     media: null,
     ad: null,
     explore_story: null,

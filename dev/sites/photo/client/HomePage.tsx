@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Icon } from '../../shared/Icon';
 import { getPictureUrl } from '../../shared/pictures';
 import { Link } from '../../shared/router';
+import { usePagination } from '../../shared/usePagination';
 import type { User } from '../content';
 import type { FeedNode } from '../feed';
+import { loadFeedPage } from './feedApi';
 import { Avatar, FollowButton, ProfileLink, TitleBar } from './parts';
 import { Post } from './Post';
 import { StoriesTray } from './stories';
-import { useFeed } from './useFeed';
 
 function SuggestedUsers({ users }: { users: User[] }): ReactElement {
     return (
@@ -57,7 +58,7 @@ function FeedItem({ node }: { node: FeedNode }): ReactElement | null {
 }
 
 export function HomePage({ variant }: { variant: string | null }): ReactElement {
-    const nodes = useFeed(variant);
+    const nodes = usePagination(useCallback(after => loadFeedPage({ after, variant }), [variant]));
     const isFollowingFeed = variant === 'following';
     return (
         <>

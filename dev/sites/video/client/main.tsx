@@ -8,6 +8,7 @@ import { BrowsePage } from './BrowsePage';
 import { SearchPage } from './search';
 import { ShortsPage } from './ShortsPage';
 import './styles.css';
+import { parseInitialData } from './usePageData';
 import { WatchPage } from './WatchPage';
 
 function renderPage(pathname: string): ReactElement {
@@ -43,4 +44,5 @@ function VideoSite(): ReactElement {
     );
 }
 
+parseInitialData();
 createRoot(getRequiredElement('app')).render(<VideoSite />);

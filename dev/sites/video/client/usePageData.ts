@@ -7,9 +7,12 @@ type Endpoint = 'browse' | 'search' | 'get_watch';
 /** Read from the timing entry, because a filter can replace `location` before this script runs. */
 const documentUrl = new URL(performance.getEntriesByType('navigation')[0]?.name ?? location.href);
 
-window.ytInitialData = JSON.parse(String(window.ytInitialData));
+/** The global is first a string and then an object, as on the real site. */
+export function parseInitialData(): void {
+    window.ytInitialData = JSON.parse(String(window.ytInitialData));
+}
 
-export async function loadPageData<PageData>(endpoint: Endpoint, pageUrl: string): Promise<PageData> {
+async function loadPageData<PageData>(endpoint: Endpoint, pageUrl: string): Promise<PageData> {
     if (pageUrl === documentUrl.pathname + documentUrl.search) {
         const watchData = [
             { playerResponse: window.ytInitialPlayerResponse },
