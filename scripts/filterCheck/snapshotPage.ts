@@ -1,0 +1,45 @@
+import { type Browser, devices, type Page } from '@playwright/test';
+import { type PageState, parsePageMessage } from '../../src/filters/pageMessages';
+import { buildPhoneScript } from '../buildPhoneScript';
+import type { CheckOptions } from './options';
+
+/** Records bridge messages, and cancels a redirect so that the snapshot stays at its own URL. */
+const RECORDER_SCRIPT = `
+    window.recording = { messages: [], redirectUrl: null };
+    window.ReactNativeWebView = { postMessage: message => recording.messages.push(message) };
+    navigation.addEventListener('navigate', event => {
+        recording.redirectUrl = event.destination.url;
+        event.preventDefault();
+    });`;
+
+export interface SnapshotPage {
+    page: Page;
+    state: PageState;
+    redirectUrl: string | null;
+}
+
+/** Serves the snapshot at its URL with the content script. Its own scripts and all other requests are blocked. */
+export async function openSnapshot(browser: Browser, options: CheckOptions): Promise<SnapshotPage> {
+    const { url, html, rules, switches } = options;
+    const page = await browser.newPage({ ...devices['Pixel 7'], offline: true });
+    await page.route('**', route =>
+        route.request().isNavigationRequest() && route.request().frame() === page.mainFrame()
+            ? route.fulfill({
+                  body: html,
+                  contentType: 'text/html; charset=utf-8',
+                  headers: { 'content-security-policy': "script-src 'none'" },
+              })
+            : route.abort(),
+    );
+    await page.addInitScript(RECORDER_SCRIPT + buildPhoneScript(rules.service, { rules, switches }));
+    await page.goto(url.href);
+
+    const { messages, redirectUrl } = await page.evaluate<{ messages: string[]; redirectUrl: string | null }>(
+        'recording',
+    );
+    const message = parsePageMessage(messages.at(-1) ?? '', url.origin, url.origin);
+    if (message?.type !== 'state') {
+        throw new Error('The content script did not report its state');
+    }
+    return { page, state: message.state, redirectUrl };
+}
