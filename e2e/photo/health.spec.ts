@@ -1,0 +1,136 @@
+import { buildDocument, expect, type Site, test } from '../support/site';
+import { createFeedResponse, createPostNode, FEED_KEY, parseInPage } from './fixtures/feed';
+import { appendHtml, buildPost, openMain, TAB_BAR } from './fixtures/markup';
+
+const FEED_FAILURE = { failingSettingKeys: ['hideShortVideo' as const, 'hideAds' as const, 'hideSuggested' as const] };
+const HEALTHY = { failingSettingKeys: [] };
+const REDESIGNED_POST = buildPost('post').replaceAll('article', 'div');
+
+function createCodes(count: number) {
+    return Array.from({ length: count }, (_code, index) => `post${index}`);
+}
+
+async function deliverPosts(site: Site, codes: string[]) {
+    await parseInPage(site, createFeedResponse(codes.map(code => createPostNode(code))));
+}
+
+async function renderPosts(site: Site, codes: string[]) {
+    await appendHtml(site.page, 'main', codes.map(code => buildPost(code)).join(''));
+}
+
+test.describe('responses', () => {
+    const UNKNOWN_CONNECTIONS = {
+        'no edges': { items: [{ ad: {} }] },
+        'no known item': { edges: [{ node: { unit: {} } }] },
+    };
+
+    test.beforeEach(({ photoSite }) => openMain(photoSite, '/', buildPost('first')));
+
+    for (const [name, connection] of Object.entries(UNKNOWN_CONNECTIONS)) {
+        test(`a feed page with ${name} passes unchanged and is reported`, async ({ photoSite }) => {
+            const response = { data: { [FEED_KEY]: connection } };
+
+            expect(await parseInPage(photoSite, response)).toEqual(response);
+            await photoSite.expectState(FEED_FAILURE);
+        });
+    }
+
+    test('the report clears with the next known page', async ({ photoSite }) => {
+        await parseInPage(photoSite, { data: { [FEED_KEY]: {} } });
+        await photoSite.expectState(FEED_FAILURE);
+
+        await deliverPosts(photoSite, ['friend']);
+
+        await photoSite.expectState(HEALTHY);
+    });
+
+    test('story ads in an unknown schema are reported for their switch', async ({ photoSite }) => {
+        await parseInPage(photoSite, { data: { xdt_injected_story_units: { ads: [{}] } } });
+
+        await photoSite.expectState({ failingSettingKeys: ['hideAds'] });
+    });
+
+    test('a failed request and an empty page are not reported', async ({ photoSite }) => {
+        await parseInPage(photoSite, [createFeedResponse([]), { data: { [FEED_KEY]: null } }]);
+
+        await photoSite.expectState(HEALTHY);
+    });
+
+    test('posts that keep rendering with no intercepted response are reported until one arrives', async ({
+        photoSite,
+    }) => {
+        await renderPosts(photoSite, createCodes(20));
+        await photoSite.expectState(FEED_FAILURE);
+
+        await deliverPosts(photoSite, ['friend']);
+
+        await photoSite.expectState(HEALTHY);
+    });
+
+    for (const postCount of [20, 150]) {
+        test(`${postCount} delivered posts without an ad are not reported`, async ({ photoSite }) => {
+            await deliverPosts(photoSite, createCodes(postCount));
+
+            await renderPosts(photoSite, createCodes(postCount));
+
+            await photoSite.expectState(HEALTHY);
+        });
+    }
+});
+
+test.describe('required elements', () => {
+    const HEALTHY_PAGES = [
+        { name: 'a feed', path: '/', body: `<main>${buildPost('post')}</main>` },
+        { name: 'an app shell that has not rendered', path: '/', body: '<div></div>' },
+        {
+            name: 'a feed that is still loading',
+            path: '/',
+            body: `<main><div role="progressbar"></div></main>${TAB_BAR}`,
+        },
+        { name: 'the logged-out landing page', path: '/', body: '<a href="/accounts/login/">Log in</a>' },
+        { name: 'a login page', path: '/accounts/login/', body: '<a href="/legal/">Terms</a>' },
+        { name: 'a consent page', path: '/consent/?flow=1', body: '<a href="/legal/">Terms</a>' },
+    ];
+
+    test.beforeEach(({ page }) => page.clock.install());
+
+    for (const { name, path, body } of HEALTHY_PAGES) {
+        test(`${name} is not reported`, async ({ photoSite, page }) => {
+            await photoSite.serve('*', buildDocument(body));
+            await photoSite.open(path);
+
+            await page.clock.runFor(60_000);
+
+            await photoSite.expectState(HEALTHY);
+        });
+    }
+
+    test('a search page without a field is reported for its switch', async ({ photoSite, page }) => {
+        await openMain(photoSite, '/explore/search/', '');
+
+        await page.clock.runFor(10_000);
+
+        await photoSite.expectState({ failingSettingKeys: ['hideExplore'] });
+    });
+
+    test.describe('the report of a feed whose posts are no longer articles', () => {
+        test.beforeEach(async ({ photoSite, page }) => {
+            await openMain(photoSite, '/', `${REDESIGNED_POST}<div role="progressbar"></div>`);
+            await page.clock.runFor(10_000);
+            await photoSite.expectState({ failingSettingKeys: [null] });
+        });
+
+        test('clears when a post appears', async ({ photoSite, page }) => {
+            await renderPosts(photoSite, ['friend']);
+            await page.clock.runFor(10_000);
+
+            await photoSite.expectState(HEALTHY);
+        });
+
+        test('clears on another route', async ({ photoSite }) => {
+            await photoSite.pushState('/direct/inbox/');
+
+            await photoSite.expectState(HEALTHY);
+        });
+    });
+});

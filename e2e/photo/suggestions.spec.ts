@@ -1,0 +1,84 @@
+import { expect, test } from '../support/site';
+import { appendHtml, buildPost, getVisiblePostIds, openMain, STORIES_TRAY } from './fixtures/markup';
+
+const DIVIDERS = {
+    image: '<div id="divider"><img src="/illo-confirm-refresh-light.png"><span>完了</span><a href="/">…</a></div>',
+    label: '<div id="divider"><span>You’re all caught up</span><h3>Suggested Posts</h3></div>',
+    structure: '<div id="divider"><img alt=""><span>Olet ajan tasalla</span><h3>Ehdotukset</h3></div>',
+};
+const ACCOUNTS = '<ul id="accounts"><li><img alt=""><a href="/noor/">noor</a><button>Follow</button></li></ul>';
+const LINKED_BLOCK = `<div><div><span>Ehdotuksia</span><a href="/explore/people/">Kaikki</a></div>${ACCOUNTS}</div>`;
+const TITLED_BLOCK = `<div><h4>Suggested for you</h4>${ACCOUNTS}</div>`;
+const FRIEND_POST = buildPost('friend');
+
+for (const [signal, divider] of Object.entries(DIVIDERS)) {
+    test(`hides unlabelled posts after a divider known by its ${signal}`, async ({ photoSite, page }) => {
+        await openMain(photoSite, '/', FRIEND_POST + divider + buildPost('later'));
+
+        expect(await getVisiblePostIds(page)).toEqual(['friend']);
+    });
+}
+
+test('keeps "You’re all caught up" without its suggestions heading', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label);
+
+    await expect(page.locator('#divider')).toHaveText('You’re all caught up', { useInnerText: true });
+});
+
+test('hides later posts after the divider has been unmounted', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label + buildPost('later'));
+
+    await page.locator('#divider').evaluate(divider => divider.remove());
+    await appendHtml(page, 'main', buildPost('last'));
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
+test('shows the posts of a feed that is refreshed after its divider', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label + buildPost('later'));
+
+    await page.locator('main').evaluate((main, html) => (main.innerHTML = html), buildPost('fresh'));
+
+    expect(await getVisiblePostIds(page)).toEqual(['fresh']);
+});
+
+test('keeps the posts after the divider while suggestions are allowed', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label + buildPost('later'), {
+        switches: { hideSuggested: false },
+    });
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend', 'later']);
+});
+
+const ACCOUNT_BLOCKS = [
+    { name: 'between posts, by their link', path: '/', content: FRIEND_POST + LINKED_BLOCK, kept: '#friend' },
+    { name: 'between posts, by their title', path: '/', content: FRIEND_POST + TITLED_BLOCK, kept: '#friend' },
+    { name: 'below the stories tray', path: '/', content: `<div>${STORIES_TRAY}${LINKED_BLOCK}</div>`, kept: '#tray' },
+    {
+        name: 'on a profile',
+        path: '/maya/',
+        content: `<div><header>maya</header>${TITLED_BLOCK}</div>`,
+        kept: 'header',
+    },
+    {
+        name: 'below notifications',
+        path: '/notifications/',
+        content: `<div><p><img alt="">noor liked your photo</p>${TITLED_BLOCK}</div>`,
+        kept: 'p',
+    },
+];
+
+for (const { name, path, content, kept } of ACCOUNT_BLOCKS) {
+    test(`hides only the suggested accounts ${name}`, async ({ photoSite, page }) => {
+        await openMain(photoSite, path, content);
+
+        await expect(page.locator('#accounts')).toBeHidden();
+        await expect(page.locator(kept)).toBeVisible();
+    });
+}
+
+test('keeps a follower dialog that has a suggestions title', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/maya/', `<div role="dialog">${TITLED_BLOCK}</div>`);
+
+    await expect(page.locator('#accounts')).toBeVisible();
+});
