@@ -10,6 +10,7 @@ module.exports = {
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: ['./jest.setup.js'],
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
     // With a cold cache, the first test of a file also transforms React Native's lazily required modules.
     testTimeout: 120_000,
     transformIgnorePatterns: [

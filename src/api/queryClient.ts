@@ -4,6 +4,8 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 import type { Dependencies } from '../context/DependenciesContext';
 import { ApiError } from './client';
 
+export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
 /** The prefix of the queries that are stored for offline use. */
 export const API_KEY = ['api'];
 
@@ -39,9 +41,7 @@ export function createQueryClient(onUnauthorized: () => void): QueryClient {
     return queryClient;
 }
 
-export function createPersistOptions(
-    storage: Dependencies['storage'],
-): PersistQueryClientProviderProps['persistOptions'] {
+export function createPersistOptions(storage: Dependencies['storage']): PersistOptions {
     return {
         persister: createAsyncStoragePersister({ storage, key: API_CACHE_STORAGE_KEY }),
         maxAge: Infinity,

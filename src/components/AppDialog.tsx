@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { SPACING } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { Panel } from './Panel';
 import { Typography } from './Typography';
@@ -42,7 +42,7 @@ export function AppDialog({ isVisible, title, description, onCancel, children }:
 }
 
 const styles = StyleSheet.create({
-    container: { flexShrink: 1, margin: SPACING.xl, elevation: 0 },
+    container: { flexShrink: 1, margin: SPACING.xl, borderRadius: RADIUS.lg },
     panel: { flexShrink: 1, padding: 0 },
     content: { gap: SPACING.md, padding: 20 },
 });

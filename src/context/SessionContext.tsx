@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { PersistQueryClientProvider, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { Image } from 'expo-image';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createApiClient, type ApiClient } from '../api/client';
-import { createPersistOptions, createQueryClient, MEMBER_KEY } from '../api/queryClient';
+import { createPersistOptions, createQueryClient, MEMBER_KEY, type PersistOptions } from '../api/queryClient';
 import { useAppStateEffect } from '../hooks/useAppStateEffect';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useDependencies } from './DependenciesContext';
@@ -30,7 +30,7 @@ export function useSession(): Session {
 }
 
 /** Covers every way to lose a session, including a token that cannot be decrypted at start. */
-function MemberCacheCleanup(): null {
+function MemberCacheCleanup({ persistOptions }: { persistOptions: PersistOptions }): null {
     const { isSignedIn } = useSession();
     const queryClient = useQueryClient();
     const isRestoring = useIsRestoring();
@@ -38,8 +38,10 @@ function MemberCacheCleanup(): null {
     useEffect(() => {
         if (!isSignedIn && !isRestoring) {
             queryClient.removeQueries({ queryKey: MEMBER_KEY });
+            // At start, this effect runs before the provider watches the cache for changes.
+            void persistQueryClientSave({ ...persistOptions, queryClient });
         }
-    }, [isSignedIn, isRestoring, queryClient]);
+    }, [isSignedIn, isRestoring, queryClient, persistOptions]);
 
     return null;
 }
@@ -88,7 +90,7 @@ export function SessionProvider({ children }: SessionProviderProps): ReactElemen
     return (
         <SessionContext value={{ isSignedIn: token !== null, api, authHeaders, startSession, endSession }}>
             <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-                <MemberCacheCleanup />
+                <MemberCacheCleanup persistOptions={persistOptions} />
                 {children}
             </PersistQueryClientProvider>
         </SessionContext>

@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { createPalette } from '../../src/theme/palette';
+import { pressControl, startAppAtSetting } from '../support/app';
+
+test('the theme overrides the system colour scheme', async () => {
+    await startAppAtSetting('Appearance');
+    await pressControl('Dark', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({
+        color: createPalette('dark', 'blue').text,
+    });
+});
+
+test('the accent is copied to the block overlay', async () => {
+    const { device } = await startAppAtSetting('Appearance');
+    const setOverlayTheme = jest.spyOn(device.dependencies.blocking, 'setOverlayTheme');
+    await pressControl('Teal', 'radio');
+
+    expect(setOverlayTheme).toHaveBeenLastCalledWith({
+        themeMode: 'system',
+        light: createPalette('light', 'teal'),
+        dark: createPalette('dark', 'teal'),
+    });
+});

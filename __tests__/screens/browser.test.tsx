@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+import { buildCommandScript } from '../../src/filters/pageCommands';
+import { pressControl, pressSystemBack, setAppState, startApp, triggerDeviceEvent } from '../support/app';
+import {
+    emitWebViewEvent,
+    getWebView,
+    postPageMessage,
+    reportNavigation,
+    reportPageState,
+} from '../support/FakeWebView';
+
+const PROFILE_URL = 'https://www.instagram.com/ana/';
+
+let phone;
+
+beforeEach(async () => {
+    phone = await startApp();
+});
+
+describe('mounting', () => {
+    test('the Video tab has no WebView before its first visit', () => {
+        expect(getWebView('video')).toBeUndefined();
+    });
+
+    test('a WebView stays mounted across a tab switch', async () => {
+        const { reload } = getWebView('photo');
+
+        await pressControl('Video', 'tab');
+        await pressControl('Photo', 'tab');
+
+        expect(getWebView('photo').reload).toBe(reload);
+    });
+
+    test('returning to the app does not reload the page', async () => {
+        await setAppState('background');
+        await setAppState('active');
+
+        expect(getWebView('photo').reload).not.toHaveBeenCalled();
+    });
+});
+
+describe('blocked content', () => {
+    test('acceptance check 4: a blocked link shows the notice', async () => {
+        await reportPageState('photo', { blockedBy: 'hideShortVideo' });
+
+        expect(screen.getByText('Hidden by your filters')).toBeOnTheScreen();
+    });
+
+    test('the notice offers a way back', async () => {
+        await reportPageState('photo', { blockedBy: 'hideShortVideo' });
+        await pressControl('Go back');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenLastCalledWith(
+            buildCommandScript('leaveBlockedContent'),
+        );
+    });
+
+    test('a message from another origin is ignored', async () => {
+        await reportPageState('photo', { blockedBy: 'hideShortVideo' }, 'https://www.instagram.com.example.com');
+
+        expect(screen.queryByText('Hidden by your filters')).toBeNull();
+    });
+
+    test('a message with an invalid schema is ignored', async () => {
+        await postPageMessage('photo', { type: 'state', state: { blockedBy: 'hideShortVideo' } });
+
+        expect(screen.queryByText('Hidden by your filters')).toBeNull();
+    });
+});
+
+describe('system Back', () => {
+    test('goes through page history', async () => {
+        await reportNavigation('photo', PROFILE_URL, true);
+        await pressSystemBack();
+
+        expect(getWebView('photo').goBack).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+        ['exitFullscreen', { isFullscreen: true }],
+        ['closeViewer', { isViewerOpen: true }],
+        ['leaveBlockedContent', { blockedBy: 'hideShortVideo' }],
+    ])('sends %s instead of going through history', async (command, pageState) => {
+        await reportNavigation('photo', PROFILE_URL, true);
+        await reportPageState('photo', pageState);
+        await pressSystemBack();
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenLastCalledWith(buildCommandScript(command));
+        expect(getWebView('photo').goBack).not.toHaveBeenCalled();
+    });
+
+    test('does not move the page of an unfocused tab', async () => {
+        await reportNavigation('photo', PROFILE_URL, true);
+        await pressControl('Settings', 'tab');
+        await pressSystemBack();
+
+        expect(getWebView('photo').goBack).not.toHaveBeenCalled();
+    });
+});
+
+describe('media', () => {
+    test('pauses when the tab is left', async () => {
+        await pressControl('Settings', 'tab');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('pauseMedia'));
+    });
+
+    test('pauses when the app is left', async () => {
+        await setAppState('background');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('pauseMedia'));
+    });
+});
+
+describe('connection failures', () => {
+    test('"No connection" stays after the load-end event that follows an error', async () => {
+        await emitWebViewEvent('photo', 'onError');
+        await emitWebViewEvent('photo', 'onLoadEnd', { url: PROFILE_URL });
+
+        expect(screen.getByText('No connection')).toBeOnTheScreen();
+    });
+
+    test('Retry reloads the page', async () => {
+        await emitWebViewEvent('photo', 'onError');
+        await pressControl('Retry');
+
+        expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
+        expect(screen.queryByText('No connection')).toBeNull();
+    });
+
+    test('a loaded page stays readable below "No connection" when the phone goes offline', async () => {
+        await reportPageState('photo');
+        await triggerDeviceEvent(() => phone.device.setConnected(false));
+
+        expect(screen.getByText('No connection')).toBeOnTheScreen();
+        expect(screen.getByTestId('photo-webview')).toBeOnTheScreen();
+    });
+});
+
+describe('a dead renderer', () => {
+    test('remounts at the last allowed URL', async () => {
+        await reportNavigation('photo', PROFILE_URL);
+        await reportNavigation('photo', 'https://example.com/');
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
+
+        expect(getWebView('photo').source).toEqual({ uri: PROFILE_URL });
+    });
+
+    test('waits for Retry when it dies twice in a row', async () => {
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
+        expect(getWebView('photo')).toBeUndefined();
+
+        await pressControl('Retry');
+
+        expect(getWebView('photo')).toBeDefined();
+    });
+
+    test('remounts again when it dies an hour later', async () => {
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
+        jest.setSystemTime(Date.now() + 3_600_000);
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
+
+        expect(getWebView('photo')).toBeDefined();
+    });
+});

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import {
+    advanceTime,
+    closeApp,
+    INSTAGRAM,
+    launchApp,
+    openSetting,
+    pressControl,
+    pressSystemBack,
+    startApp,
+    triggerDeviceEvent,
+} from '../support/app';
+import { getWebView } from '../support/FakeWebView';
+
+const PHOTO_REQUEST = { ...INSTAGRAM, service: 'photo', canPause: true };
+const VIDEO_REQUEST = { packageName: 'com.google.android.youtube', label: 'YouTube', service: 'video', canPause: true };
+const OFFER_TEXT = 'Use Instagram for 5 minutes';
+
+let phone;
+
+function requestHandoff(request) {
+    return triggerDeviceEvent(() => phone.device.requestHandoff(request));
+}
+
+beforeEach(async () => {
+    phone = await startApp();
+});
+
+test('acceptance check 9: a handoff opens the Photo tab from another screen', async () => {
+    await openSetting('About');
+    await requestHandoff(PHOTO_REQUEST);
+
+    expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
+});
+
+test('a cold start mounts only the requested tab', async () => {
+    await closeApp();
+    phone.device.requestHandoff(VIDEO_REQUEST);
+    await launchApp(phone);
+
+    expect(screen.getByRole('tab', { name: 'Video' })).toBeSelected();
+    expect(getWebView('photo')).toBeUndefined();
+});
+
+test('a handoff leaves the open page untouched', async () => {
+    await requestHandoff(PHOTO_REQUEST);
+
+    expect(getWebView('photo').reload).not.toHaveBeenCalled();
+    expect(getWebView('photo').injectJavaScript).not.toHaveBeenCalled();
+});
+
+test('the offer pauses the handoff of that app', async () => {
+    await requestHandoff(PHOTO_REQUEST);
+    await pressControl(OFFER_TEXT);
+
+    expect(phone.device.onSystemCall).toHaveBeenCalledWith(`pauseHandoff ${INSTAGRAM.packageName}`);
+});
+
+test('the offer expires', async () => {
+    await requestHandoff(PHOTO_REQUEST);
+    await advanceTime(16_000);
+
+    expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+});
+
+test('a request from the block overlay has no offer', async () => {
+    await requestHandoff({ ...PHOTO_REQUEST, canPause: false });
+
+    expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+});
+
+test('after a handoff, Back at the root opens the launcher', async () => {
+    await requestHandoff(PHOTO_REQUEST);
+    await pressSystemBack();
+
+    expect(phone.device.onSystemCall).toHaveBeenCalledWith('openLauncher');
+});
+
+test('after a handoff, Back still closes a screen above the root', async () => {
+    await requestHandoff(PHOTO_REQUEST);
+    await pressControl('Open filters');
+    await pressSystemBack();
+
+    expect(screen.queryByText('Instagram filters')).toBeNull();
+    expect(phone.device.onSystemCall).not.toHaveBeenCalled();
+});

@@ -1,0 +1,45 @@
+import { act, screen } from '@testing-library/react-native';
+import { useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
+import { SERVICE_ORIGINS } from '../../src/filters/origins';
+
+/** Exposes its props and its ref methods on a host view, where `getWebView` finds them. */
+export function FakeWebView({ ref, ...props }) {
+    const [handle] = useState(() => ({ goBack: jest.fn(), reload: jest.fn(), injectJavaScript: jest.fn() }));
+    useImperativeHandle(ref, () => handle);
+    return <View {...props} {...handle} />;
+}
+
+export function getWebView(service) {
+    return screen.queryByTestId(`${service}-webview`, { includeHiddenElements: true })?.props;
+}
+
+export function emitWebViewEvent(service, callbackName, nativeEvent = {}) {
+    return act(async () => getWebView(service)[callbackName]({ nativeEvent }));
+}
+
+export function reportNavigation(service, url, canGoBack = false) {
+    return act(async () => getWebView(service).onNavigationStateChange({ url, canGoBack }));
+}
+
+/** Resolves to whether the WebView may load `url`. */
+export function requestLoad(service, url) {
+    return act(async () => getWebView(service).onShouldStartLoadWithRequest({ url }));
+}
+
+export function postPageMessage(service, message, senderUrl = SERVICE_ORIGINS[service]) {
+    return emitWebViewEvent(service, 'onMessage', { url: senderUrl, data: JSON.stringify(message) });
+}
+
+export function reportPageState(service, overrides = {}, senderUrl = SERVICE_ORIGINS[service]) {
+    const state = {
+        url: `${SERVICE_ORIGINS[service]}/`,
+        blockedBy: null,
+        isChatOpen: false,
+        isViewerOpen: false,
+        isFullscreen: false,
+        failingSettingKeys: [],
+        ...overrides,
+    };
+    return postPageMessage(service, { type: 'state', state }, senderUrl);
+}
