@@ -1,5 +1,6 @@
 import type { FrameCommand } from '../protocol';
-import { interceptNavigation, isolateHistory } from './navigation';
+import { isolateHistory } from './history';
+import { interceptNavigation } from './navigation';
 import { getFrameState, postToParent, updateFrameState } from './parent';
 import { isolateSessionStorage } from './sessionStorage';
 import { emulateTouch } from './touchEmulation';
