@@ -3,7 +3,8 @@ import { createElementObserver } from '../shared/elementObserver';
 import { setMark } from '../shared/marks';
 import { hideNotice, showNotice } from '../shared/notice';
 import { addRouteListener } from '../shared/routeEvents';
-import { getElementSelector, type VideoConfig } from './config';
+import { prepareSelector } from '../shared/selectors';
+import type { VideoConfig } from './config';
 import { addFeedListener, scheduleFeedEvent } from './feedEvents';
 import { addResponseListener } from './responses';
 
@@ -14,9 +15,12 @@ const MAX_CONSECUTIVE_EMPTY_PAGES = 3;
 const PLAYER_ROUTES = ['watch', 'short'];
 
 interface FeedState {
+    /** Tells a feed that pruning emptied from one that is still loading. */
     hasEmptiedList: boolean;
+    /** Consecutive pages in which every item was filtered. */
     emptyPageCount: number;
-    hiddenContentCount: number;
+    /** The feed's content elements at the last check, visible or not. */
+    contentCount: number;
     isEmpty: boolean;
     isPaused: boolean;
 }
@@ -24,13 +28,28 @@ interface FeedState {
 const INITIAL_STATE: FeedState = {
     hasEmptiedList: false,
     emptyPageCount: 0,
-    hiddenContentCount: 0,
+    contentCount: 0,
     isEmpty: false,
     isPaused: false,
 };
 
 function isVisible(element: Element): boolean {
     return element.checkVisibility();
+}
+
+/** Counts pages that reach the DOM unpruned, as after a late injection, where only CSS hides their items. */
+function countUnprunedPage(state: FeedState, isEmpty: boolean, contentCount: number): void {
+    if (isEmpty && contentCount > state.contentCount) {
+        state.emptyPageCount++;
+    } else if (state.isEmpty && !isEmpty) {
+        state.emptyPageCount = 0;
+    }
+    state.contentCount = contentCount;
+}
+
+function resumePagination(state: FeedState): void {
+    state.emptyPageCount = 0;
+    scheduleFeedEvent();
 }
 
 /** Returns a function that stops or resumes pagination. A hidden continuation never comes into view. */
@@ -48,40 +67,20 @@ function createPaginationToggle(selector: string): (isPaused: boolean) => void {
 }
 
 /** Explains a feed that the filters leave empty, and stops it from loading filtered pages without end. */
-export function startEmptyFeedHandling(config: VideoConfig): void {
-    const { switches, text } = config;
-    const feedSelector = getElementSelector(config, 'feed');
-    const contentSelector = getElementSelector(config, 'feedContent');
-    const setPaginationPaused = createPaginationToggle(getElementSelector(config, 'continuation'));
+export function startEmptyFeedHandling({ rules, switches, text }: VideoConfig): void {
+    const feedSelector = prepareSelector(rules.elements.feed);
+    const contentSelector = prepareSelector(rules.elements.feedContent);
+    const setPaginationPaused = createPaginationToggle(prepareSelector(rules.elements.continuation));
     let pagePath = '';
     /** Null on a page that shows no feed. */
     let feedState: FeedState | null = null;
 
-    function resumePagination(state: FeedState): void {
-        state.emptyPageCount = 0;
-        scheduleFeedEvent();
-    }
-
-    /** Covers pages that reach the DOM unpruned, as after a late injection, where only CSS hides their items. */
-    function checkIsEmpty(feed: Element, state: FeedState): boolean {
-        const content = [...feed.querySelectorAll(contentSelector)];
-        if (content.some(isVisible)) {
-            if (state.isEmpty) {
-                state.emptyPageCount = 0;
-            }
-            return false;
-        }
-        if (content.length > state.hiddenContentCount) {
-            state.emptyPageCount++;
-        }
-        state.hiddenContentCount = content.length;
-        return content.length > 0 || state.hasEmptiedList;
-    }
-
     function updateFeed(state: FeedState): void {
         // Earlier pages stay in the DOM, hidden.
         const feed = [...document.querySelectorAll(feedSelector)].find(isVisible);
-        const isEmpty = feed !== undefined && checkIsEmpty(feed, state);
+        const content = feed ? [...feed.querySelectorAll(contentSelector)] : [];
+        const isEmpty = content.length > 0 ? !content.some(isVisible) : feed !== undefined && state.hasEmptiedList;
+        countUnprunedPage(state, isEmpty, content.length);
         const isPaused = state.emptyPageCount >= MAX_CONSECUTIVE_EMPTY_PAGES;
         if (isEmpty === state.isEmpty && isPaused === state.isPaused) {
             return;

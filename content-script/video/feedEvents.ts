@@ -1,11 +1,14 @@
 import { isolateCallback } from '../shared/health';
-import { getElementSelector, type VideoConfig } from './config';
+import { prepareSelector } from '../shared/selectors';
+import type { VideoConfig } from './config';
 import { observeUntilScroll } from './observeUntilScroll';
+
+const SCROLL_THROTTLE_MS = 1000;
 
 const listeners: (() => void)[] = [];
 let frameId: number | null = null;
 
-/** Calls `listener` before the next frame when a feed may have changed: it has rendered, or a scroll has ended. */
+/** Calls `listener` before the next frame when a feed may have changed: it has rendered, or the user has scrolled. */
 export function addFeedListener(listener: () => void): void {
     listeners.push(isolateCallback(listener));
 }
@@ -18,7 +21,15 @@ export function scheduleFeedEvent(): void {
     });
 }
 
-export function startFeedEvents(config: VideoConfig): void {
-    observeUntilScroll({ selector: getElementSelector(config, 'feed'), onElement: scheduleFeedEvent });
-    document.addEventListener('scrollend', scheduleFeedEvent);
+function scheduleAfterNextScroll(): void {
+    function handleTimeout(): void {
+        scheduleFeedEvent();
+        scheduleAfterNextScroll();
+    }
+    document.addEventListener('scroll', () => setTimeout(handleTimeout, SCROLL_THROTTLE_MS), { once: true });
+}
+
+export function startFeedEvents({ rules }: VideoConfig): void {
+    observeUntilScroll({ selector: prepareSelector(rules.elements.feed), onElement: scheduleFeedEvent });
+    scheduleAfterNextScroll();
 }

@@ -1,4 +1,4 @@
-import { decideVideoRoute } from '../../src/filters/videoGuard';
+import { decideVideoRoute } from '../../src/filters/videoRoutes';
 import { runContentScript } from '../shared/runContentScript';
 import type { VideoConfig } from './config';
 import { startEmptyFeedHandling } from './emptyFeed';

@@ -1,12 +1,13 @@
 import { getJsonValue, type JsonObject } from '../../src/filters/jsonPaths';
-import { getMessageVideoId } from '../../src/filters/videoGuard';
+import { getMessageVideoId } from '../../src/filters/videoRoutes';
 import { postPageMessage, updatePageState } from '../shared/bridge';
 import { createElementObserver } from '../shared/elementObserver';
 import { setMark } from '../shared/marks';
 import { setPageHidden } from '../shared/pageBlock';
 import { addRouteListener } from '../shared/routeEvents';
+import { prepareSelector } from '../shared/selectors';
 import { createSwipeCapture } from '../shared/swipe';
-import { getElementSelector, type VideoConfig } from './config';
+import type { VideoConfig } from './config';
 import { addResponseListener } from './responses';
 
 const UNMUTE_BUTTON = 'button.ytp-unmute';
@@ -62,7 +63,7 @@ export function startMessageVideo(config: VideoConfig): void {
         onSwipe: returnToChat,
     });
     const setHidingNextShorts = createElementObserver({
-        selector: getElementSelector(config, 'nextShort'),
+        selector: prepareSelector(config.rules.elements.nextShort),
         onElement: element => setMark(element, 'hidden', 'next-short'),
     });
     addRouteListener(({ route }) => {

@@ -7,8 +7,21 @@ import { addRouteListener } from '../shared/routeEvents';
  */
 export function observeUntilScroll(options: ElementObserverOptions): void {
     const setObserving = createElementObserver(options);
-    addRouteListener(() => setObserving(true));
-    window.addEventListener('click', () => setObserving(true), true);
-    window.addEventListener('pause', () => setObserving(true), true);
-    document.addEventListener('scrollend', () => setObserving(scrollY === 0));
+
+    function handleScroll(): void {
+        // A navigation scrolls to the top before the next page renders.
+        if (scrollY > 0) {
+            setObserving(false);
+            document.removeEventListener('scroll', handleScroll);
+        }
+    }
+
+    function startObserving(): void {
+        setObserving(true);
+        document.addEventListener('scroll', handleScroll);
+    }
+
+    addRouteListener(startObserving);
+    window.addEventListener('click', startObserving, true);
+    window.addEventListener('pause', startObserving, true);
 }

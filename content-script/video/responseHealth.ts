@@ -1,5 +1,6 @@
 import { setFailing } from '../shared/health';
-import { getElementSelector, type VideoConfig } from './config';
+import { prepareSelector } from '../shared/selectors';
+import type { VideoConfig } from './config';
 import { addFeedListener } from './feedEvents';
 import { addResponseListener } from './responses';
 
@@ -10,8 +11,8 @@ const INTERCEPTION_FAILURE = { id: 'response-interception', settingKey: null };
 const MAX_UNEXPLAINED_CARDS = 20;
 
 /** Reports a response of an unknown schema, and a feed that keeps growing beyond what the responses have held. */
-export function startResponseHealth(config: VideoConfig): void {
-    const cardSelector = getElementSelector(config, 'card');
+export function startResponseHealth({ rules }: VideoConfig): void {
+    const cardSelector = prepareSelector(rules.elements.card);
     let interceptedItemCount = 0;
     let hasNewResponse = false;
     let pageHeight = 0;

@@ -6,6 +6,7 @@ import type { ItemRule, ResponseRules } from '../../src/filters/videoRuleSchema'
 export interface PruneResult {
     /** The items left in all lists, which is an upper bound on the cards that the response can render. */
     keptItemCount: number;
+    /** Whether any list lost all its items, or all but its continuation. */
     hasEmptiedList: boolean;
     /** Whether a paginated list was left with only its continuation. Undefined if the response has no such list. */
     isPageEmptied?: boolean;

@@ -1,14 +1,15 @@
 import { isFilterActive } from '../../src/filters/settings';
 import { blockPage } from '../shared/pageBlock';
 import { addRouteListener } from '../shared/routeEvents';
-import { getElementSelector, type VideoConfig } from './config';
+import { prepareSelector } from '../shared/selectors';
+import type { VideoConfig } from './config';
 
 /** Blocks the Shorts player by its markup when it plays at a URL that no route names. */
-export function startShortsPlayerGuard(config: VideoConfig): void {
-    if (!isFilterActive(config.switches, 'hideShortVideo')) {
+export function startShortsPlayerGuard({ rules, switches }: VideoConfig): void {
+    if (!isFilterActive(switches, 'hideShortVideo')) {
         return;
     }
-    const playerSelector = getElementSelector(config, 'shortsPlayer');
+    const playerSelector = prepareSelector(rules.elements.shortsPlayer);
     let isUnknownRoute = false;
 
     function blockShortsPlayer({ target }: Event): void {

@@ -150,4 +150,11 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
             ),
         ],
     ],
+    messagesOnly: [
+        [
+            'the Home tab',
+            SUBSCRIPTIONS_PATH,
+            buildPivotItem('filtered', 'pivot-w2w') + buildPivotItem('kept', 'pivot-subs'),
+        ],
+    ],
 };

@@ -61,7 +61,7 @@ test('keeps a video whose title says "Shorts" and "Sponsored"', async ({ videoSi
 });
 
 test('keeps a post whose text links to a Short', async ({ videoSite, page }) => {
-    const post = `<ytm-rich-item-renderer><span role="text"><a href="${SHORT_PATH}">Link</a></span></ytm-rich-item-renderer>`;
+    const post = `<ytm-rich-item-renderer><a class="ytAttributedStringLink" href="${SHORT_PATH}">Link</a></ytm-rich-item-renderer>`;
     await videoSite.serve('*', buildPage(buildGrid(buildSection('post', post))));
 
     await videoSite.open('/');

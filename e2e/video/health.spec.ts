@@ -3,7 +3,7 @@ import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import type { VideoRuleFile } from '../../src/filters/videoRuleSchema';
 import { buildDocument, expect, test } from '../support/site';
 import { buildGrid, buildGridCard, buildList, buildListCard, buildPage, WATCH_PATH } from './markup';
-import { appendHtml, scrollToEnd, waitForFrames } from './pageActions';
+import { appendHtml, scrollToEnd } from './pageActions';
 import { buildNextPageResponse, buildSearchResponse, parseInPage, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
 
 const CARDS_PER_PAGE = 20;
@@ -35,17 +35,17 @@ async function renderPages(page: Page, pageCount: number) {
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
         await appendHtml(page, '.rich-grid-renderer-contents', buildGridCard('video').repeat(CARDS_PER_PAGE));
         await scrollToEnd(page);
-        await waitForFrames(page);
+        await page.clock.runFor(2000);
     }
 }
 
-test.beforeEach(async ({ videoSite }) => {
+test.beforeEach(async ({ videoSite, page }) => {
+    await page.clock.install();
     await videoSite.serve('*', HOME_PAGE);
 });
 
 for (const [name, path, html] of HEALTHY_PAGES) {
     test(`reports no failure for ${name}`, async ({ videoSite, page }) => {
-        await page.clock.install();
         await videoSite.serve('*', html);
         await videoSite.open(path);
 
@@ -57,7 +57,6 @@ for (const [name, path, html] of HEALTHY_PAGES) {
 
 for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
     test(`reports a redesign of ${path} and shows its content`, async ({ videoSite, page }) => {
-        await page.clock.install();
         await videoSite.serve('*', buildDocument(`<new-card><a href="${WATCH_PATH}">Title</a></new-card>`));
         await videoSite.open(path);
 

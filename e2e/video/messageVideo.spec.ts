@@ -128,6 +128,16 @@ test('comments scroll', async ({ videoSite, page }) => {
     await expectReturnCount(videoSite, 0);
 });
 
+test('dragging a panel that is too short to scroll stays on the Short', async ({ videoSite, page }) => {
+    await videoSite.open(SHORT_PATH, FROM_CHAT);
+    await appendHtml(page, 'ytm-app', COMMENTS_PANEL.replace('3000px', '30px'));
+
+    await swipeDown(page);
+
+    await expectPlaying(page.getByTestId('sent'));
+    await expectReturnCount(videoSite, 0);
+});
+
 test('a horizontal drag, as on the seek bar, stays on the Short', async ({ videoSite, page }) => {
     await videoSite.open(SHORT_PATH, FROM_CHAT);
 

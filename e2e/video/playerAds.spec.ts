@@ -1,3 +1,4 @@
+import { buildPhoneScript } from '../../scripts/buildPhoneScript';
 import { expect, test } from '../support/site';
 import { buildPage, buildVideo, TRUSTED_TYPES_HEADERS, WATCH_PATH } from './markup';
 
@@ -80,6 +81,15 @@ test('a late injection removes ads from the inline response', async ({ videoSite
     await videoSite.open(WATCH_PATH, { injection: 'late' });
 
     await videoSite.expectState({ failingSettingKeys: [] });
+    expect(await page.evaluate('ytInitialPlayerResponse')).toEqual(CLEAN_RESPONSE);
+});
+
+test('an injection between the declaration and the assignment removes ads too', async ({ videoSite, page }) => {
+    const scripts = INLINE_SCRIPTS.replace('</script>', () => `${buildPhoneScript('video')}</script>`);
+    await videoSite.serve('*', buildPage(scripts));
+
+    await videoSite.load(WATCH_PATH);
+
     expect(await page.evaluate('ytInitialPlayerResponse')).toEqual(CLEAN_RESPONSE);
 });
 

@@ -1,7 +1,7 @@
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
 import { DEFAULT_SWITCHES, type FilterSwitches } from '../../src/filters/settings';
-import { decideVideoRoute } from '../../src/filters/videoGuard';
+import { decideVideoRoute } from '../../src/filters/videoRoutes';
 
 const VIDEO_ID = 'aB3_dE-6gH9';
 const ALLOW = { action: 'allow' };

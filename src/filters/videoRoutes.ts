@@ -9,8 +9,10 @@ const SUBSCRIPTIONS_URL = '/feed/subscriptions';
 const SUBSCRIPTIONS_ONLY_ROUTES = ['subscriptions', 'watch'];
 
 /** Sign-in, consent, account and legal pages, and the outbound redirector, which the app unwraps. */
-const ALWAYS_ALLOWED_PATH =
-    /^\/(signin|logout|account|consent|verify|select_site|channel_switcher|create_channel|upgrade_visitor_cookie|oops|t|redirect)([/_]|$)/;
+const ALWAYS_ALLOWED_PATHS = [
+    /^\/(signin|logout|account|verify|consent)([/_]|$)/,
+    /^\/(select_site|channel_switcher|create_channel|upgrade_visitor_cookie|oops|t|redirect)(\/|$)/,
+];
 
 /** Returns the one Short that this page may play, or null when Shorts are unfiltered or the page is a tab. */
 export function getMessageVideoId({ switches, allowedVideoId }: GuardConfig): string | null {
@@ -18,7 +20,7 @@ export function getMessageVideoId({ switches, allowedVideoId }: GuardConfig): st
 }
 
 export function decideVideoRoute(url: URL, config: GuardConfig): RouteDecision {
-    if (ALWAYS_ALLOWED_PATH.test(url.pathname)) {
+    if (ALWAYS_ALLOWED_PATHS.some(pattern => pattern.test(url.pathname))) {
         return { action: 'allow' };
     }
     const { rules, switches } = config;
