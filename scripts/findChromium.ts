@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`: Playwright downloads no browser for this project. */
 export function findChromium(): string {
-    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = process.env.CHROMIUM_PATH
         ? [process.env.CHROMIUM_PATH]
         : EXECUTABLE_NAMES.flatMap(name => directories.map(directory => path.join(directory, name)));

@@ -29,6 +29,8 @@ function startElementRule(rule: ElementRule): void {
     const setObserving = createElementObserver({
         selector: `${selector},${markSelector}`,
         attributeFilter: ['href'],
+        // A rule for every route is about the site's navigation, which is never inside a post.
+        leafSelector: rule.routes ? undefined : 'article',
         onElement: element => runIsolated(rule, () => updateMark(element)),
     });
     addRouteListener(({ route }) => setObserving(selectRouteRules([rule], route.name).length > 0));

@@ -37,7 +37,3 @@ export function addCommandListener(command: PageCommand, listener: () => void): 
         }
     });
 }
-
-export function dispatchCommand(command: PageCommand): void {
-    dispatchEvent(new CustomEvent(PAGE_COMMAND_EVENT, { detail: command }));
-}

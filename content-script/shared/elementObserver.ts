@@ -1,17 +1,20 @@
 import { isolateCallback } from './health';
+import { findAll } from './selectors';
 
 export interface ElementObserverOptions {
-    /** A valid selector. It is matched on every mutation, so keep it free of `:has()`. */
+    /** A valid selector. It is matched on every mutation, so narrow any `:has()` by a tag or attribute. */
     selector: string;
     /** Attributes whose change counts as a change, such as `href` on a reused node. */
     attributeFilter?: string[];
     /** Whether an edited text node counts as a change. */
     characterData?: boolean;
+    /** An inserted element that matches this is not searched for matches, which saves a scan of each feed post. */
+    leafSelector?: string;
     /** Called before the next frame, once per batch, for each match that was inserted or whose content changed. */
     onElement: (element: Element) => void;
 }
 
-function collectChangedElements(records: MutationRecord[], selector: string): Set<Element> {
+function collectChangedElements(records: MutationRecord[], selector: string, leafSelector?: string): Set<Element> {
     const elements = new Set<Element>();
     const scannedNodes = new Set<Node>();
     for (const { target, addedNodes } of records) {
@@ -29,7 +32,9 @@ function collectChangedElements(records: MutationRecord[], selector: string): Se
                 if (node.matches(selector)) {
                     elements.add(node);
                 }
-                node.querySelectorAll(selector).forEach(element => elements.add(element));
+                if (!leafSelector || !node.matches(leafSelector)) {
+                    findAll(selector, node).forEach(element => elements.add(element));
+                }
             }
         });
     }
@@ -38,15 +43,15 @@ function collectChangedElements(records: MutationRecord[], selector: string): Se
 
 /** Returns a function that turns the observer on or off. Turning it on also reports the matches already in the page. */
 export function createElementObserver(options: ElementObserverOptions): (isEnabled: boolean) => void {
-    const { selector, attributeFilter, characterData } = options;
+    const { selector } = options;
     const handleElement = isolateCallback(options.onElement);
     const observer = new MutationObserver(records =>
-        collectChangedElements(records, selector).forEach(element => handleElement(element)),
+        collectChangedElements(records, selector, options.leafSelector).forEach(element => handleElement(element)),
     );
     return isEnabled => {
         if (isEnabled) {
-            observer.observe(document, { subtree: true, childList: true, attributeFilter, characterData });
-            document.querySelectorAll(selector).forEach(element => handleElement(element));
+            observer.observe(document, { ...options, subtree: true, childList: true });
+            findAll(selector).forEach(element => handleElement(element));
         } else {
             observer.disconnect();
         }

@@ -29,7 +29,7 @@ export function startMarks({ text }: ScriptConfig): void {
             `${MASKED},${MASKED} *{visibility:hidden!important}` +
             `:where(${MASKED}){position:relative}` +
             `${MASKED}::after{content:"${CSS.escape(text.hiddenByFilters)}";visibility:visible;position:absolute;` +
-            'inset:0;display:grid;place-items:center;font:14px system-ui;color:#767676}',
+            'inset:0;display:grid;place-items:center;padding:8px;text-align:center;font-size:14px;background:#8882}',
     );
     addRouteListener(() => setStylesEnabled(true));
     preventPlayback(isMarked);

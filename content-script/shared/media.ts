@@ -1,5 +1,7 @@
+import { findAll } from './selectors';
+
 export function findMedia(root: ParentNode = document): HTMLMediaElement[] {
-    return root instanceof HTMLMediaElement ? [root] : [...root.querySelectorAll<HTMLMediaElement>('video,audio')];
+    return root instanceof HTMLMediaElement ? [root] : findAll<HTMLMediaElement>('video,audio', root);
 }
 
 export function pauseMedia(root?: ParentNode): void {

@@ -53,10 +53,10 @@ export function startNavigationGuard({ rules }: ScriptConfig, policy: Navigation
         setPageHidden(decision.action !== 'allow');
         dispatchRouteEvent({ url, route: matchRoute(rules.routes, url), decision });
 
-        // The site's router is still on the stack, and its next History API call would cancel our navigation.
         if (decision.action === 'block') {
             blockPage(decision.settingKey);
         } else if (decision.action === 'redirect') {
+            // The site's router is still on the stack, and its next History API call could cancel our navigation.
             const redirectUrl = decision.url;
             queueMicrotask(() => location.replace(redirectUrl));
         } else if (decision.action === 'returnToChat') {

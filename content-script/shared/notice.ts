@@ -12,7 +12,7 @@ export interface Notice {
 
 const BOX_STYLE =
     'padding:14px;border:1px solid #8886;border-radius:14px;text-align:center;' +
-    'color-scheme:light dark;background:Canvas;color:CanvasText;font:15px/1.4 system-ui;';
+    'color-scheme:light dark;background:Canvas;color:CanvasText;font:inherit;font-size:15px;';
 
 let visibleCard: HTMLElement | undefined;
 

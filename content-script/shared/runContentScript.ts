@@ -1,6 +1,6 @@
 import type { CommonRules } from '../../src/filters/ruleFields';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
-import { addCommandListener, dispatchCommand, postPageState, updatePageState } from './bridge';
+import { addCommandListener, postPageState, updatePageState } from './bridge';
 import { isolateCallback } from './health';
 import { startMarks } from './marks';
 import { pauseMedia, preventPlayback } from './media';
@@ -8,8 +8,6 @@ import { type NavigationPolicy, startNavigationGuard } from './navigationGuard';
 import { isPageHidden } from './pageBlock';
 import { startRequiredElements } from './requiredElements';
 import { startStyleRules } from './stylesheet';
-
-const STARTED_FLAG = Symbol.for('plainfeed.started');
 
 function startPageControls(): void {
     addCommandListener('reportState', postPageState);
@@ -35,11 +33,11 @@ export function runContentScript<Rules extends CommonRules>(
     if (location.origin !== config.origin) {
         return;
     }
-    if (STARTED_FLAG in window) {
-        dispatchCommand('reportState');
+    if (window.plainfeedPostState) {
+        window.plainfeedPostState();
         return;
     }
-    Object.defineProperty(window, STARTED_FLAG, { value: true });
+    window.plainfeedPostState = postPageState;
 
     for (const startFeature of [startPageControls, startMarks, startStyleRules, startRequiredElements, ...features]) {
         isolateCallback(startFeature)(config);

@@ -46,3 +46,7 @@ export function joinSelectors(selectors: string[]): string {
 export function prepareSelector(selectors: string[]): string {
     return joinSelectors(keepValidSelectors({ id: 'site', settingKey: null }, selectors));
 }
+
+export function findAll<Match extends Element = Element>(selector: string, root: ParentNode = document): Match[] {
+    return [...root.querySelectorAll<Match>(selector)];
+}

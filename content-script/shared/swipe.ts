@@ -44,6 +44,8 @@ export function createSwipeCapture({ shouldIgnore, onSwipe }: SwipeOptions): (is
 
     function handleTouchStart(event: TouchEvent): void {
         start = isCaptured(event) ? event.touches[0] : undefined;
+        // The events of a target that the site unmounts during the gesture no longer reach the window.
+        (event.target as HTMLElement).addEventListener('touchend', handleTouchEnd, { signal: controller?.signal });
     }
 
     function handleMove(event: TouchEvent | PointerEvent): void {
@@ -72,6 +74,7 @@ export function createSwipeCapture({ shouldIgnore, onSwipe }: SwipeOptions): (is
         if (!isEnabled) {
             controller?.abort();
             controller = undefined;
+            start = undefined;
         } else if (!controller) {
             controller = new AbortController();
             const options = { capture: true, passive: false, signal: controller.signal };

@@ -87,6 +87,7 @@ test.describe('required elements', () => {
             path: '/',
             body: `<main><div role="progressbar"></div></main>${TAB_BAR}`,
         },
+        { name: 'a page whose feed has not rendered', path: '/', body: `<main><div></div></main>${TAB_BAR}` },
         { name: 'the logged-out landing page', path: '/', body: '<a href="/accounts/login/">Log in</a>' },
         { name: 'a login page', path: '/accounts/login/', body: '<a href="/legal/">Terms</a>' },
         { name: 'a consent page', path: '/consent/?flow=1', body: '<a href="/legal/">Terms</a>' },
@@ -106,7 +107,7 @@ test.describe('required elements', () => {
     }
 
     test('a search page without a field is reported for its switch', async ({ photoSite, page }) => {
-        await openMain(photoSite, '/explore/search/', '');
+        await openMain(photoSite, '/explore/search/', '<span>Search</span>');
 
         await page.clock.runFor(10_000);
 

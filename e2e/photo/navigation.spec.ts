@@ -140,6 +140,12 @@ test.describe('with messages only', () => {
         await photoSite.expectState({ blockedBy: 'messagesOnly' });
     });
 
+    test("a login page's link to Home stays", async ({ photoSite, page }) => {
+        await openMain(photoSite, '/accounts/onetap/', '<a href="/">Not now</a>', options);
+
+        await expect(page.getByRole('link', { name: 'Not now' })).toBeVisible();
+    });
+
     for (const stepPath of ['/auth_platform/codeentry/', '/accounts/loginviafacebook']) {
         test(`a login through ${stepPath} lands on the inbox`, async ({ photoSite, page }) => {
             let isLoggedIn = false;

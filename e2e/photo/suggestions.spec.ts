@@ -42,6 +42,14 @@ test('shows the posts of a feed that is refreshed after its divider', async ({ p
     expect(await getVisiblePostIds(page)).toEqual(['fresh']);
 });
 
+test('shows the posts of a refreshed list that held only the divider', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', `<div id="list">${DIVIDERS.label}</div>`);
+
+    await page.locator('#list').evaluate((list, html) => (list.innerHTML = html), FRIEND_POST);
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
 test('keeps the posts after the divider while suggestions are allowed', async ({ photoSite, page }) => {
     await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label + buildPost('later'), {
         switches: { hideSuggested: false },

@@ -69,6 +69,19 @@ test('detects an overlay whose author link mounts late', async ({ photoSite, pag
     await photoSite.expectState({ isViewerOpen: true });
 });
 
+test('plays the sent reel when its video mounts after the next one', async ({ photoSite, page }) => {
+    await openOverlayChat(
+        photoSite,
+        buildScroller(`<div id="slide" style="height: 100vh; scroll-snap-align: start"></div>${buildSlide('next')}`),
+    );
+    await page.getByRole('button', { name: 'Shared reel' }).tap();
+
+    await appendHtml(page, '#slide', buildVideo('sent'));
+
+    await expectPlaying(page.locator('#sent'));
+    await expect(page.locator('#next')).toBeHidden();
+});
+
 test.describe('while the overlay is open', () => {
     test.beforeEach(async ({ photoSite }) => {
         await openOverlayChat(photoSite, OVERLAY);
@@ -77,6 +90,18 @@ test.describe('while the overlay is open', () => {
 
     test('a swipe down returns to the chat', async ({ photoSite, page }) => {
         await swipeDown(page);
+
+        await expectChat(photoSite);
+    });
+
+    test('a swipe whose target is unmounted midway returns to the chat', async ({ photoSite, page }) => {
+        await appendHtml(
+            page,
+            '#overlay',
+            '<div ontouchstart="this.remove()" style="position: absolute; inset: 0"></div>',
+        );
+
+        await swipeUp(page);
 
         await expectChat(photoSite);
     });

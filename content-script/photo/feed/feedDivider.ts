@@ -1,4 +1,5 @@
 import { setMark } from '../../shared/marks';
+import { findAll } from '../../shared/selectors';
 import { readFirstLabel } from '../labels';
 import { findOutermostWrapper, isBefore } from '../tree';
 import { getPostCode } from './postCode';
@@ -8,9 +9,10 @@ let divider: Element | undefined;
 
 /** Remembers `block` as the "You're all caught up" divider, and hides the "Suggested Posts" heading below its title. */
 export function registerDivider(block: Element): void {
-    divider = block;
-    for (const heading of block.querySelectorAll('h3')) {
-        if (readFirstLabel(heading)?.node !== readFirstLabel(block)?.node) {
+    // In an otherwise empty feed `block` is the list itself, which outlives the divider.
+    divider = readFirstLabel(block)?.parent ?? block;
+    for (const heading of findAll('h3', block)) {
+        if (!heading.contains(divider)) {
             setMark(findOutermostWrapper(heading), 'hidden', 'divider');
         }
     }
@@ -26,9 +28,7 @@ export function isAfterDivider(post: Element, postSelector: string): boolean {
     }
     const isLater = divider.isConnected
         ? isBefore(divider, post)
-        : [...document.querySelectorAll(postSelector)].some(
-              other => !isBefore(post, other) && laterCodes.has(getPostCode(other)),
-          );
+        : findAll(postSelector).some(other => !isBefore(post, other) && laterCodes.has(getPostCode(other)));
     if (isLater && getPostCode(post)) {
         laterCodes.add(getPostCode(post));
     }

@@ -2,7 +2,7 @@ import { getJsonValue } from '../../../src/filters/jsonPaths';
 import { FEED_ROUTES } from '../../../src/filters/photoRoutes';
 import { hideNotice, showNotice } from '../../shared/notice';
 import { addRouteListener } from '../../shared/routeEvents';
-import { prepareSelector } from '../../shared/selectors';
+import { findAll, prepareSelector } from '../../shared/selectors';
 import { createStyleToggle } from '../../shared/stylesheet';
 import type { PhotoConfig } from '../config';
 import type { FeedItem } from '../responses/feedPage';
@@ -25,7 +25,7 @@ function getRemainingScroll(): number {
 /** Sends both signals that a loader can wait for: a real scroll event, and its own return into the viewport. */
 function triggerSiteLoader(loaderSelector: string): void {
     scrollBy(0, getRemainingScroll() > 1 ? 1 : -1);
-    for (const loader of document.querySelectorAll(loaderSelector)) {
+    for (const loader of findAll(loaderSelector)) {
         loader.animate({ translate: ['0 -999vh', '0 -999vh'] }, 50);
     }
 }

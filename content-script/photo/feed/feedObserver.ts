@@ -3,7 +3,7 @@ import { isFilterActive } from '../../../src/filters/settings';
 import { createElementObserver } from '../../shared/elementObserver';
 import { setMark } from '../../shared/marks';
 import { addRouteListener } from '../../shared/routeEvents';
-import { prepareSelector } from '../../shared/selectors';
+import { findAll, prepareSelector } from '../../shared/selectors';
 import type { PhotoConfig } from '../config';
 import { createLabelSet, readFirstLabel } from '../labels';
 import { climbWhile } from '../tree';
@@ -17,7 +17,7 @@ import { hideSuggestedAccounts } from './suggestedAccounts';
 const POST_ROUTES = [...FEED_ROUTES, 'story'];
 const OBSERVED_ROUTES = [...POST_ROUTES, 'profile', 'activity'];
 /** Elements whose text can identify the divider or a block of suggested accounts. */
-const TITLE_SELECTOR = 'article+div,main :is(h2,h3,h4)';
+const TITLE_SELECTOR = 'article+div,h2,h3,h4';
 /** Neither of those blocks contains one of these, or lies within one. */
 const LANDMARK_SELECTOR = 'header,nav,[role=tablist],[role=dialog],[data-pagelet=story_tray]';
 
@@ -58,7 +58,7 @@ export function startFeedObserver(config: PhotoConfig): void {
             (block.querySelector(dividerSelector) || dividerLabels.has(readFirstLabel(block)?.label))
         ) {
             registerDivider(block);
-            document.querySelectorAll(postSelector).forEach(filterPost);
+            findAll(postSelector).forEach(filterPost);
         } else if (title.matches(accountsSelector) || suggestionLabels.has(readFirstLabel(title)?.label)) {
             hideSuggestedAccounts(title, block);
         }
@@ -66,7 +66,7 @@ export function startFeedObserver(config: PhotoConfig): void {
 
     /** The site can render a post's page before it changes the URL, or keep it mounted while the feed is shown. */
     function revealOpenedPost(code: string | null): void {
-        const posts = document.querySelectorAll(postSelector);
+        const posts = findAll(postSelector);
         for (const post of posts) {
             if (posts.length === 1 || getPostCode(post) === code) {
                 setMark(post, 'masked', null);
@@ -78,6 +78,7 @@ export function startFeedObserver(config: PhotoConfig): void {
         selector: [postSelector, TITLE_SELECTOR, dividerSelector, accountsSelector].join(),
         attributeFilter: ['href'],
         characterData: true,
+        leafSelector: postSelector,
         onElement(element): void {
             const post = element.closest(postSelector);
             if (post && isFeedMounted) {

@@ -1,3 +1,5 @@
+import { findAll } from '../../shared/selectors';
+
 // This is code and not rule data, because rule data must never cause a click.
 const CLOSE_LABEL_PATTERN = /^(close|back|fermer|retour|cerrar|atrás|schließen|zurück|chiudi|fechar|voltar|×|✕)$/i;
 const CORNER_SIZE_PX = 80;
@@ -14,6 +16,6 @@ function isCornerIcon(button: Element): boolean {
 }
 
 export function findCloseControl(overlay: Element): HTMLElement | undefined {
-    const buttons = [...overlay.querySelectorAll<HTMLElement>('button,[role=button]:not(svg,:has(video))')];
+    const buttons = findAll<HTMLElement>('button,[role=button]:not(svg,:has(video))', overlay);
     return buttons.find(hasCloseLabel) ?? buttons.find(isCornerIcon);
 }

@@ -6,7 +6,7 @@ import { isolateCallback } from '../../shared/health';
 import { returnToEntry } from '../../shared/history';
 import { setPageHidden } from '../../shared/pageBlock';
 import { addRouteListener } from '../../shared/routeEvents';
-import { prepareSelector } from '../../shared/selectors';
+import { findAll, prepareSelector } from '../../shared/selectors';
 import { createSwipeCapture } from '../../shared/swipe';
 import type { PhotoConfig } from '../config';
 import { dismissOverlay } from './overlayDismissal';
@@ -18,6 +18,7 @@ import { getViewerContext, updateViewerContext } from './viewerContext';
 const VIEWER_ROUTES = ['chat', 'reel', 'post'];
 
 let sentVideo: HTMLVideoElement | null = null;
+let isChoiceFinal = false;
 let overlay: Element | undefined;
 
 export function returnToChat(): void {
@@ -42,14 +43,18 @@ function handleReelScroll(): void {
     }
 }
 
-/** The first choice holds while that video is rendered, so that a scroll cannot promote the next reel. */
+/** Once the chosen video has been on screen, the choice holds, so that a scroll cannot promote the next reel. */
 function chooseSentVideo(videos: HTMLVideoElement[]): void {
-    if (!sentVideo || !videos.includes(sentVideo)) {
+    if (!sentVideo || !isChoiceFinal || !videos.includes(sentVideo)) {
         sentVideo = videos.sort((first, second) => getVisibleHeight(second) - getVisibleHeight(first))[0] ?? null;
         if (sentVideo) {
+            isChoiceFinal = getVisibleHeight(sentVideo) > 0;
             sentVideo.muted = false;
         }
     }
+}
+
+function lockReelScroller(): void {
     const scroller = sentVideo && findSnapScroller(sentVideo);
     if (scroller) {
         scroller.style.overflow = 'hidden';
@@ -71,9 +76,10 @@ export function startMessageViewer({ rules, switches }: PhotoConfig): void {
     }
 
     const updateViewer = isolateCallback(() => {
-        const videos = [...document.querySelectorAll('video')].filter(video => viewerRoute && video.checkVisibility());
+        const videos = findAll<HTMLVideoElement>('video').filter(video => viewerRoute && video.checkVisibility());
         const reelVideos = videos.filter(viewerRoute === 'chat' ? findOverlay : isPagePlayer);
         chooseSentVideo(reelVideos);
+        lockReelScroller();
         maskOtherReels(reelVideos, sentVideo);
         overlay = findOverlay(sentVideo);
 

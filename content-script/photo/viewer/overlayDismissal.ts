@@ -1,4 +1,5 @@
 import { isMarked, setMark } from '../../shared/marks';
+import { findAll } from '../../shared/selectors';
 import { findCloseControl } from './closeControl';
 import { COMPOSER_SELECTOR } from './reelDetection';
 
@@ -14,9 +15,7 @@ let timerId: number | undefined;
 
 /** Looks only at whether a field is empty, never at what it says. */
 function hasDraft(): boolean {
-    return [...document.querySelectorAll(COMPOSER_SELECTOR)].some(field =>
-        'value' in field ? field.value : field.textContent.trim(),
-    );
+    return findAll(COMPOSER_SELECTOR).some(field => ('value' in field ? field.value : field.textContent.trim()));
 }
 
 function reloadIfSafe(): void {

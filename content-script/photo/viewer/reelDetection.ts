@@ -1,6 +1,10 @@
+import { findAll } from '../../shared/selectors';
 import { getAncestors } from '../tree';
 
 export const COMPOSER_SELECTOR = ':is(input,textarea):read-write,[contenteditable]';
+
+/** A reel links to its author or its audio. An enlarged video message links to nothing outside messages. */
+const REEL_LINK_SELECTOR = 'a[href^="/"]:not([href^="/direct/"])';
 
 export function findSnapScroller(video: Element): HTMLElement | undefined {
     return getAncestors(video).find(ancestor => /^(y|block|both)/.test(getComputedStyle(ancestor).scrollSnapType));
@@ -23,7 +27,7 @@ function isFullScreenLayer(element: HTMLElement): boolean {
 /** Returns the overlay in which a chat plays `video` as a reel, or undefined for an ordinary video message. */
 export function findReelOverlay(video: HTMLElement, reelItemSelector: string): HTMLElement | undefined {
     // The overlay can have a reply field of its own; an ancestor with every field also holds the chat.
-    const composers = [...document.querySelectorAll(COMPOSER_SELECTOR)];
+    const composers = findAll(COMPOSER_SELECTOR);
     const ancestors = getAncestors(video).filter(
         ancestor => composers.length === 0 || composers.some(composer => !ancestor.contains(composer)),
     );
@@ -32,8 +36,9 @@ export function findReelOverlay(video: HTMLElement, reelItemSelector: string): H
     if (reelContainer) {
         return layer ?? (fillsViewport(reelContainer) ? ancestors.at(-1) : undefined);
     }
-    // A reel links to its author or its audio. An enlarged video message links to no page of the site.
-    return fillsViewport(video) && layer?.querySelector('a[href^="/"]:not([href^="/direct/"])') ? layer : undefined;
+    return fillsViewport(video) && layer?.querySelector(`${REEL_LINK_SELECTOR},${reelItemSelector}`)
+        ? layer
+        : undefined;
 }
 
 /** Tells the player of a reel's or a post's page from the video messages of a chat that is still mounted. */
