@@ -3,6 +3,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import storage from '@react-native-async-storage/async-storage';
 import netInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
+import { Appearance } from 'react-native';
 import * as imagePicker from 'react-native-image-picker';
 import { WebView } from 'react-native-webview';
 import { App } from './App';
@@ -24,6 +25,7 @@ const dependencies = {
     permissions,
     tokenStore,
     usage,
+    appearance: Appearance,
     storage,
     netInfo,
     imagePicker,

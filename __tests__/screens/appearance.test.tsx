@@ -11,6 +11,15 @@ test('the theme overrides the system colour scheme', async () => {
     });
 });
 
+test('the theme is applied to the activity, which the sites follow', async () => {
+    const { device } = await startAppAtSetting('Appearance');
+    const setColorScheme = jest.spyOn(device.dependencies.appearance, 'setColorScheme');
+    await pressControl('Dark', 'radio');
+    await pressControl('System', 'radio');
+
+    expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+});
+
 test('the accent is copied to the block overlay', async () => {
     const { device } = await startAppAtSetting('Appearance');
     const setOverlayTheme = jest.spyOn(device.dependencies.blocking, 'setOverlayTheme');

@@ -6,7 +6,7 @@ import type { UsageReport } from '../../src/native/NativeUsage';
 
 type NativeDependencies = Pick<
     Dependencies,
-    'blocking' | 'browsingData' | 'permissions' | 'tokenStore' | 'usage' | 'netInfo'
+    'appearance' | 'blocking' | 'browsingData' | 'permissions' | 'tokenStore' | 'usage' | 'netInfo'
 >;
 
 /** A call whose effect lies outside the app. */
@@ -40,6 +40,7 @@ export class FakeDevice {
     private readonly serviceListeners = new Set<() => void>();
 
     readonly dependencies: NativeDependencies = {
+        appearance: { setColorScheme: () => undefined },
         blocking: {
             getInstalledApps: async () => this.installedApps,
             setRules: async rules => {

@@ -35,9 +35,11 @@ export function FormField({ label, errorMessage, hint, ...inputProps }: FormFiel
                 style={[styles.input, { backgroundColor: palette.surface }]}
             />
             {errorMessage !== undefined && (
-                <Typography role="alert" aria-live="polite" variant="caption" color="danger">
-                    {errorMessage}
-                </Typography>
+                <View accessible role="alert" aria-live="polite">
+                    <Typography variant="caption" color="danger">
+                        {errorMessage}
+                    </Typography>
+                </View>
             )}
         </View>
     );

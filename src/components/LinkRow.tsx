@@ -8,15 +8,23 @@ import { InfoRow, type InfoRowProps } from './InfoRow';
 interface LinkRowProps extends InfoRowProps {
     onPress: () => void;
     disabled?: boolean;
+    /** What screen readers say after the title. Defaults to `description`. */
+    accessibilityHint?: string;
 }
 
-export function LinkRow({ onPress, disabled = false, trailing, ...rowProps }: LinkRowProps): ReactElement {
+export function LinkRow({
+    onPress,
+    disabled = false,
+    accessibilityHint,
+    trailing,
+    ...rowProps
+}: LinkRowProps): ReactElement {
     const { palette } = useAppTheme();
     return (
         <TouchableRipple
             role="button"
             aria-label={rowProps.title}
-            accessibilityHint={rowProps.description}
+            accessibilityHint={accessibilityHint ?? rowProps.description}
             disabled={disabled}
             onPress={() => onPress()}
             style={disabled && { opacity: DISABLED_OPACITY }}

@@ -1,10 +1,11 @@
-import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useAppSelector } from '../storage/hooks';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { createPalette, type ColorScheme, type Palette } from '../theme/palette';
+import { useDependencies } from './DependenciesContext';
 
 interface AppTheme {
     colorScheme: ColorScheme;
@@ -18,6 +19,7 @@ interface AppThemeProviderProps {
 const AppThemeContext = createContext<AppTheme | null>(null);
 
 export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElement {
+    const { appearance } = useDependencies();
     const { themeMode, accentId } = useAppSelector(state => state.appearance);
     const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
@@ -27,6 +29,11 @@ export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElem
         [colorScheme, accentId],
     );
     const paperTheme = useMemo(() => createPaperTheme(theme.colorScheme, theme.palette), [theme]);
+
+    // The sites and Android's own dialogs follow the activity's colour scheme.
+    useEffect(() => {
+        appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+    }, [appearance, themeMode]);
 
     return (
         <AppThemeContext value={theme}>

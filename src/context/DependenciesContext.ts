@@ -2,6 +2,7 @@ import type * as FileSystem from '@dr.pogodin/react-native-fs';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { NetInfoState } from '@react-native-community/netinfo';
 import { createContext, type ComponentType, type RefCallback } from 'react';
+import type { Appearance } from 'react-native';
 import type * as ImagePicker from 'react-native-image-picker';
 import type { WebView, WebViewProps } from 'react-native-webview';
 import type { ServiceOrigins } from '../filters/origins';
@@ -24,6 +25,7 @@ export interface Dependencies {
     permissions: PermissionsModule;
     tokenStore: TokenStoreModule;
     usage: UsageModule;
+    appearance: Pick<typeof Appearance, 'setColorScheme'>;
     storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
     netInfo: { addEventListener(listener: (state: Pick<NetInfoState, 'isConnected'>) => void): () => void };
     imagePicker: Pick<typeof ImagePicker, 'launchImageLibrary'>;

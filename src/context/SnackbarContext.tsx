@@ -11,7 +11,7 @@ interface SnackbarProviderProps {
     children: ReactNode;
 }
 
-const SNACKBAR_DURATION_MS = 5000;
+const SNACKBAR_DURATION_MS = 7000;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 

@@ -6,15 +6,15 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import SquarePlayIcon from 'lucide-react-native/icons/square-play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Typography } from '../components/Typography';
 import { useAppTheme } from '../context/AppThemeContext';
 import { useHandoff } from '../context/HandoffContext';
 import { useNativeSync } from '../hooks/useNativeSync';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { ServiceScreen } from '../screens/ServiceScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
 import { SERVICE_TABS, type TabParamList } from './routes';
-import { useTabBarStyle } from './useTabBarStyle';
+import { MAX_TAB_FONT_SCALE, useTabBarStyle } from './useTabBarStyle';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -49,7 +49,11 @@ export function TabNavigator(): ReactElement {
                     tabBarHideOnKeyboard: true,
                     tabBarInactiveTintColor: palette.mutedText,
                     tabBarLabelPosition: 'below-icon',
-                    tabBarLabelStyle: { ...TEXT_VARIANTS.small, fontFamily: FONT_FAMILY },
+                    tabBarLabel: ({ color }) => (
+                        <Typography variant="small" maxFontSizeMultiplier={MAX_TAB_FONT_SCALE} style={{ color }}>
+                            {title}
+                        </Typography>
+                    ),
                     tabBarStyle,
                 };
             }}

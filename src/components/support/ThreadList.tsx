@@ -38,6 +38,7 @@ export function ThreadList({ threads }: ThreadListProps): ReactElement {
                     key={id}
                     title={subject}
                     badge={<StatusBadge label={t(`support.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+                    accessibilityHint={t(`support.statusDescriptions.${status}`)}
                     description={formatDateTime(lastMessageAt)}
                     onPress={() => navigation.navigate('SupportThread', { threadId: id })}
                 />
