@@ -9,28 +9,24 @@ const PREFETCH_VIEWPORT_COUNT = 4;
 
 /** Loads the first page, and the next one whenever a scroll event comes near the end. */
 export function usePagination<Item>(loadPage: (cursor?: string) => Promise<Page<Item>>): Item[] {
-    const [items, setItems] = useState<Item[]>([]);
+    const [feed, setFeed] = useState<Page<Item>>({ items: [], nextCursor: undefined });
 
     useEffect(() => {
-        let nextCursor: string | undefined;
+        void loadPage().then(setFeed);
+    }, [loadPage]);
 
-        async function appendPage(cursor?: string): Promise<void> {
-            nextCursor = undefined;
-            const page = await loadPage(cursor);
-            setItems(previousItems => [...previousItems, ...page.items]);
-            nextCursor = page.nextCursor;
-        }
-
-        function handleScroll(): void {
-            if (nextCursor && document.body.scrollHeight - scrollY < innerHeight * PREFETCH_VIEWPORT_COUNT) {
-                void appendPage(nextCursor);
+    useEffect(() => {
+        async function handleScroll(): Promise<void> {
+            if (feed.nextCursor && document.body.scrollHeight - scrollY < innerHeight * PREFETCH_VIEWPORT_COUNT) {
+                window.removeEventListener('scroll', handleScroll);
+                const { items, nextCursor } = await loadPage(feed.nextCursor);
+                setFeed({ items: [...feed.items, ...items], nextCursor });
             }
         }
 
-        void appendPage();
         window.addEventListener('scroll', handleScroll);
         return () => window.removeEventListener('scroll', handleScroll);
-    }, [loadPage]);
+    }, [feed, loadPage]);
 
-    return items;
+    return feed.items;
 }
