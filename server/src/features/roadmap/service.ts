@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../database/connection.js';
 import { isForeignKeyViolation } from '../../database/errors.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
@@ -15,30 +15,29 @@ class ItemNotFoundError extends ApiError {
     }
 }
 
-const itemColumns = {
-    id: roadmapItems.id,
-    title: roadmapItems.title,
-    description: roadmapItems.description,
-    status: roadmapItems.status,
-    voteCount: roadmapItems.voteCount,
-};
-
-const statusOrder = sql`case ${roadmapItems.status} when 'in_progress' then 0 when 'planned' then 1 else 2 end`;
-
-function createHasVotedColumn(userId: string | SQL): SQL<boolean> {
-    return sql`${roadmapItems.id} in (select ${votes.itemId} from ${votes} where ${eq(votes.userId, userId)})`;
+/** PostgreSQL builds the object, because parsing one JSON value is faster in Node than decoding each column. */
+function createItemJson(userId: string | SQL): SQL<RoadmapItem> {
+    return sql`json_build_object(
+        'id', ${roadmapItems.id},
+        'title', ${roadmapItems.title},
+        'description', ${roadmapItems.description},
+        'status', ${roadmapItems.status},
+        'voteCount', ${roadmapItems.voteCount},
+        'hasVoted', ${roadmapItems.id} in (select ${votes.itemId} from ${votes} where ${eq(votes.userId, userId)})
+    )`;
 }
 
-const getItemsQuery = definePreparedQuery(database =>
+const statusOrder = sql`case ${roadmapItems.status} when 'in_progress' then 0 when 'planned' then 1 else 2 end`;
+const itemOrder = sql`${statusOrder}, ${roadmapItems.voteCount} desc, ${roadmapItems.createdAt}`;
+
+const getRoadmapQuery = definePreparedQuery(database =>
     database
         .select({
-            ...itemColumns,
-            hasVoted: createHasVotedColumn(sessionUserId),
+            items: sql<RoadmapItem[]>`coalesce(json_agg(${createItemJson(sessionUserId)} order by ${itemOrder}), '[]')`,
             hasSession: sql<boolean>`${sessionUserId} is not null`,
         })
         .from(roadmapItems)
-        .orderBy(statusOrder, desc(roadmapItems.voteCount), roadmapItems.createdAt)
-        .prepare('list_roadmap_items'),
+        .prepare('get_roadmap'),
 );
 
 /**
@@ -46,22 +45,22 @@ const getItemsQuery = definePreparedQuery(database =>
  * invalid one is refused, so that the app learns that its session has ended.
  */
 export async function listItems(database: Database, tokenHash: Buffer | null): Promise<RoadmapItem[]> {
-    const items = await getItemsQuery(database).execute({ tokenHash });
-    if (tokenHash && items[0]?.hasSession === false) {
+    const { items, hasSession } = getFirstRow(await getRoadmapQuery(database).execute({ tokenHash }));
+    if (tokenHash && !hasSession) {
         throw new UnauthorizedError();
     }
     return items;
 }
 
 async function getItem(database: Database, userId: string, itemId: string): Promise<RoadmapItem> {
-    const [item] = await database
-        .select({ ...itemColumns, hasVoted: createHasVotedColumn(userId) })
+    const [row] = await database
+        .select({ item: createItemJson(userId) })
         .from(roadmapItems)
         .where(eq(roadmapItems.id, itemId));
-    if (!item) {
+    if (!row) {
         throw new ItemNotFoundError();
     }
-    return item;
+    return row.item;
 }
 
 export async function addVote(database: Database, userId: string, itemId: string): Promise<RoadmapItem> {
