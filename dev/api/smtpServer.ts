@@ -29,6 +29,7 @@ export async function startSmtpServer(port: number, onMail: (mail: ReceivedMail)
             }, callback);
         },
     });
+    // Without a listener, a client that drops its connection would end the process.
     smtpServer.on('error', error => console.error(`SMTP server: ${error.message}`));
     const listener = smtpServer.listen(port, LOOPBACK_ADDRESS);
     await once(listener, 'listening');
