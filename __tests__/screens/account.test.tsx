@@ -102,6 +102,14 @@ describe('signed in', () => {
         expect(screen.getByText('Ana Lima')).toBeOnTheScreen();
     });
 
+    test('leaving with an unsaved name asks first', async () => {
+        await enterText('Name', 'Ana Lima');
+        await pressControl('Back');
+        await pressControl('Discard');
+
+        expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    });
+
     test('an uploaded picture is loaded with the token', async () => {
         phone.api.handlers['PUT /me/avatar'] = respondWithJson({ ...PROFILE, avatarUrl: '/me/avatar?v=1' });
         await choosePicture();

@@ -131,7 +131,7 @@ describe('a revoked permission', () => {
 test('a service that is enabled but not running is its own state', async () => {
     const { device } = await startWithMode('Always');
     await triggerDeviceEvent(() => device.setServiceRunning(false));
-    await pressControl('Resume');
+    await pressControl('Fix');
 
     expect(screen.getByText('Enabled but not running')).toBeOnTheScreen();
 });

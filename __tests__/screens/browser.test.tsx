@@ -102,18 +102,49 @@ describe('media', () => {
     test('pauses when the tab is left', async () => {
         await pressControl('Settings', 'tab');
 
-        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('pauseMedia'));
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('suspendMedia'));
     });
 
     test('pauses when the app is left', async () => {
         await setAppState('background');
 
-        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('pauseMedia'));
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('suspendMedia'));
+    });
+
+    test('stays paused in a page that loads in the background', async () => {
+        await setAppState('background');
+        getWebView('photo').injectJavaScript.mockClear();
+        await reportPageState('photo');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('suspendMedia'));
+    });
+
+    test('may play again on a return to the app', async () => {
+        await setAppState('background');
+        await setAppState('active');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenLastCalledWith(buildCommandScript('resumeMedia'));
+    });
+
+    test('leaves fullscreen when the app is left', async () => {
+        await reportPageState('photo', { isFullscreen: true });
+        await setAppState('background');
+
+        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('exitFullscreen'));
     });
 });
 
 describe('connection failures', () => {
-    test('"No connection" stays after the load-end event that follows an error', async () => {
+    test('a failed page reloads when the connection returns', async () => {
+        await triggerDeviceEvent(() => phone.device.setConnected(false));
+        await emitWebViewEvent('photo', 'onError');
+        await triggerDeviceEvent(() => phone.device.setConnected(true));
+
+        expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
+    });
+
+    test('"No connection" outlasts the load-end events that surround an error', async () => {
+        await emitWebViewEvent('photo', 'onLoadEnd', { url: PROFILE_URL });
         await emitWebViewEvent('photo', 'onError');
         await emitWebViewEvent('photo', 'onLoadEnd', { url: PROFILE_URL });
 

@@ -33,6 +33,14 @@ test('acceptance check 9: a handoff opens the Photo tab from another screen', as
     expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
 });
 
+test('a handoff closes an open dialog', async () => {
+    await openSetting('Clear local data');
+    await requestHandoff(PHOTO_REQUEST);
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Clear local data?')).toBeNull();
+});
+
 test('a cold start mounts only the requested tab', async () => {
     await closeApp();
     phone.device.requestHandoff(VIDEO_REQUEST);
@@ -70,6 +78,7 @@ test('a request from the block overlay has no offer', async () => {
 });
 
 test('after a handoff, Back at the root opens the launcher', async () => {
+    await pressControl('Settings', 'tab');
     await requestHandoff(PHOTO_REQUEST);
     await pressSystemBack();
 

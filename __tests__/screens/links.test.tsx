@@ -71,8 +71,9 @@ describe('an ordinary video link in a chat', () => {
         expect(getWebView('video').injectJavaScript).toHaveBeenCalledWith(`location.assign("${WATCH_URL}");`);
     });
 
-    test('Back returns to the chat', async () => {
+    test('Back returns to the chat, even when the Video tab has earlier pages', async () => {
         await openLinkInChat(WATCH_URL);
+        await reportNavigation('video', WATCH_URL, true);
         await pressSystemBack();
 
         expect(screen.getByRole('heading', { name: 'Instagram' })).toBeOnTheScreen();

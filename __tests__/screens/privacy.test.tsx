@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+    advanceTime,
     ALL_PERMISSIONS,
     closeApp,
+    enterText,
     launchApp,
     openSetting,
     pressControl,
@@ -10,7 +12,26 @@ import {
     startApp,
     startAppAtSetting,
 } from '../support/app';
-import { failConnection, PROFILE, respondWithJson, THREAD, TOKEN } from '../support/fakeApi';
+import {
+    delayResponse,
+    failConnection,
+    PROFILE,
+    respondWithError,
+    RESPONSE_DELAY_MS,
+    respondWithJson,
+    THREAD,
+    TOKEN,
+} from '../support/fakeApi';
+
+const SECOND_PROFILE = { ...PROFILE, id: 'member-2', name: 'Ben', email: 'ben@example.com' };
+
+/** Later requests fail, so that the screens can show cached data only. */
+function signInAsSecondMember(api) {
+    api.handlers['POST /auth/verify'] = respondWithJson({ token: 'token-of-ben', profile: SECOND_PROFILE });
+    api.handlers['GET /me'] = failConnection;
+    api.handlers['GET /support/threads'] = failConnection;
+    return signIn(SECOND_PROFILE.email);
+}
 
 test('Photo, Video, Insights and Blocking make no request to the API', async () => {
     const { api } = await startApp({ token: TOKEN, permissionStatus: ALL_PERMISSIONS });
@@ -29,17 +50,38 @@ test('a second member sees nothing that was cached for the first', async () => {
     await pressControl('Back');
     await pressControl('Account');
     await pressControl('Sign out');
-    const secondProfile = { ...PROFILE, id: 'member-2', name: 'Ben', email: 'ben@example.com' };
-    api.handlers['POST /auth/verify'] = respondWithJson({ token: 'token-of-ben', profile: secondProfile });
-    api.handlers['GET /me'] = failConnection;
-    api.handlers['GET /support/threads'] = failConnection;
 
-    await signIn(secondProfile.email);
-    expect(screen.getByText(secondProfile.email)).toBeOnTheScreen();
+    await signInAsSecondMember(api);
+    expect(screen.getByText(SECOND_PROFILE.email)).toBeOnTheScreen();
     await pressControl('Back');
     await pressControl('Support');
 
     expect(screen.queryByText(THREAD.subject)).toBeNull();
+});
+
+test("a second member does not see the draft of the first one's expired session", async () => {
+    const { api } = await startAppAtSetting('Support');
+    await pressControl('Sign in');
+    await signIn();
+    await enterText('Message', 'A private draft');
+    api.handlers['GET /support/threads'] = respondWithError(401, 'unauthorized', 'Sign in.');
+    await setAppState('active');
+
+    await signInAsSecondMember(api);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('a response that arrives after signing out is not stored', async () => {
+    const { api, storage } = await startAppAtSetting('Account', { token: TOKEN });
+    api.handlers['PATCH /me'] = delayResponse(respondWithJson(PROFILE));
+    await enterText('Name', 'Ana Lima');
+    await pressControl('Save name');
+    await pressControl('Sign out');
+    await advanceTime(RESPONSE_DELAY_MS);
+    await closeApp();
+
+    expect(storage.items.apiCache).not.toContain(PROFILE.email);
 });
 
 test("a token that cannot be decrypted removes the member's data from storage", async () => {

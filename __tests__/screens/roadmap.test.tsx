@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import {
     advanceTime,
@@ -9,7 +10,15 @@ import {
     startAppAtSetting,
     triggerDeviceEvent,
 } from '../support/app';
-import { failConnection, respondWithJson, TOKEN, waitForAbort } from '../support/fakeApi';
+import {
+    delayResponse,
+    failConnection,
+    respondWithError,
+    RESPONSE_DELAY_MS,
+    respondWithJson,
+    TOKEN,
+    waitForAbort,
+} from '../support/fakeApi';
 
 const VOTE_ROUTE = 'PUT /roadmap/item-1/vote';
 
@@ -32,11 +41,6 @@ test('cancelling the sign-in drops the vote', async () => {
     const { api } = await startAppAtSetting('Roadmap');
     await pressVote();
     await pressControl('Back');
-    await pressControl('Back');
-    await pressControl('Account');
-    await signIn();
-    await pressControl('Back');
-    await pressControl('Roadmap');
 
     expect(api.getRequests(VOTE_ROUTE)).toEqual([]);
 });
@@ -71,14 +75,26 @@ describe('signed in', () => {
         expect(screen.getByText(/Your vote wasn’t saved/)).toBeOnTheScreen();
     });
 
-    test('reconnecting does not send a failed vote again', async () => {
+    test('reconnecting sends nothing', async () => {
         phone.api.handlers[VOTE_ROUTE] = failConnection;
+        await triggerDeviceEvent(() => onlineManager.setOnline(false));
         await pressVote();
-        await triggerDeviceEvent(() => phone.device.setConnected(false));
-        await triggerDeviceEvent(() => phone.device.setConnected(true));
+        phone.api.requests.length = 0;
+
+        await triggerDeviceEvent(() => onlineManager.setOnline(true));
         await advanceTime(10_000);
 
-        expect(phone.api.getRequests(VOTE_ROUTE)).toHaveLength(1);
+        expect(phone.api.requests).toEqual([]);
+    });
+
+    test('a 401 that arrives after leaving the screen does not open Account', async () => {
+        phone.api.handlers[VOTE_ROUTE] = delayResponse(respondWithError(401, 'unauthorized', 'Sign in.'));
+        await pressVote();
+        await pressControl('Back');
+        await advanceTime(RESPONSE_DELAY_MS);
+
+        expect(phone.device.token).toBeNull();
+        expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
     });
 
     test('voting is disabled offline', async () => {

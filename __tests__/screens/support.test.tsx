@@ -28,6 +28,17 @@ test('Support opens after the sign-in that it requires', async () => {
     expect(screen.getByText(THREAD.subject)).toBeOnTheScreen();
 });
 
+test('a draft outlives an expired session', async () => {
+    const { api } = await startAppAtSetting('Support');
+    await pressControl('Sign in');
+    await signIn();
+    api.handlers[CREATE_ROUTE] = respondWithError(401, 'unauthorized', 'Sign in.');
+    await sendRequest();
+    await signIn();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+});
+
 describe('signed in', () => {
     let phone;
 
@@ -129,12 +140,29 @@ describe('signed in', () => {
         expect(phone.api.getRequests(CREATE_ROUTE)).toHaveLength(1);
     });
 
-    test('leaving with a draft asks first', async () => {
+    test('a draft lasts across a restart', async () => {
         await enterText('Message', MESSAGE);
-        await pressControl('Back');
-        await pressControl('Discard');
+        await restartApp(phone);
+        await openSetting('Support');
 
-        expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+        expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+    });
+
+    test('a sent request leaves no draft', async () => {
+        await sendRequest();
+        await pressControl('Back');
+        await pressControl('Support');
+
+        expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    });
+
+    test('a sent reply shows even when the refresh fails', async () => {
+        await pressControl(THREAD.subject);
+        phone.api.handlers['GET /support/threads/thread-1'] = failConnection;
+        await enterText('Reply', 'Thanks');
+        await pressControl('Send reply');
+
+        expect(screen.getByText('Thanks')).toBeOnTheScreen();
     });
 
     test('a thread shows the staff reply', async () => {

@@ -19,7 +19,7 @@ export function emitWebViewEvent(service, callbackName, nativeEvent = {}) {
 }
 
 export function reportNavigation(service, url, canGoBack = false) {
-    return act(async () => getWebView(service).onNavigationStateChange({ url, canGoBack }));
+    return emitWebViewEvent(service, 'onLoadStart', { url, canGoBack });
 }
 
 /** Resolves to whether the WebView may load `url`. */

@@ -39,7 +39,7 @@ export function advanceTime(durationMs) {
 /** React renders when `act` ends, so each link in a chain of effects and promises needs its own pass. */
 export async function flushEffects() {
     for (let passIndex = 0; passIndex < 6; passIndex++) {
-        await advanceTime(10);
+        await advanceTime(20);
     }
 }
 

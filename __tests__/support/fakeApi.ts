@@ -44,6 +44,12 @@ export function respondWithError(status, code, message, fieldErrors = {}) {
     return respondWithJson({ code, message, fieldErrors }, status);
 }
 
+export const RESPONSE_DELAY_MS = 5000;
+
+export function delayResponse(handler) {
+    return () => new Promise(resolve => setTimeout(() => resolve(handler()), RESPONSE_DELAY_MS));
+}
+
 export function failConnection() {
     return Promise.reject(new TypeError('Network request failed'));
 }
@@ -67,7 +73,10 @@ export function createFakeApi() {
         'GET /support/threads': respondWithJson({ threads: [THREAD] }),
         'POST /support/threads': respondWithJson(THREAD, 201),
         'GET /support/threads/thread-1': respondWithJson(THREAD),
-        'POST /support/threads/thread-1/messages': respondWithJson(THREAD.messages[0], 201),
+        'POST /support/threads/thread-1/messages': respondWithJson(
+            { ...THREAD.messages[0], id: 'message-3', body: 'Thanks' },
+            201,
+        ),
     };
 
     async function fetch(request, options) {

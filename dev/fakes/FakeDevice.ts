@@ -10,7 +10,7 @@ type NativeDependencies = Pick<
 >;
 
 /** A call whose effect lies outside the app. */
-export type SystemCall =
+type SystemCall =
     | 'openAccessibilitySettings'
     | 'openUsageAccessSettings'
     | 'openAppInfo'

@@ -150,7 +150,7 @@ export class FrameController implements WebViewHandle {
             case 'historyChange':
                 this.url = event.url;
                 this.backEntries = event.backEntries;
-                return this.props.onNavigationStateChange?.(this.getNavigationState());
+                return this.props.onLoadStart?.(createEvent(this.getNavigationState()));
             case 'loadEnd':
                 return this.finishLoad();
             case 'message':

@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
 import { useSession } from '../context/SessionContext';
+import { deleteDrafts, setDraftOwner } from '../storage/supportDrafts';
 import { unwrapResponse, type ApiSchemas } from './client';
 import { MEMBER_KEY, updateQueryData } from './queryClient';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
@@ -16,6 +18,7 @@ export function useRequestCode(): UseMutationResult<unknown, Error, ApiSchemas['
 
 export function useVerifyCode(): UseMutationResult<void, Error, ApiSchemas['VerifyRequest']> {
     const { api, startSession } = useSession();
+    const dispatch = useDispatch();
     const queryClient = useQueryClient();
     return useMutation({
         // Returns nothing, because react-query would keep the token in its cache.
@@ -23,17 +26,29 @@ export function useVerifyCode(): UseMutationResult<void, Error, ApiSchemas['Veri
             const { token, profile } = await unwrapResponse(api.POST('/auth/verify', { body }));
             queryClient.removeQueries({ queryKey: MEMBER_KEY });
             queryClient.setQueryData(PROFILE_KEY, profile);
+            dispatch(setDraftOwner(profile.id));
             await startSession(token);
         },
     });
 }
 
+/** Unlike a session that expires, one that the member ends takes the drafts with it. */
+function useLeaveAccount(): () => Promise<void> {
+    const { endSession } = useSession();
+    const dispatch = useDispatch();
+    return () => {
+        dispatch(deleteDrafts());
+        return endSession();
+    };
+}
+
 export function useSignOut(): () => Promise<void> {
-    const { api, endSession } = useSession();
+    const { api } = useSession();
+    const leaveAccount = useLeaveAccount();
     return () => {
         // Signing out works offline too. A token that could not be revoked expires on the server.
         api.DELETE('/auth/session').catch(() => undefined);
-        return endSession();
+        return leaveAccount();
     };
 }
 
@@ -46,7 +61,7 @@ function useProfileMutation<Input>(
     mutationFn: (input: Input) => Promise<Profile>,
 ): UseMutationResult<Profile, Error, Input> {
     const queryClient = useQueryClient();
-    return useMutation({ mutationFn, onSuccess: profile => updateQueryData(queryClient, PROFILE_KEY, profile) });
+    return useMutation({ mutationFn, onSuccess: profile => updateQueryData(queryClient, PROFILE_KEY, () => profile) });
 }
 
 export function useUpdateProfile(): UseMutationResult<Profile, Error, ApiSchemas['ProfileUpdate']> {
@@ -72,6 +87,7 @@ export function useDeleteAvatar(): UseMutationResult<Profile, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-    const { api, endSession } = useSession();
-    return useMutation({ mutationFn: () => unwrapResponse(api.DELETE('/me')), onSuccess: endSession });
+    const { api } = useSession();
+    const leaveAccount = useLeaveAccount();
+    return useMutation({ mutationFn: () => unwrapResponse(api.DELETE('/me')), onSuccess: leaveAccount });
 }

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryCache, QueryClient, type QueryKey, type Updater } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { Dependencies } from '../context/DependenciesContext';
 import { ApiError } from './client';
@@ -52,12 +52,13 @@ export function createPersistOptions(storage: Dependencies['storage']): PersistO
     };
 }
 
-/** Stores a mutation's result. A fetch that is in flight would overwrite it with older data. */
+/** Applies a mutation's result to cached data. It adds no query, because the session may have ended meanwhile. */
 export async function updateQueryData<Data>(
     queryClient: QueryClient,
     queryKey: QueryKey,
-    updater: Updater<Data | undefined, Data | undefined>,
+    updateData: (data: Data) => Data,
 ): Promise<void> {
+    // A fetch that is in flight would overwrite the result with older data.
     await queryClient.cancelQueries({ queryKey, exact: true });
-    queryClient.setQueryData(queryKey, updater);
+    queryClient.setQueryData<Data>(queryKey, data => data && updateData(data));
 }

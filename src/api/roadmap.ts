@@ -43,12 +43,9 @@ export function useVoting(onError: (error: Error) => void): Voting {
                 api.request(hasVoted ? 'put' : 'delete', '/roadmap/{id}/vote', { params: { path: { id: itemId } } }),
             ),
         onSuccess: updatedItem =>
-            updateQueryData<ApiSchemas['Roadmap']>(
-                queryClient,
-                getRoadmapKey(true),
-                roadmap =>
-                    roadmap && { items: roadmap.items.map(item => (item.id === updatedItem.id ? updatedItem : item)) },
-            ),
+            updateQueryData<ApiSchemas['Roadmap']>(queryClient, getRoadmapKey(true), roadmap => ({
+                items: roadmap.items.map(item => (item.id === updatedItem.id ? updatedItem : item)),
+            })),
         onError,
     });
 

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } fr
 import { useRef } from 'react';
 import { useSession } from '../context/SessionContext';
 import { unwrapResponse, type ApiSchemas } from './client';
-import { MEMBER_KEY } from './queryClient';
+import { MEMBER_KEY, updateQueryData } from './queryClient';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
 
 const THREADS_KEY = [...MEMBER_KEY, 'threads'];
@@ -41,7 +41,7 @@ function useSupportMutation<Body>(
         },
         onSuccess: () => {
             lastAttempt.current = null;
-            return queryClient.invalidateQueries({ queryKey: THREADS_KEY });
+            void queryClient.invalidateQueries({ queryKey: THREADS_KEY });
         },
     });
 }
@@ -51,13 +51,22 @@ export function useCreateThread(): UseMutationResult<unknown, Error, ApiSchemas[
     const queryClient = useQueryClient();
     return useSupportMutation(async (body, header) => {
         const thread = await unwrapResponse(api.POST('/support/threads', { params: { header }, body }));
-        queryClient.setQueryData(getThreadKey(thread.id), thread);
+        await updateQueryData<ApiSchemas['SupportThreadList']>(queryClient, THREADS_KEY, ({ threads }) => ({
+            threads: [thread, ...threads.filter(({ id }) => id !== thread.id)],
+        }));
     });
 }
 
 export function useSendReply(id: string): UseMutationResult<unknown, Error, ApiSchemas['NewSupportMessage']> {
     const { api } = useSession();
-    return useSupportMutation((body, header) =>
-        unwrapResponse(api.POST('/support/threads/{id}/messages', { params: { path: { id }, header }, body })),
-    );
+    const queryClient = useQueryClient();
+    return useSupportMutation(async (body, header) => {
+        const message = await unwrapResponse(
+            api.POST('/support/threads/{id}/messages', { params: { path: { id }, header }, body }),
+        );
+        await updateQueryData<ApiSchemas['SupportThreadDetail']>(queryClient, getThreadKey(id), thread => ({
+            ...thread,
+            messages: [...thread.messages.filter(cachedMessage => cachedMessage.id !== message.id), message],
+        }));
+    });
 }

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSetDialogOpen } from '../context/DialogContext';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { Panel } from './Panel';
@@ -18,6 +20,20 @@ interface AppDialogProps {
 
 export function AppDialog({ isVisible, title, description, onCancel, children }: AppDialogProps): ReactElement {
     const { t } = useTranslation();
+    const navigation = useNavigation();
+    const setDialogOpen = useSetDialogOpen();
+
+    // A handoff can replace the screen below an open dialog.
+    useEffect(() => navigation.addListener('blur', onCancel), [navigation, onCancel]);
+
+    useEffect(() => {
+        if (!isVisible) {
+            return undefined;
+        }
+        setDialogOpen(true);
+        return () => setDialogOpen(false);
+    }, [isVisible, setDialogOpen]);
+
     return (
         <Portal>
             <Modal

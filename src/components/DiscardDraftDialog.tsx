@@ -8,7 +8,7 @@ interface DiscardDraftDialogProps {
     hasDraft: boolean;
 }
 
-/** Asks before the screen closes with unsent text. */
+/** Asks before the screen closes with unsaved text. */
 export function DiscardDraftDialog({ hasDraft }: DiscardDraftDialogProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function DiscardDraftDialog({ hasDraft }: DiscardDraftDialogProps): React
 
     return (
         <AppDialog
-            isVisible={preventedAction !== null}
+            isVisible={hasDraft && preventedAction !== null}
             title={t('common.discardDraft.title')}
             description={t('common.discardDraft.description')}
             onCancel={() => setPreventedAction(null)}

@@ -5,8 +5,10 @@ import { useAppTheme } from '../context/AppThemeContext';
 import { DISABLED_OPACITY } from '../theme/metrics';
 import { InfoRow, type InfoRowProps } from './InfoRow';
 
-interface LinkRowProps extends InfoRowProps {
+interface LinkRowProps extends Omit<InfoRowProps, 'trailing'> {
     onPress: () => void;
+    /** False for a row that acts at once instead of opening something. */
+    hasChevron?: boolean;
     disabled?: boolean;
     /** What screen readers say after the title. Defaults to `description`. */
     accessibilityHint?: string;
@@ -16,7 +18,7 @@ export function LinkRow({
     onPress,
     disabled = false,
     accessibilityHint,
-    trailing,
+    hasChevron = true,
     ...rowProps
 }: LinkRowProps): ReactElement {
     const { palette } = useAppTheme();
@@ -29,7 +31,7 @@ export function LinkRow({
             onPress={() => onPress()}
             style={disabled && { opacity: DISABLED_OPACITY }}
         >
-            <InfoRow {...rowProps} trailing={trailing ?? <ChevronRightIcon size={18} color={palette.mutedText} />} />
+            <InfoRow {...rowProps} trailing={hasChevron && <ChevronRightIcon size={18} color={palette.mutedText} />} />
         </TouchableRipple>
     );
 }

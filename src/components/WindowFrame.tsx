@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../context/AppThemeContext';
+import { DialogProvider } from '../context/DialogContext';
 
 interface WindowFrameProps {
     children: ReactNode;
@@ -18,7 +18,10 @@ export function WindowFrame({ children }: WindowFrameProps): ReactElement {
     return (
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, frameStyle]}>
             <GestureHandlerRootView style={styles.fill}>
-                <Portal.Host>{children}</Portal.Host>
+                {/* Measures the insets again, because there is no navigation bar to avoid above the keyboard. */}
+                <SafeAreaProvider>
+                    <DialogProvider>{children}</DialogProvider>
+                </SafeAreaProvider>
             </GestureHandlerRootView>
         </KeyboardAvoidingView>
     );

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { HandoffRequest } from '../native/NativeBlocking';
 import { createOpenTabAction } from '../navigation/routes';
 import { useDependencies } from './DependenciesContext';
 
 interface Handoff {
-    /** The handoff that opened the app within the last `OFFER_DURATION_MS`. */
-    recentRequest: HandoffRequest | null;
+    lastRequest: HandoffRequest | null;
+    /** True for `OFFER_DURATION_MS` after a request whose handoff can be paused. */
+    isPauseOffered: boolean;
 }
 
 interface HandoffProviderProps {
@@ -19,45 +19,35 @@ const OFFER_DURATION_MS = 15_000;
 
 const HandoffContext = createContext<Handoff | null>(null);
 
+function createHandoff(lastRequest: HandoffRequest | null): Handoff {
+    return { lastRequest, isPauseOffered: lastRequest?.canPause ?? false };
+}
+
 /** Renders nothing until it knows whether a handoff started the app, so that only the right tab loads. */
 export function HandoffProvider({ children }: HandoffProviderProps): ReactElement | null {
     const { blocking } = useDependencies();
     const navigation = useNavigation();
     const [handoff, setHandoff] = useState<Handoff | null>(null);
-    const hasHandedOff = useRef(false);
 
     useEffect(() => {
-        void blocking.consumeHandoffRequest().then(recentRequest => setHandoff({ recentRequest }));
+        void blocking.consumeHandoffRequest().then(request => setHandoff(createHandoff(request)));
         const subscription = blocking.onHandoffRequested(async () => {
-            const recentRequest = await blocking.consumeHandoffRequest();
-            if (recentRequest) {
-                setHandoff({ recentRequest });
-                navigation.dispatch(createOpenTabAction(recentRequest.service));
+            const request = await blocking.consumeHandoffRequest();
+            if (request) {
+                setHandoff(createHandoff(request));
+                navigation.dispatch(createOpenTabAction(request.service));
             }
         });
         return () => subscription.remove();
     }, [blocking, navigation]);
 
     useEffect(() => {
-        if (!handoff?.recentRequest) {
+        if (!handoff?.isPauseOffered) {
             return undefined;
         }
-        hasHandedOff.current = true;
-        const timer = setTimeout(() => setHandoff({ recentRequest: null }), OFFER_DURATION_MS);
+        const timer = setTimeout(() => setHandoff({ ...handoff, isPauseOffered: false }), OFFER_DURATION_MS);
         return () => clearTimeout(timer);
     }, [handoff]);
-
-    // The installed app lies below ours, and would hand off again. Screens subscribe later, so they get Back first.
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            if (!hasHandedOff.current || navigation.canGoBack()) {
-                return false;
-            }
-            blocking.openLauncher();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [blocking, navigation]);
 
     return handoff && <HandoffContext value={handoff}>{children}</HandoffContext>;
 }

@@ -23,6 +23,8 @@ interface SessionProviderProps {
     children: ReactNode;
 }
 
+const API_ROUTE_NAMES = ['Account', 'Roadmap', 'Support'];
+
 const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {
@@ -68,7 +70,10 @@ export function SessionProvider({ children }: SessionProviderProps): ReactElemen
     function handleUnauthorized(): void {
         void endSession();
         showSnackbar(t('account.sessionExpired'));
-        navigation.navigate('Account', { isSignInRequest: true });
+        // The response to a mutation can arrive after the user has gone back to a chat.
+        if (navigation.getState()?.routes.some(route => API_ROUTE_NAMES.includes(route.name))) {
+            navigation.navigate('Account', { isSignInRequest: true });
+        }
     }
 
     const [queryClient] = useState(() => createQueryClient(handleUnauthorized));

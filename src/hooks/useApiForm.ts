@@ -13,7 +13,7 @@ interface ApiFormOptions<Values extends TextValues> {
     onSubmit: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>;
 }
 
-interface ApiForm<Values extends TextValues> {
+export interface ApiForm<Values extends TextValues> {
     form: UseFormReturn<Values>;
     submitForm: () => Promise<void>;
 }

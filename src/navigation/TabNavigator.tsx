@@ -28,14 +28,14 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 export function TabNavigator(): ReactElement {
     const { t } = useTranslation();
     const { palette } = useAppTheme();
-    const { recentRequest } = useHandoff();
+    const { lastRequest } = useHandoff();
     const tabBarStyle = useTabBarStyle();
 
     useNativeSync();
 
     return (
         <Tab.Navigator
-            initialRouteName={SERVICE_TABS[recentRequest?.service ?? 'photo']}
+            initialRouteName={SERVICE_TABS[lastRequest?.service ?? 'photo']}
             // Back from a video that was linked in a chat returns to that chat.
             backBehavior="history"
             screenOptions={({ route }) => {

@@ -4,11 +4,16 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Service } from '../filters/settings';
 import type { BlockRule } from '../native/NativeBlocking';
 
-type ServiceTabParams = { url?: string } | undefined;
+interface TabLink {
+    /** A URL that the tab has yet to load. */
+    url?: string;
+    /** The last URL that was opened from the other tab. */
+    crossTabUrl?: string;
+}
 
 export type TabParamList = {
-    Photo: ServiceTabParams;
-    Video: ServiceTabParams;
+    Photo: TabLink | undefined;
+    Video: TabLink | undefined;
     Insights: undefined;
     Settings: undefined;
 };
@@ -38,7 +43,7 @@ export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenPro
 
 export const SERVICE_TABS = { photo: 'Photo', video: 'Video' } as const;
 
-/** Closes every screen above the tabs and selects the tab of `service`. Without `url`, its page stays as it is. */
-export function createOpenTabAction(service: Service, url?: string): NavigationAction {
-    return CommonActions.navigate('Tabs', { screen: SERVICE_TABS[service], params: { url } }, { pop: true });
+/** Closes every screen above the tabs and selects the tab of `service`. Without `link`, its page stays as it is. */
+export function createOpenTabAction(service: Service, link: TabLink = {}): NavigationAction {
+    return CommonActions.navigate('Tabs', { screen: SERVICE_TABS[service], params: link }, { pop: true });
 }

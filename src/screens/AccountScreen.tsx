@@ -26,7 +26,7 @@ function MemberAccount(): ReactElement {
             {profile && <ProfileGroup profile={profile} isReadOnly={query.isReadOnly} />}
             {profile && <NameForm key={profile.name} name={profile.name} isReadOnly={query.isReadOnly} />}
             <RowGroup>
-                <LinkRow icon={LogOutIcon} title={t('account.signOut')} onPress={signOut} />
+                <LinkRow icon={LogOutIcon} title={t('account.signOut')} hasChevron={false} onPress={signOut} />
                 <DeleteAccountRow />
             </RowGroup>
         </>

@@ -22,7 +22,7 @@ export function BlockingScreen({ navigation }: StackScreenProps<'Blocking'>): Re
                     message={t(`blocking.status.${status}`)}
                     trailing={
                         <ActionButton
-                            label={t('blocking.resume')}
+                            label={t('blocking.fix')}
                             emphasis="text"
                             onPress={() => navigation.navigate('Permissions')}
                         />

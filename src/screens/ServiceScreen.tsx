@@ -1,20 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
-import { BrowserBanner } from '../components/browser/BrowserBanner';
 import { BrowserToolbar, ViewerToolbar } from '../components/browser/BrowserToolbar';
 import { FilteredWebView } from '../components/browser/FilteredWebView';
 import { useDependencies } from '../context/DependenciesContext';
+import { useHandoff } from '../context/HandoffContext';
 import { useBrowser, type Browser } from '../hooks/browser/useBrowser';
+import { useTabLink } from '../hooks/browser/useTabLink';
 import { useSystemBack } from '../hooks/useSystemBack';
 import type { TabScreenProps } from '../navigation/routes';
 import { useTabBarStyle } from '../navigation/useTabBarStyle';
-import { setFailingFilters } from '../storage/filterHealth';
+
+type BackAction = (() => void) | null;
 
 /** Returns null when the page has nothing to go back from. */
-function getBackAction({ state, sendCommand, goBack }: Browser): (() => void) | null {
+function getBackAction({ state, sendCommand, goBack }: Browser, returnToOtherTab: BackAction): BackAction {
     if (state.page?.isFullscreen) {
         return () => sendCommand('exitFullscreen');
     }
@@ -24,45 +25,29 @@ function getBackAction({ state, sendCommand, goBack }: Browser): (() => void) | 
     if (state.page?.isViewerOpen) {
         return () => sendCommand('closeViewer');
     }
-    return state.canGoBack ? goBack : null;
+    return returnToOtherTab ?? (state.canGoBack ? goBack : null);
 }
 
 /** The Photo tab and the Video tab. */
 export function ServiceScreen({ route, navigation }: TabScreenProps<'Photo' | 'Video'>): ReactElement {
-    const { serviceOrigins } = useDependencies();
-    const dispatch = useDispatch();
+    const { blocking, serviceOrigins } = useDependencies();
+    const { lastRequest } = useHandoff();
     const isFocused = useIsFocused();
     const tabBarStyle = useTabBarStyle();
 
     const service = route.name === 'Photo' ? 'photo' : 'video';
-    const requestedUrl = route.params?.url;
-    const browser = useBrowser(requestedUrl ?? `${serviceOrigins[service]}/`);
-    const { page, scriptCheck, status, lastAllowedUrl } = browser.state;
-    const isViewerOpen = page?.isViewerOpen ?? false;
-    const backAction = getBackAction(browser);
+    const browser = useBrowser(route.params?.url ?? `${serviceOrigins[service]}/`);
+    const returnToOtherTab = useTabLink(browser, { route, navigation });
+    const backAction = getBackAction(browser, returnToOtherTab);
+    const isViewerOpen = browser.state.page?.isViewerOpen ?? false;
 
-    useSystemBack(isFocused ? backAction : null);
-
-    const openRequestedUrl = useEffectEvent((url: string) => {
-        if (url !== lastAllowedUrl) {
-            browser.loadUrl(url);
-        }
-        navigation.setParams({ url: undefined });
-    });
-    useEffect(() => {
-        if (requestedUrl !== undefined) {
-            openRequestedUrl(requestedUrl);
-        }
-    }, [requestedUrl]);
+    // After a handoff, the installed app lies below ours and would hand off again.
+    const exitAction = lastRequest?.service === service ? (): void => blocking.openLauncher() : null;
+    useSystemBack(isFocused ? (backAction ?? exitAction) : null);
 
     useEffect(() => {
         navigation.setOptions({ tabBarStyle: isViewerOpen ? { display: 'none' } : tabBarStyle });
     }, [navigation, isViewerOpen, tabBarStyle]);
-
-    useEffect(() => {
-        const settingKeys = scriptCheck === 'timedOut' ? [null] : (page?.failingSettingKeys ?? []);
-        dispatch(setFailingFilters({ service, settingKeys }));
-    }, [dispatch, service, page, scriptCheck]);
 
     return (
         <SafeAreaView edges={isViewerOpen ? ['bottom'] : []} style={styles.screen}>
@@ -71,7 +56,6 @@ export function ServiceScreen({ route, navigation }: TabScreenProps<'Photo' | 'V
             ) : (
                 <BrowserToolbar service={service} onBack={backAction} onReload={browser.reload} />
             )}
-            {status === 'loaded' && <BrowserBanner service={service} onRetry={browser.reload} />}
             <FilteredWebView service={service} browser={browser} />
         </SafeAreaView>
     );

@@ -9,6 +9,7 @@ import { importedRulesSlice } from './importedRules';
 import { onboardingSlice } from './onboarding';
 import { permissionStateSlice } from './permissionState';
 import { persistSlice } from './persistSlice';
+import { supportDraftsSlice } from './supportDrafts';
 
 export interface RootState {
     appearance: ReturnType<typeof appearanceSlice.reducer>;
@@ -18,6 +19,7 @@ export interface RootState {
     importedRules: ReturnType<typeof importedRulesSlice.reducer>;
     onboarding: ReturnType<typeof onboardingSlice.reducer>;
     permissionState: ReturnType<typeof permissionStateSlice.reducer>;
+    supportDrafts: ReturnType<typeof supportDraftsSlice.reducer>;
 }
 
 export function createAppStore(storage: Dependencies['storage']): { store: Store<RootState>; persistor: Persistor } {
@@ -29,6 +31,7 @@ export function createAppStore(storage: Dependencies['storage']): { store: Store
         importedRules: persistSlice(importedRulesSlice, storage),
         onboarding: persistSlice(onboardingSlice, storage),
         permissionState: persistSlice(permissionStateSlice, storage),
+        supportDrafts: persistSlice(supportDraftsSlice, storage),
     });
     const store = configureStore({
         reducer,

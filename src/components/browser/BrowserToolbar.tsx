@@ -41,7 +41,7 @@ function ToolbarFrame({ children }: { children: ReactNode }): ReactElement {
 export function BrowserToolbar({ service, onBack, onReload }: BrowserToolbarProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { recentRequest } = useHandoff();
+    const { lastRequest, isPauseOffered } = useHandoff();
 
     return (
         <ToolbarFrame>
@@ -51,8 +51,8 @@ export function BrowserToolbar({ service, onBack, onReload }: BrowserToolbarProp
                 disabled={!onBack}
                 onPress={() => onBack?.()}
             />
-            {recentRequest?.canPause && recentRequest.service === service ? (
-                <PauseHandoffButton request={recentRequest} />
+            {isPauseOffered && lastRequest?.service === service ? (
+                <PauseHandoffButton request={lastRequest} />
             ) : (
                 <Typography role="heading" variant="heading" style={styles.title}>
                     {t(`common.sites.${service}`)}

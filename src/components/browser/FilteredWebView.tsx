@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -8,8 +7,13 @@ import { useDependencies } from '../../context/DependenciesContext';
 import type { Service } from '../../filters/settings';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useInjectedScript } from '../../hooks/browser/useInjectedScript';
+import {
+    useMediaSuspension,
+    useReloadOnReconnect,
+    useReloadOnScriptChange,
+} from '../../hooks/browser/usePageLifecycle';
 import { useWebViewCallbacks } from '../../hooks/browser/useWebViewCallbacks';
-import { useAppStateEffect } from '../../hooks/useAppStateEffect';
+import { BrowserBanner } from './BrowserBanner';
 import { BrowserOverlay } from './BrowserOverlay';
 
 interface FilteredWebViewProps {
@@ -37,33 +41,19 @@ export function FilteredWebView({
     const { t } = useTranslation();
     const { WebView } = useDependencies();
     const { palette } = useAppTheme();
-    const isFocused = useIsFocused();
     const script = useInjectedScript(service, allowedVideoId ?? null);
     const callbacks = useWebViewCallbacks(service, browser, onReturnToChat);
     const [progress, setProgress] = useState(0);
-    const loadedScript = useRef(script);
     const { state, setWebView } = browser;
     const isOverlayVisible = state.status !== 'loaded' || state.isForeignPage || Boolean(state.page?.blockedBy);
 
-    const reload = useEffectEvent(browser.reload);
-    useEffect(() => {
-        if (script !== loadedScript.current) {
-            loadedScript.current = script;
-            reload();
-        }
-    }, [script]);
-
-    // The WebView pauses nothing by itself.
-    const sendCommand = useEffectEvent(browser.sendCommand);
-    useAppStateEffect('background', () => browser.sendCommand('pauseMedia'));
-    useEffect(() => {
-        if (!isFocused) {
-            sendCommand('pauseMedia');
-        }
-    }, [isFocused]);
+    useReloadOnScriptChange(browser, script);
+    useReloadOnReconnect(browser);
+    useMediaSuspension(browser);
 
     return (
         <View style={styles.fill}>
+            <BrowserBanner service={service} browser={browser} />
             <View aria-hidden={isOverlayVisible} collapsable={false} style={styles.fill}>
                 {state.status !== 'crashed' && (
                     <WebView

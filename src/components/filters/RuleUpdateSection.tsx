@@ -55,6 +55,7 @@ export function RuleUpdateSection(): ReactElement {
                     icon={RotateCcwIcon}
                     title={t('filters.updates.restore')}
                     disabled={!hasImportedRules}
+                    hasChevron={false}
                     onPress={restoreRules}
                 />
             </RowGroup>

@@ -66,7 +66,7 @@ export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
             />
             <View style={styles.metrics}>
                 <MetricTile label={t(`insights.${period}.total`)} value={formatMinutes(totalMinutes, t)} />
-                <MetricTile label={t('insights.dailyAverage')} value={formatMinutes(averageMinutes, t)} />
+                <MetricTile label={t(`insights.${period}.average`)} value={formatMinutes(averageMinutes, t)} />
             </View>
             <Panel>
                 <Typography role="heading" variant="overline" color="mutedText">

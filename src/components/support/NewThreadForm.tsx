@@ -5,11 +5,10 @@ import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useCreateThread } from '../../api/support';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useSupportForm } from '../../hooks/useSupportForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
-import { DiscardDraftDialog } from '../DiscardDraftDialog';
 import { Panel } from '../Panel';
 
 interface NewThreadFormProps {
@@ -20,15 +19,15 @@ export function NewThreadForm({ isReadOnly }: NewThreadFormProps): ReactElement 
     const { t } = useTranslation();
     const showSnackbar = useShowSnackbar();
     const createThread = useCreateThread();
-    const { form, submitForm } = useApiForm({
+    const { form, submitForm } = useSupportForm({
+        draftId: 'newThread',
         schema: v.object({
             subject: createTextSchema(FIELD_LIMITS.subject, t),
             message: createTextSchema(FIELD_LIMITS.message, t),
         }),
-        defaultValues: { subject: '', message: '' },
-        onSubmit: async (values, { reset }) => {
+        emptyValues: { subject: '', message: '' },
+        onSubmit: async values => {
             await createThread.mutateAsync(values);
-            reset();
             Keyboard.dismiss();
             showSnackbar(t('support.sent'));
         },
@@ -52,7 +51,6 @@ export function NewThreadForm({ isReadOnly }: NewThreadFormProps): ReactElement 
                 multiline
             />
             <ActionButton label={t('support.send')} disabled={isReadOnly} onPress={submitForm} />
-            <DiscardDraftDialog hasDraft={form.formState.isDirty} />
         </Panel>
     );
 }

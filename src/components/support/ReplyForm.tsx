@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useSendReply } from '../../api/support';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useSupportForm } from '../../hooks/useSupportForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
-import { DiscardDraftDialog } from '../DiscardDraftDialog';
 import { Panel } from '../Panel';
 
 interface ReplyFormProps {
@@ -18,13 +17,11 @@ interface ReplyFormProps {
 export function ReplyForm({ threadId, isReadOnly }: ReplyFormProps): ReactElement {
     const { t } = useTranslation();
     const sendReply = useSendReply(threadId);
-    const { form, submitForm } = useApiForm({
+    const { form, submitForm } = useSupportForm({
+        draftId: threadId,
         schema: v.object({ body: createTextSchema(FIELD_LIMITS.body, t) }),
-        defaultValues: { body: '' },
-        onSubmit: async (values, { reset }) => {
-            await sendReply.mutateAsync(values);
-            reset();
-        },
+        emptyValues: { body: '' },
+        onSubmit: values => sendReply.mutateAsync(values),
     });
 
     return (
@@ -38,7 +35,6 @@ export function ReplyForm({ threadId, isReadOnly }: ReplyFormProps): ReactElemen
                 multiline
             />
             <ActionButton label={t('support.sendReply')} disabled={isReadOnly} onPress={submitForm} />
-            <DiscardDraftDialog hasDraft={form.formState.isDirty} />
         </Panel>
     );
 }

@@ -9,7 +9,7 @@ import { useLinkOpener } from './useLinkOpener';
 /** Applies the link policy to the WebView's requests, and translates its events for `browser`. */
 export function useWebViewCallbacks(service: Service, browser: Browser, onReturnToChat?: () => void): WebViewProps {
     const { serviceOrigins } = useDependencies();
-    const openLink = useLinkOpener();
+    const openLink = useLinkOpener(service);
     const { state, dispatch } = browser;
     const origin = serviceOrigins[service];
 
@@ -38,7 +38,8 @@ export function useWebViewCallbacks(service: Service, browser: Browser, onReturn
                 browser.loadUrl(targetUrl);
             }
         },
-        onNavigationStateChange: ({ url, canGoBack }) => {
+        // Fires for committed URLs only. `onNavigationStateChange` also reports a redirect that was cancelled.
+        onLoadStart: ({ nativeEvent: { url, canGoBack } }) => {
             const isAllowed = getLinkAction(url).type === 'allow';
             dispatch({ type: 'navigated', url, canGoBack, isAllowed, isServicePage: isServicePage(url) });
         },
