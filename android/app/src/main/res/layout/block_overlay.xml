@@ -3,12 +3,12 @@
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
+    android:gravity="center_horizontal"
     android:orientation="vertical"
-    android:paddingHorizontal="@dimen/overlay_padding_horizontal"
     android:paddingVertical="@dimen/overlay_padding_vertical">
 
     <ScrollView
-        android:layout_width="match_parent"
+        android:layout_width="@dimen/overlay_content_width"
         android:layout_height="0dp"
         android:layout_weight="1"
         android:fillViewport="true">

@@ -1,5 +1,4 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <dimen name="overlay_padding_horizontal">140dp</dimen>
     <dimen name="overlay_padding_vertical">20dp</dimen>
 </resources>

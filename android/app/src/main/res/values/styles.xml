@@ -17,6 +17,7 @@
     </style>
 
     <style name="OverlayButton" parent="OverlayText">
+        <item name="android:layout_width">@dimen/overlay_content_width</item>
         <item name="android:fontFamily">@font/inter_semibold</item>
         <item name="android:minHeight">48dp</item>
         <item name="android:padding">12dp</item>
