@@ -14,21 +14,21 @@ export interface TextLabel {
     /** Normalized, and never empty. */
     label: string;
     node: Node;
-    parent: Element;
 }
 
-/** Yields the texts of `root` in document order, without the titles of icons. */
-export function* readLabels(root: Element): Generator<TextLabel, undefined> {
+/** Returns the texts of `root` in document order, up to its descendant `end`. */
+export function readLabels(root: Element, end?: Element | null): TextLabel[] {
     const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    walker.currentNode = end ?? root;
+    const firstExcludedNode = end && walker.nextNode();
+    walker.currentNode = root;
+
+    const labels: TextLabel[] = [];
+    for (let node = walker.nextNode(); node && node !== firstExcludedNode; node = walker.nextNode()) {
         const label = normalizeLabel(node.nodeValue ?? '');
-        const parent = node.parentElement;
-        if (label !== '' && parent instanceof HTMLElement) {
-            yield { label, node, parent };
+        if (label !== '') {
+            labels.push({ label, node });
         }
     }
-}
-
-export function readFirstLabel(root: Element): TextLabel | undefined {
-    return readLabels(root).next().value;
+    return labels;
 }

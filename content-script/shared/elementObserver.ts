@@ -17,15 +17,17 @@ export interface ElementObserverOptions {
 function collectChangedElements(records: MutationRecord[], selector: string, leafSelector?: string): Set<Element> {
     const elements = new Set<Element>();
     const scannedNodes = new Set<Node>();
+    let previousTarget: Node | undefined;
     for (const { target, addedNodes } of records) {
         // The HTML parser reports every node; the scan of an inserted ancestor has covered it.
         const isScanned = scannedNodes.has(target);
-        const ancestor = isScanned
-            ? null
-            : (target instanceof Element ? target : target.parentElement)?.closest(selector);
-        if (ancestor) {
-            elements.add(ancestor);
+        if (!isScanned && target !== previousTarget) {
+            const ancestor = (target instanceof Element ? target : target.parentElement)?.closest(selector);
+            if (ancestor) {
+                elements.add(ancestor);
+            }
         }
+        previousTarget = target;
         addedNodes.forEach(node => {
             scannedNodes.add(node);
             if (!isScanned && node instanceof Element) {

@@ -75,6 +75,14 @@ test('tells the author row from the caption in a post without media or an action
     expect(await getVisiblePostIds(page)).toEqual(['friend']);
 });
 
+test('reads the author row of a post whose avatar is a bare image', async ({ photoSite, page }) => {
+    const posts = buildAd('ad') + buildPost('friend', { caption: 'Sponsored' });
+
+    await openMain(photoSite, '/', posts.replaceAll(' role="link"', ''));
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
 test('hides an inserted post before its first frame', async ({ photoSite, page }) => {
     await openMain(photoSite, '/', FRIEND_POST);
 

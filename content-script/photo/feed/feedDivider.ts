@@ -1,6 +1,6 @@
 import { setMark } from '../../shared/marks';
 import { findAll } from '../../shared/selectors';
-import { readFirstLabel } from '../labels';
+import { readLabels } from '../labels';
 import { findOutermostWrapper, isBefore } from '../tree';
 import { getPostCode } from './postCode';
 
@@ -10,7 +10,7 @@ let divider: Element | undefined;
 /** Remembers `block` as the "You're all caught up" divider, and hides the "Suggested Posts" heading below its title. */
 export function registerDivider(block: Element): void {
     // In an otherwise empty feed `block` is the list itself, which outlives the divider.
-    divider = readFirstLabel(block)?.parent ?? block;
+    divider = readLabels(block)[0]?.node.parentElement ?? block;
     for (const heading of findAll('h3', block)) {
         if (!heading.contains(divider)) {
             setMark(findOutermostWrapper(heading), 'hidden', 'divider');

@@ -5,7 +5,7 @@ import { setMark } from '../../shared/marks';
 import { addRouteListener } from '../../shared/routeEvents';
 import { findAll, prepareSelector } from '../../shared/selectors';
 import type { PhotoConfig } from '../config';
-import { createLabelSet, readFirstLabel } from '../labels';
+import { createLabelSet, readLabels } from '../labels';
 import { climbWhile } from '../tree';
 import { getDeliveredItem, recordUndeliveredPost } from './deliveredItems';
 import { isAfterDivider, registerDivider } from './feedDivider';
@@ -55,11 +55,11 @@ export function startFeedObserver(config: PhotoConfig): void {
         );
         if (
             isFeedMounted &&
-            (block.querySelector(dividerSelector) || dividerLabels.has(readFirstLabel(block)?.label))
+            (block.querySelector(dividerSelector) || readLabels(block).some(({ label }) => dividerLabels.has(label)))
         ) {
             registerDivider(block);
             findAll(postSelector).forEach(filterPost);
-        } else if (title.matches(accountsSelector) || suggestionLabels.has(readFirstLabel(title)?.label)) {
+        } else if (title.matches(accountsSelector) || suggestionLabels.has(readLabels(title)[0]?.label)) {
             hideSuggestedAccounts(title, block);
         }
     }

@@ -1,4 +1,4 @@
-import { containsMatch, prepareRules } from '../../shared/selectors';
+import { prepareRules } from '../../shared/selectors';
 import type { PhotoConfig } from '../config';
 import { createLabelSet } from '../labels';
 import { hasFollowButton, hasLabel, readAuthorRow } from './authorRow';
@@ -11,13 +11,14 @@ export function createPostClassifier({ rules, switches }: PhotoConfig): PostClas
     const neutralLabels = createLabelSet(rules.feed.neutralButtonLabels);
     const postRules = prepareRules(rules.postRules, switches).map(rule => ({
         ...rule,
+        selector: rule.selectors.join(),
         labels: createLabelSet(rule.labels),
     }));
 
     return (post, isFollowed) => {
         const authorRow = readAuthorRow(post);
-        const rule = postRules.find(({ settingKey, selectors, labels }) => {
-            const isMatch = containsMatch(post, selectors) || hasLabel(authorRow, labels);
+        const rule = postRules.find(({ settingKey, selector, labels }) => {
+            const isMatch = (selector && post.querySelector(selector)) || hasLabel(authorRow, labels);
             return settingKey === 'hideSuggested'
                 ? !isFollowed && (isMatch || hasFollowButton(authorRow, neutralLabels))
                 : isMatch;
