@@ -10,15 +10,22 @@ import { startRequiredElements } from './requiredElements';
 import { startStyleRules } from './stylesheet';
 
 function startPageControls(): void {
+    let isMediaSuspended = false;
     addCommandListener('reportState', postPageState);
-    addCommandListener('pauseMedia', pauseMedia);
+    addCommandListener('suspendMedia', () => {
+        isMediaSuspended = true;
+        pauseMedia();
+    });
+    addCommandListener('resumeMedia', () => {
+        isMediaSuspended = false;
+    });
     addCommandListener('exitFullscreen', () => document.fullscreenElement && document.exitFullscreen());
     addEventListener(
         'fullscreenchange',
         () => updatePageState({ isFullscreen: document.fullscreenElement !== null }),
         true,
     );
-    preventPlayback(isPageHidden);
+    preventPlayback(() => isMediaSuspended || isPageHidden());
 }
 
 /**

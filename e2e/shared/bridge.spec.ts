@@ -1,5 +1,5 @@
 import { buildPhoneScript } from '../../scripts/buildPhoneScript';
-import { expectPlaying, MEDIA_URL } from '../support/media';
+import { expectPlaybackPrevented, expectPlaying, MEDIA_URL } from '../support/media';
 import { buildDocument, expect, test } from '../support/site';
 
 test.beforeEach(async ({ photoSite }) => {
@@ -34,13 +34,31 @@ test('answers reportState when nothing has changed', async ({ photoSite }) => {
     await expect.poll(() => photoSite.messages).toHaveLength(1);
 });
 
-test('pauseMedia pauses a playing video', async ({ photoSite, page }) => {
+test('suspendMedia pauses a playing video', async ({ photoSite, page }) => {
     await photoSite.open('/maya/');
     await expectPlaying(page.locator('video'));
 
-    await photoSite.sendCommand('pauseMedia');
+    await photoSite.sendCommand('suspendMedia');
 
     await expect(page.locator('video')).toHaveJSProperty('paused', true);
+});
+
+test('suspendMedia pauses a video that starts later', async ({ photoSite, page }) => {
+    await photoSite.open('/maya/');
+
+    await photoSite.sendCommand('suspendMedia');
+
+    await expectPlaybackPrevented(page.locator('video'));
+});
+
+test('resumeMedia lets a video play again', async ({ photoSite, page }) => {
+    await photoSite.open('/maya/');
+    await photoSite.sendCommand('suspendMedia');
+
+    await photoSite.sendCommand('resumeMedia');
+    await page.locator('video').evaluate((video: HTMLVideoElement) => video.play());
+
+    await expectPlaying(page.locator('video'));
 });
 
 test('exitFullscreen leaves fullscreen', async ({ photoSite, page }) => {

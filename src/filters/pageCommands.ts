@@ -3,7 +3,10 @@ export const PAGE_COMMAND_EVENT = 'plainfeed:command';
 export type PageCommand =
     /** Posts the current state, which shows that the content script is running. */
     | 'reportState'
-    | 'pauseMedia'
+    /** Pauses all media, and any that starts later in the same document. */
+    | 'suspendMedia'
+    /** Lets media play again. It starts none. */
+    | 'resumeMedia'
     | 'exitFullscreen'
     /** Closes the video that was opened from a chat and returns to that chat. */
     | 'closeViewer'
