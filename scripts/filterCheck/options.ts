@@ -58,10 +58,10 @@ export function parseCheckOptions(args: string[]): CheckOptions {
     const { positionals, values } = parseArgs({
         args,
         allowPositionals: true,
-        options: { settings: { type: 'string', default: '{}' } },
+        options: { settings: { type: 'string', default: '{}' }, help: { type: 'boolean' } },
     });
     const [urlText, snapshotPath, rulesPath, ...extraArgs] = positionals;
-    if (!urlText || !snapshotPath || extraArgs.length > 0) {
+    if (values.help || !urlText || !snapshotPath || extraArgs.length > 0) {
         throw new Error(USAGE);
     }
     const { service, url } = parsePageUrl(urlText.trim());

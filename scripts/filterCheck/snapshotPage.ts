@@ -12,6 +12,9 @@ const RECORDER_SCRIPT = `
         event.preventDefault();
     });`;
 
+/** Longer than the content script waits before it reports a missing required element. */
+const SETTLE_DURATION_MS = 30_000;
+
 export interface SnapshotPage {
     page: Page;
     state: PageState;
@@ -31,8 +34,10 @@ export async function openSnapshot(browser: Browser, options: CheckOptions): Pro
               })
             : route.abort(),
     );
+    await page.clock.install();
     await page.addInitScript(RECORDER_SCRIPT + buildPhoneScript(rules.service, { rules, switches }));
     await page.goto(url.href);
+    await page.clock.runFor(SETTLE_DURATION_MS);
 
     const { messages, redirectUrl } = await page.evaluate<{ messages: string[]; redirectUrl: string | null }>(
         'recording',
