@@ -14,7 +14,7 @@ const BOX_STYLE =
     'padding:14px;border:1px solid #8886;border-radius:14px;text-align:center;' +
     'color-scheme:light dark;background:Canvas;color:CanvasText;font:inherit;font-size:15px;';
 
-let visibleCard: HTMLElement | undefined;
+let latestCard: HTMLElement | undefined;
 
 function createBox(tagName: string, text: string, style: string): HTMLElement {
     const box = document.createElement(tagName);
@@ -24,11 +24,10 @@ function createBox(tagName: string, text: string, style: string): HTMLElement {
 }
 
 export function hideNotice(): void {
-    visibleCard?.remove();
-    visibleCard = undefined;
+    latestCard?.remove();
 }
 
-/** Explains a page that the filters left empty. Replaces the previous notice. */
+/** Explains a page that the filters left empty. Replaces the previous notice. The page must have its `body`. */
 export function showNotice({ text, actions = [], parent }: Notice): void {
     // The bottom margin clears the site's fixed tab bar.
     const card = createBox('div', text, parent ? 'margin:16px 16px 72px' : 'position:fixed;inset:40% 16px auto');
@@ -37,16 +36,6 @@ export function showNotice({ text, actions = [], parent }: Notice): void {
         card.appendChild(createBox('button', label, 'width:100%;margin-top:12px;font-weight:600')).onclick = onPress;
     }
     hideNotice();
-    visibleCard = card;
-
-    function attachCard(): void {
-        if (visibleCard === card) {
-            (parent ?? document.body).append(card);
-        }
-    }
-    if (document.body) {
-        attachCard();
-    } else {
-        addEventListener('DOMContentLoaded', attachCard);
-    }
+    latestCard = card;
+    (parent ?? document.body).append(card);
 }

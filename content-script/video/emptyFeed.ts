@@ -1,9 +1,10 @@
 import { isFilterActive } from '../../src/filters/settings';
+import { SEARCH_HASH } from '../../src/filters/videoRoutes';
 import { createElementObserver } from '../shared/elementObserver';
 import { setMark } from '../shared/marks';
 import { hideNotice, showNotice } from '../shared/notice';
 import { addRouteListener } from '../shared/routeEvents';
-import { prepareSelector } from '../shared/selectors';
+import { findAll, prepareSelector } from '../shared/selectors';
 import type { VideoConfig } from './config';
 import { addFeedListener, scheduleFeedEvent } from './feedEvents';
 import { addResponseListener } from './responses';
@@ -72,13 +73,14 @@ export function startEmptyFeedHandling({ rules, switches, text }: VideoConfig): 
     const contentSelector = prepareSelector(rules.elements.feedContent);
     const setPaginationPaused = createPaginationToggle(prepareSelector(rules.elements.continuation));
     let pagePath = '';
+    let isHomeHidden = false;
     /** Null on a page that shows no feed. */
     let feedState: FeedState | null = null;
 
     function updateFeed(state: FeedState): void {
         // Earlier pages stay in the DOM, hidden.
-        const feed = [...document.querySelectorAll(feedSelector)].find(isVisible);
-        const content = feed ? [...feed.querySelectorAll(contentSelector)] : [];
+        const feed = findAll(feedSelector).find(isVisible);
+        const content = feed ? findAll(contentSelector, feed) : [];
         const isEmpty = content.length > 0 ? !content.some(isVisible) : feed !== undefined && state.hasEmptiedList;
         countUnprunedPage(state, isEmpty, content.length);
         const isPaused = state.emptyPageCount >= MAX_CONSECUTIVE_EMPTY_PAGES;
@@ -97,20 +99,29 @@ export function startEmptyFeedHandling({ rules, switches, text }: VideoConfig): 
         }
     }
 
-    addRouteListener(({ url, route }) => {
-        // Search and menus change only the hash, and leave the feed as it is.
-        if (url.pathname + url.search === pagePath) {
+    function updateHomeNotice(): void {
+        if (!isHomeHidden || !document.body) {
             return;
         }
-        pagePath = url.pathname + url.search;
-        const isHomeHidden = route.name === 'home' && isFilterActive(switches, 'hideHomeFeed');
-        feedState = isHomeHidden || PLAYER_ROUTES.includes(route.name) ? null : { ...INITIAL_STATE };
-        setPaginationPaused(false);
-        if (isHomeHidden) {
-            showNotice({ text: text.video.homeHidden });
+        // The notice would cover the search suggestions.
+        if (location.hash === SEARCH_HASH) {
+            hideNotice();
         } else {
+            showNotice({ text: text.video.homeHidden });
+        }
+    }
+
+    document.addEventListener('DOMContentLoaded', updateHomeNotice);
+    addRouteListener(({ url, route }) => {
+        // Search and menus change only the hash, and leave the feed as it is.
+        if (url.pathname + url.search !== pagePath) {
+            pagePath = url.pathname + url.search;
+            isHomeHidden = route.name === 'home' && isFilterActive(switches, 'hideHomeFeed');
+            feedState = isHomeHidden || PLAYER_ROUTES.includes(route.name) ? null : { ...INITIAL_STATE };
+            setPaginationPaused(false);
             hideNotice();
         }
+        updateHomeNotice();
     });
 
     addResponseListener(({ hasEmptiedList, isPageEmptied }) => {

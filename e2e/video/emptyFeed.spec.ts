@@ -72,16 +72,18 @@ test('a hidden home feed says so and loads no page', async ({ videoSite, page })
     expect(requests).toHaveLength(0);
 });
 
-test('the explanation goes when the user leaves Home', async ({ videoSite, page }) => {
-    await videoSite.serve('*', buildPage(buildGrid(buildGridCard('video'))));
-    await videoSite.open('/', { switches: { hideHomeFeed: true } });
-    await expect(page.getByRole('status')).toBeVisible();
+for (const path of ['/feed/subscriptions', '/#searching']) {
+    test(`the explanation goes when the user moves from Home to ${path}`, async ({ videoSite, page }) => {
+        await videoSite.serve('*', buildPage(buildGrid(buildGridCard('video'))));
+        await videoSite.open('/', { switches: { hideHomeFeed: true } });
+        await expect(page.getByRole('status')).toBeVisible();
 
-    await videoSite.pushState('/feed/subscriptions');
+        await videoSite.pushState(path);
 
-    await waitForFrames(page);
-    await expect(page.getByRole('status')).toHaveCount(0);
-});
+        await waitForFrames(page);
+        await expect(page.getByRole('status')).toHaveCount(0);
+    });
+}
 
 test('the explanation goes when the next page brings videos', async ({ videoSite, page }) => {
     await serveEndlessFeed(videoSite, SHORTS_SECTION, 1);

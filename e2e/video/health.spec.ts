@@ -55,6 +55,15 @@ for (const [name, path, html] of HEALTHY_PAGES) {
     });
 }
 
+test('a spinner below rendered videos does not suppress the report of a redesign', async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage(`<a href="${WATCH_PATH}">Title</a><div class="spinner"></div>`));
+    await videoSite.open('/results?search_query=bread');
+
+    await page.clock.runFor(10_000);
+
+    await videoSite.expectState({ failingSettingKeys: ['hideShortVideo'] });
+});
+
 for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
     test(`reports a redesign of ${path} and shows its content`, async ({ videoSite, page }) => {
         await videoSite.serve('*', buildDocument(`<new-card><a href="${WATCH_PATH}">Title</a></new-card>`));

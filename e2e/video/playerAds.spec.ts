@@ -1,6 +1,7 @@
 import { buildPhoneScript } from '../../scripts/buildPhoneScript';
 import { expect, test } from '../support/site';
 import { buildPage, buildVideo, TRUSTED_TYPES_HEADERS, WATCH_PATH } from './markup';
+import { parseInPage } from './responses';
 
 const CLEAN_RESPONSE = { responseContext: {}, videoDetails: { videoId: 'video' }, streamingData: { formats: [] } };
 const AD_RESPONSE = {
@@ -42,6 +43,13 @@ function readWithEveryTransport(url: string) {
         fetch(url).then(async response => JSON.parse(await response.text())),
     ]);
 }
+
+test('removes ads from a response that only its ad fields identify', async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage(''));
+    await videoSite.open(WATCH_PATH);
+
+    expect(await parseInPage(page, { streamingData: {}, adSlots: [{}] })).toEqual({ streamingData: {} });
+});
 
 for (const [endpoint, wrapResponse] of Object.entries(ENDPOINTS)) {
     test(`removes ads from ${endpoint}, by fetch and XHR`, async ({ videoSite, page }) => {

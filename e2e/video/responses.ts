@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 export const VIDEO_ITEM = { videoWithContextRenderer: { navigationEndpoint: { watchEndpoint: { videoId: 'video' } } } };
 export const SHORTS_TILE_ITEM = { shortsLockupViewModel: { entityId: 'short' } };
 export const SHORTS_SHELF_ITEM = { gridShelfViewModel: { contents: [SHORTS_TILE_ITEM, SHORTS_TILE_ITEM] } };
-export const CONTINUATION_ITEM = { continuationItemRenderer: { trigger: 'CONTINUATION_TRIGGER_ON_ITEM_SHOWN' } };
+const CONTINUATION_ITEM = { continuationItemRenderer: { trigger: 'CONTINUATION_TRIGGER_ON_ITEM_SHOWN' } };
 
 export function buildSearchResponse(contents: unknown) {
     return {

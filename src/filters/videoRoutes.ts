@@ -4,7 +4,9 @@ import { isFilterActive } from './settings';
 
 type GuardConfig = Pick<ScriptConfig, 'rules' | 'switches' | 'allowedVideoId'>;
 
-const SEARCH_URL = '/#searching';
+export const SEARCH_HASH = '#searching';
+
+const SEARCH_URL = `/${SEARCH_HASH}`;
 const SUBSCRIPTIONS_URL = '/feed/subscriptions';
 const SUBSCRIPTIONS_ONLY_ROUTES = ['subscriptions', 'watch'];
 
