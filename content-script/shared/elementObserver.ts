@@ -48,12 +48,12 @@ export function createElementObserver(options: ElementObserverOptions): (isEnabl
     const { selector } = options;
     const handleElement = isolateCallback(options.onElement);
     const observer = new MutationObserver(records =>
-        collectChangedElements(records, selector, options.leafSelector).forEach(element => handleElement(element)),
+        collectChangedElements(records, selector, options.leafSelector).forEach(handleElement),
     );
     return isEnabled => {
         if (isEnabled) {
             observer.observe(document, { ...options, subtree: true, childList: true });
-            findAll(selector).forEach(element => handleElement(element));
+            findAll(selector).forEach(handleElement);
         } else {
             observer.disconnect();
         }

@@ -2,11 +2,6 @@ const REDIRECT_STORAGE_KEY = 'plainfeed:redirects';
 const REDIRECT_WINDOW_MS = 15_000;
 const MAX_REPEATED_REDIRECTS = 2;
 
-interface RedirectRecord {
-    path: string;
-    at: number;
-}
-
 /** Goes back to the nearest entry that `isTarget` accepts, which keeps that page's state, or loads `fallbackUrl`. */
 export function returnToEntry(isTarget: (url: URL) => boolean, fallbackUrl: string): void {
     const entry = navigation
@@ -20,13 +15,13 @@ export function returnToEntry(isTarget: (url: URL) => boolean, fallbackUrl: stri
     }
 }
 
-/** Records a redirect away from `path`. Returns false when the site keeps sending the page back there. */
-export function registerRedirect(path: string): boolean {
-    const at = Date.now();
-    const storedRecords: RedirectRecord[] = JSON.parse(sessionStorage.getItem(REDIRECT_STORAGE_KEY) ?? '[]');
-    const records = storedRecords.filter(record => record.path === path && at - record.at < REDIRECT_WINDOW_MS);
-    sessionStorage.setItem(REDIRECT_STORAGE_KEY, JSON.stringify([...records, { path, at }]));
-    return records.length < MAX_REPEATED_REDIRECTS;
+/** Records a redirect. Returns false when the site keeps sending the page back. */
+export function registerRedirect(): boolean {
+    const now = Date.now();
+    const timestamps: number[] = JSON.parse(sessionStorage.getItem(REDIRECT_STORAGE_KEY) ?? '[]');
+    const recentTimestamps = timestamps.filter(timestamp => now - timestamp < REDIRECT_WINDOW_MS);
+    sessionStorage.setItem(REDIRECT_STORAGE_KEY, JSON.stringify([...recentTimestamps, now]));
+    return recentTimestamps.length < MAX_REPEATED_REDIRECTS;
 }
 
 /** A redirect that follows user input is not part of a loop. */

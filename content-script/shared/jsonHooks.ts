@@ -1,7 +1,7 @@
 import { isolateCallback } from './health';
 
 /** Edits `value` in place. `text` is its source, where the browser exposes it. */
-export type JsonFilter = (value: unknown, text?: string) => void;
+type JsonFilter = (value: unknown, text?: string) => void;
 
 /** Passes each result of `JSON.parse` and `Response.json` to `filter` first. An error in it never reaches the site. */
 export function interceptJsonParsers(filter: JsonFilter): void {

@@ -45,10 +45,9 @@ export function startNavigationGuard({ rules }: ScriptConfig, policy: Navigation
         }
         guardedUrl = location.href;
         const url = new URL(guardedUrl);
-        let decision = policy.decideRoute(url);
-        if (decision.action === 'redirect' && !registerRedirect(url.pathname)) {
-            decision = { action: 'allow' };
-        }
+        const policyDecision = policy.decideRoute(url);
+        const isRedirectLoop = policyDecision.action === 'redirect' && !registerRedirect();
+        const decision: RouteDecision = isRedirectLoop ? { action: 'allow' } : policyDecision;
         updatePageState({ url: url.href, blockedBy: null });
         setPageHidden(decision.action !== 'allow');
         dispatchRouteEvent({ url, route: matchRoute(rules.routes, url), decision });
@@ -57,8 +56,7 @@ export function startNavigationGuard({ rules }: ScriptConfig, policy: Navigation
             blockPage(decision.settingKey);
         } else if (decision.action === 'redirect') {
             // The site's router is still on the stack, and its next History API call could cancel our navigation.
-            const redirectUrl = decision.url;
-            queueMicrotask(() => location.replace(redirectUrl));
+            queueMicrotask(() => location.replace(decision.url));
         } else if (decision.action === 'returnToChat') {
             queueMicrotask(policy.returnToChat);
         }

@@ -2,7 +2,7 @@ const SWIPE_DISTANCE_PX = 40;
 
 export interface SwipeOptions {
     /** Whether a gesture that starts on `target` belongs to the site, as one in a scrolling panel always does. */
-    shouldIgnore?: (target: Element) => boolean;
+    shouldIgnore: (target: Element) => boolean;
     onSwipe: () => void;
 }
 
@@ -35,7 +35,7 @@ export function createSwipeCapture({ shouldIgnore, onSwipe }: SwipeOptions): (is
     let start: Touch | undefined;
 
     function isCaptured({ target }: Event): boolean {
-        return target instanceof Element && !isInScrollingPanel(target) && !shouldIgnore?.(target);
+        return target instanceof Element && !isInScrollingPanel(target) && !shouldIgnore(target);
     }
 
     function measureGesture(point: Touch | PointerEvent | undefined): number {

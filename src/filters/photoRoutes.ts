@@ -12,19 +12,9 @@ export interface ViewerContext {
 
 export const EMPTY_VIEWER_CONTEXT: ViewerContext = { cameFromChatUrl: null, allowedVideoId: null, isViewerOpen: false };
 
-/** First path segments of login, consent and account pages. They are code, so no rule file can lock a user out. */
-const ACCOUNT_SEGMENTS = [
-    'accounts',
-    'auth_platform',
-    'challenge',
-    'checkpoint',
-    'consent',
-    'fxcal',
-    'legal',
-    'oauth',
-    'privacy',
-    'terms',
-];
+/** Login, consent and account pages. They are code, so no rule file can lock a user out. */
+const ALWAYS_ALLOWED_PATH =
+    /^\/(accounts|auth_platform|challenge|checkpoint|consent|fxcal|legal|oauth|privacy|terms)(\/|$)/;
 const ITEM_ROUTES = ['reel', 'story', 'post', 'postDetails'];
 const MESSAGE_ROUTES = ['inbox', 'chat'];
 
@@ -32,11 +22,10 @@ export const FEED_ROUTES = ['home', 'following'];
 
 /** The decision for a route that was not opened from a chat. */
 function decideDefaultRoute(routeName: string, rules: CommonRules, switches: FilterSwitches): RouteDecision {
-    if (switches.messagesOnly && FEED_ROUTES.includes(routeName)) {
-        return { action: 'redirect', url: '/direct/inbox/' };
-    }
     if (switches.messagesOnly && !MESSAGE_ROUTES.includes(routeName)) {
-        return { action: 'block', settingKey: 'messagesOnly' };
+        return FEED_ROUTES.includes(routeName)
+            ? { action: 'redirect', url: '/direct/inbox/' }
+            : { action: 'block', settingKey: 'messagesOnly' };
     }
     if (isFilterActive(switches, 'hideExplore') && routeName === 'explore') {
         return { action: 'redirect', url: '/explore/search/' };
@@ -50,7 +39,7 @@ export function decidePhotoRoute(
     switches: FilterSwitches,
     context: ViewerContext,
 ): RouteDecision {
-    if (ACCOUNT_SEGMENTS.includes(url.pathname.split('/')[1] ?? '')) {
+    if (ALWAYS_ALLOWED_PATH.test(url.pathname)) {
         return { action: 'allow' };
     }
     const route = matchRoute(rules.routes, url);

@@ -75,6 +75,5 @@ export const commonRulesSchema = v.strictObject({
 
 export type Route = v.InferOutput<typeof routeSchema>;
 export type RouteRule = v.InferOutput<typeof routeRuleSchema>;
-export type StyleRule = v.InferOutput<typeof styleRuleSchema>;
 export type RequiredElement = v.InferOutput<typeof requiredElementSchema>;
 export type CommonRules = v.InferOutput<typeof commonRulesSchema>;

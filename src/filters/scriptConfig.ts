@@ -2,8 +2,6 @@ import type pageText from '../locales/en/page.json';
 import type { CommonRules } from './ruleFields';
 import type { FilterSwitches } from './settings';
 
-export type PageText = typeof pageText;
-
 /** Everything that the app passes to the content script. */
 export interface ScriptConfig<Rules extends CommonRules = CommonRules> {
     /** The script does nothing on a page of another origin. */
@@ -11,7 +9,7 @@ export interface ScriptConfig<Rules extends CommonRules = CommonRules> {
     /** The stored values: read them with `isFilterActive`. */
     switches: FilterSwitches;
     rules: Rules;
-    text: PageText;
+    text: typeof pageText;
     /** The one short video that this WebView was opened to play, or null in a tab. */
     allowedVideoId: string | null;
 }
