@@ -1,6 +1,4 @@
 import { decidePhotoRoute } from '../../src/filters/photoRoutes';
-import { updatePageState } from '../shared/bridge';
-import { addRouteListener } from '../shared/routeEvents';
 import { runContentScript } from '../shared/runContentScript';
 import type { PhotoConfig } from './config';
 import { startElementRules } from './elementRules';
@@ -14,10 +12,6 @@ import { getViewerContext, startViewerContext } from './viewer/viewerContext';
 /** The parameter of the function that `buildInjectedScript` wraps around this bundle. */
 declare const SCRIPT_CONFIG: PhotoConfig;
 
-function startChatReporting(): void {
-    addRouteListener(({ route }) => updatePageState({ isChatOpen: route.name === 'chat' }));
-}
-
 runContentScript(
     SCRIPT_CONFIG,
     {
@@ -26,7 +20,6 @@ runContentScript(
     },
     [
         startViewerContext,
-        startChatReporting,
         startResponsePruning,
         startElementRules,
         startFeedObserver,

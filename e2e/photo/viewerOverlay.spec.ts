@@ -69,17 +69,36 @@ test('detects an overlay whose author link mounts late', async ({ photoSite, pag
     await photoSite.expectState({ isViewerOpen: true });
 });
 
-test('plays the sent reel when its video mounts after the next one', async ({ photoSite, page }) => {
-    await openOverlayChat(
-        photoSite,
-        buildScroller(`<div id="slide" style="height: 100vh; scroll-snap-align: start"></div>${buildSlide('next')}`),
-    );
-    await page.getByRole('button', { name: 'Shared reel' }).tap();
+test.describe("when the next reel's video mounts first", () => {
+    test.beforeEach(async ({ photoSite, page }) => {
+        const emptySlide = '<div id="slide" style="height: 100vh; scroll-snap-align: start"></div>';
+        await openOverlayChat(photoSite, buildScroller(emptySlide + buildSlide('next')));
+        await page.getByRole('button', { name: 'Shared reel' }).tap();
+        await photoSite.expectState({ isViewerOpen: true });
+    });
 
-    await appendHtml(page, '#slide', buildVideo('sent'));
+    test('it stays muted', async ({ page }) => {
+        await expect(page.locator('#next')).toHaveJSProperty('muted', true);
+    });
 
-    await expectPlaying(page.locator('#sent'));
-    await expect(page.locator('#next')).toBeHidden();
+    test('the sent reel replaces it', async ({ page }) => {
+        await appendHtml(page, '#slide', buildVideo('sent'));
+
+        await expectPlaying(page.locator('#sent'));
+        await expect(page.locator('#next')).toBeHidden();
+    });
+});
+
+test("in a chat without a composer, a swipe does not press the chat's own Back button", async ({ photoSite, page }) => {
+    await openOverlayChat(photoSite, OVERLAY);
+    await page.addStyleTag({ content: '#thread { display: flex; flex-direction: column-reverse }' });
+    await page.getByRole('textbox').evaluate(composer => composer.remove());
+    await appendHtml(page, '#app', `<button onclick="history.pushState(null, '', '/direct/inbox/')">Back</button>`);
+    await tapReel(photoSite);
+
+    await swipeUp(page);
+
+    await expectChat(photoSite);
 });
 
 test.describe('while the overlay is open', () => {
@@ -212,6 +231,15 @@ test('a chat with a video message scrolls', async ({ photoSite, page }) => {
     await expectPlaying(page.locator('video'));
 
     await expectSwipeScrolls(page, '#thread');
+});
+
+test('a video message in a chat with scroll snapping is not a reel', async ({ photoSite, page }) => {
+    await openOverlayChat(photoSite, '');
+    await page.addStyleTag({ content: '#thread { scroll-snap-type: y proximity }' });
+
+    await appendHtml(page, '#thread p', VIDEO);
+
+    await photoSite.expectState({ isViewerOpen: false });
 });
 
 test('an enlarged video message is not a reel', async ({ photoSite, page }) => {

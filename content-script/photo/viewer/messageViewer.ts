@@ -47,8 +47,10 @@ function handleReelScroll(): void {
 function chooseSentVideo(videos: HTMLVideoElement[]): void {
     if (!sentVideo || !isChoiceFinal || !videos.includes(sentVideo)) {
         sentVideo = videos.sort((first, second) => getVisibleHeight(second) - getVisibleHeight(first))[0] ?? null;
-        if (sentVideo) {
-            isChoiceFinal = getVisibleHeight(sentVideo) > 0;
+        isChoiceFinal = false;
+        // The next reel can mount first, out of view, and must stay muted.
+        if (sentVideo && getVisibleHeight(sentVideo) > 0) {
+            isChoiceFinal = true;
             sentVideo.muted = false;
         }
     }

@@ -1,7 +1,8 @@
 import { findAll } from '../../shared/selectors';
 import { getAncestors } from '../tree';
 
-export const COMPOSER_SELECTOR = ':is(input,textarea):read-write,[contenteditable]';
+/** A text field or `contenteditable` content. */
+export const COMPOSER_SELECTOR = ':read-write';
 
 /** A reel links to its author or its audio. An enlarged video message links to nothing outside messages. */
 const REEL_LINK_SELECTOR = 'a[href^="/"]:not([href^="/direct/"])';
@@ -24,21 +25,36 @@ function isFullScreenLayer(element: HTMLElement): boolean {
     return coversViewport(element, 0.9, 0.9) && /fixed|absolute/.test(getComputedStyle(element).position);
 }
 
+function isMessageList(element: Element): boolean {
+    const { flexDirection, overflowY } = getComputedStyle(element);
+    return flexDirection === 'column-reverse' && /auto|scroll/.test(overflowY);
+}
+
+/**
+ * Returns the ancestors of `video` that do not hold the chat. The chat is known by the message list below the overlay,
+ * or else by the page's fields taken together, because the overlay can have a reply field of its own.
+ */
+function getOverlayCandidates(video: Element): HTMLElement[] {
+    const messageList = document
+        .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+        .findLast(element => isMessageList(element) && !element.contains(video));
+    const chatParts = messageList ? [messageList] : findAll(COMPOSER_SELECTOR);
+    return getAncestors(video).filter(
+        ancestor => chatParts.length === 0 || chatParts.some(part => !ancestor.contains(part)),
+    );
+}
+
 /** Returns the overlay in which a chat plays `video` as a reel, or undefined for an ordinary video message. */
 export function findReelOverlay(video: HTMLElement, reelItemSelector: string): HTMLElement | undefined {
-    // The overlay can have a reply field of its own; an ancestor with every field also holds the chat.
-    const composers = findAll(COMPOSER_SELECTOR);
-    const ancestors = getAncestors(video).filter(
-        ancestor => composers.length === 0 || composers.some(composer => !ancestor.contains(composer)),
-    );
-    const layer = ancestors.findLast(isFullScreenLayer);
-    const reelContainer = video.closest<HTMLElement>(reelItemSelector) ?? findSnapScroller(video);
+    const reelItem = video.closest<HTMLElement>(reelItemSelector);
+    const reelContainer = reelItem ?? findSnapScroller(video);
+    const isLarge = fillsViewport(reelItem ?? video);
+    const candidates = reelContainer || isLarge ? getOverlayCandidates(video) : [];
+    const layer = candidates.findLast(isFullScreenLayer);
     if (reelContainer) {
-        return layer ?? (fillsViewport(reelContainer) ? ancestors.at(-1) : undefined);
+        return layer ?? (isLarge ? candidates.at(-1) : undefined);
     }
-    return fillsViewport(video) && layer?.querySelector(`${REEL_LINK_SELECTOR},${reelItemSelector}`)
-        ? layer
-        : undefined;
+    return layer?.querySelector(`${REEL_LINK_SELECTOR},${reelItemSelector}`) ? layer : undefined;
 }
 
 /** Tells the player of a reel's or a post's page from the video messages of a chat that is still mounted. */
@@ -46,7 +62,9 @@ export function isPagePlayer(video: HTMLElement): boolean {
     return fillsViewport(video) || Boolean(video.closest('article') ?? findSnapScroller(video));
 }
 
-export function getVisibleHeight(element: Element): number {
-    const { top, bottom } = element.getBoundingClientRect();
-    return Math.min(bottom, innerHeight) - Math.max(top, 0);
+/** Measures against the scroller if there is one, because it moves with an overlay that slides in. */
+export function getVisibleHeight(video: Element): number {
+    const { top, bottom } = video.getBoundingClientRect();
+    const bounds = findSnapScroller(video)?.getBoundingClientRect() ?? { top: 0, bottom: innerHeight };
+    return Math.min(bottom, bounds.bottom) - Math.max(top, bounds.top);
 }

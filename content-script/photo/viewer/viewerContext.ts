@@ -1,4 +1,5 @@
 import { advanceViewerContext, EMPTY_VIEWER_CONTEXT, type ViewerContext } from '../../../src/filters/photoRoutes';
+import { updatePageState } from '../../shared/bridge';
 import { addRouteListener } from '../../shared/routeEvents';
 
 const STORAGE_KEY = 'plainfeed:viewer';
@@ -14,5 +15,8 @@ export function updateViewerContext(changes: Partial<ViewerContext>): void {
 
 /** Start this before the features whose route listeners read the context. */
 export function startViewerContext(): void {
-    addRouteListener(({ url, route }) => updateViewerContext(advanceViewerContext(getViewerContext(), url, route)));
+    addRouteListener(({ url, route }) => {
+        updateViewerContext(advanceViewerContext(getViewerContext(), url, route));
+        updatePageState({ isChatOpen: route.name === 'chat' });
+    });
 }
