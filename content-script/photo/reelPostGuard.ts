@@ -4,23 +4,24 @@ import { createElementObserver } from '../shared/elementObserver';
 import { isMarked } from '../shared/marks';
 import { blockPage } from '../shared/pageBlock';
 import { addRouteListener } from '../shared/routeEvents';
-import { containsMatch, prepareRules } from '../shared/selectors';
 import type { PhotoConfig } from './config';
+import { getDeliveredItem } from './feed/deliveredItems';
+import { createPostClassifier } from './feed/postClassifier';
 import { getPostCode } from './feed/postCode';
 import { getViewerContext } from './viewer/viewerContext';
 
 /** A `/p/` URL also serves reels. Outside a chat, blocks the page as soon as its content shows that it is one. */
-export function startReelPostGuard({ rules, switches }: PhotoConfig): void {
-    if (!isFilterActive(switches, 'hideShortVideo')) {
+export function startReelPostGuard(config: PhotoConfig): void {
+    if (!isFilterActive(config.switches, 'hideShortVideo')) {
         return;
     }
-    const reelRules = prepareRules(rules.postRules, switches).filter(rule => rule.settingKey === 'hideShortVideo');
+    const classifyPost = createPostClassifier(config);
     let code: string | null = null;
 
     /** The feed can still be mounted, with reels that are not this post. */
     function isOpenedReel(post: Element | null): boolean {
         const isOpenedPost = post !== null && !isMarked(post) && (getPostCode(post) ?? code) === code;
-        return isOpenedPost && reelRules.some(rule => containsMatch(post, rule.selectors));
+        return isOpenedPost && classifyPost(post, getDeliveredItem(code))?.settingKey === 'hideShortVideo';
     }
 
     const setObserving = createElementObserver({

@@ -3,7 +3,7 @@ import type { RequiredElement } from '../../src/filters/ruleFields';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
 import { setFailing } from './health';
 import { addRouteListener } from './routeEvents';
-import { containsMatch, prepareRules, prepareSelector } from './selectors';
+import { joinSelectors, prepareRules, prepareSelector } from './selectors';
 
 const CHECK_DELAY_MS = 3000;
 
@@ -28,7 +28,9 @@ export function startRequiredElements({ rules, switches }: ScriptConfig): void {
 
     function checkRequirements(): void {
         const isLoaded = isPageLoaded();
-        missingRequirements = missingRequirements.filter(({ selectors }) => !containsMatch(document, selectors));
+        missingRequirements = missingRequirements.filter(
+            ({ selectors }) => !document.querySelector(joinSelectors(selectors)),
+        );
         for (const requirement of requirements) {
             setFailing(requirement, isLoaded && wasLoaded && missingRequirements.includes(requirement));
         }

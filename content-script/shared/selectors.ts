@@ -14,7 +14,7 @@ function isValidSelector(selector: string): boolean {
 }
 
 /** Returns the selectors that are safe to query and to join with commas, and reports `rule` if any is not. */
-export function keepValidSelectors(rule: RuleIdentity, selectors: string[]): string[] {
+function keepValidSelectors(rule: RuleIdentity, selectors: string[]): string[] {
     const validSelectors = selectors.filter(isValidSelector);
     if (validSelectors.length < selectors.length) {
         setFailing(rule, true, 'selector');
@@ -31,10 +31,6 @@ export function prepareRules<Rule extends RuleIdentity & { selectors: string[] }
         ...rule,
         selectors: keepValidSelectors(rule, rule.selectors),
     }));
-}
-
-export function containsMatch(root: ParentNode, selectors: string[]): boolean {
-    return selectors.some(selector => root.querySelector(selector));
 }
 
 /** Returns a selector list, or a selector that matches nothing if `selectors` is empty. */

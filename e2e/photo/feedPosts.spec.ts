@@ -1,5 +1,5 @@
 import { expectPlaybackPrevented } from '../support/media';
-import { expect, test } from '../support/site';
+import { buildDocument, expect, test } from '../support/site';
 import {
     appendHtml,
     AUDIO_LINK,
@@ -18,6 +18,7 @@ const FRIEND_POST = buildPost('friend');
 const FILTERED_POSTS = {
     'a reel whose link wraps its video': { media: `<a href="/reels/post/">${VIDEO}</a>` },
     'a reel whose video is not mounted yet': { media: `<a href="/maya/reel/post/">${IMAGE}</a>` },
+    'a reel whose link lies beside its video': { media: `${VIDEO}<a href="/reels/post/"></a>` },
     'a reel with only an audio link': { authorRow: AUDIO_LINK, media: VIDEO },
     'an ad with only a redirect link': {
         media: `<a href="https://www.facebook.com/ads/ig_redirect/?d=1">${IMAGE}</a>`,
@@ -40,7 +41,9 @@ const KEPT_POSTS = {
     'the hashtags #reel and #reels': {
         caption: '<a href="/explore/tags/reel/">#reel</a><a href="/explore/tags/reels/">#reels</a>',
     },
-    'a photo whose caption links to a reel': { caption: '<a href="/reel/other/">my reel</a>' },
+    'a photo whose caption links to a reel': {
+        caption: '<a href="/reel/1/">my reel</a><a href="/reels/2/"><span>another</span></a>',
+    },
     'an author named "sponsored"': { author: 'sponsored' },
     'a location named "Ad"': { authorRow: '<a href="/explore/locations/1/ad/">Ad</a>' },
     'an unrelated text button': { authorRow: '<button>Translate</button>' },
@@ -81,6 +84,30 @@ test('reads the author row of a post whose avatar is a bare image', async ({ pho
     await openMain(photoSite, '/', posts.replaceAll(' role="link"', ''));
 
     expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
+test('filters a feed that is not inside `main`', async ({ photoSite, page }) => {
+    await photoSite.serve('/', buildDocument(buildAd('ad') + FRIEND_POST));
+
+    await photoSite.open('/');
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
+test("keeps a post whose author's name is a button", async ({ photoSite, page }) => {
+    await openMain(
+        photoSite,
+        '/',
+        `<article id="friend"><div role="button">maya</div><time>2h</time>${IMAGE}</article>`,
+    );
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
+test('keeps the logged-out landing page, whose article has a text button', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', `<article><p>Welcome</p><div role="button">Log in</div>${IMAGE}</article>`);
+
+    await expect(page.getByRole('button', { name: 'Log in' })).toBeVisible();
 });
 
 test('hides an inserted post before its first frame', async ({ photoSite, page }) => {

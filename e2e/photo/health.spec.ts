@@ -89,6 +89,11 @@ test.describe('required elements', () => {
         },
         { name: 'a page whose feed has not rendered', path: '/', body: `<main><div></div></main>${TAB_BAR}` },
         { name: 'the logged-out landing page', path: '/', body: '<a href="/accounts/login/">Log in</a>' },
+        {
+            name: 'a feed with only its divider',
+            path: '/',
+            body: `<main><img src="/illo-confirm-refresh.png"></main>${TAB_BAR}`,
+        },
         { name: 'a login page', path: '/accounts/login/', body: '<a href="/legal/">Terms</a>' },
         { name: 'a consent page', path: '/consent/?flow=1', body: '<a href="/legal/">Terms</a>' },
     ];
@@ -112,6 +117,14 @@ test.describe('required elements', () => {
         await page.clock.runFor(10_000);
 
         await photoSite.expectState({ failingSettingKeys: ['hideExplore'] });
+    });
+
+    test('a Following feed whose posts are no longer articles is reported', async ({ photoSite, page }) => {
+        await openMain(photoSite, '/?variant=following', REDESIGNED_POST);
+
+        await page.clock.runFor(10_000);
+
+        await photoSite.expectState({ failingSettingKeys: [null] });
     });
 
     test.describe('the report of a feed whose posts are no longer articles', () => {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/site';
 import { AD_NODE, createPostNode, createSuggestedNode, DIVIDER_NODE, openFeed } from './fixtures/feed';
-import { getVisiblePostIds } from './fixtures/markup';
+import { appendHtml, getVisiblePostIds } from './fixtures/markup';
 
 const FRIEND_PAGE = [createPostNode('friend')];
 
@@ -23,6 +23,15 @@ test('a later page of only ads and suggestions leaves no placeholder', async ({ 
 
     await expect(page.locator('#friend')).toBeVisible();
     await expect(page.locator('article')).toHaveCount(2);
+});
+
+test("the first page's suggestion stays hidden after 200 more filtered items", async ({ photoSite, page }) => {
+    await openFeed(photoSite, [[createSuggestedNode('suggested')], Array(200).fill(AD_NODE), FRIEND_PAGE]);
+    await expect(page.locator('#friend')).toBeVisible();
+
+    await appendHtml(page, '#suggested', '<span>A new comment</span>');
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
 });
 
 test('a first page that is requested again is never emptied', async ({ photoSite, page }) => {

@@ -9,7 +9,7 @@ import {
     FEED_KEY,
     parseInPage,
 } from './fixtures/feed';
-import { appendHtml, buildSuggestedPost, openMain } from './fixtures/markup';
+import { appendHtml, AUDIO_LINK, buildPost, buildSuggestedPost, openMain, VIDEO } from './fixtures/markup';
 
 const VIEWER_ID = '1';
 const FRIEND_NODE = createPostNode('friend');
@@ -39,6 +39,10 @@ const KEPT_NODES = {
     'an unknown kind of item': { birthday_unit: {} },
 };
 
+function createDivider(items: object[]) {
+    return { end_of_feed_demarcator: { group_set: { groups: [{ feed_items: items }] } } };
+}
+
 async function pruneNodes(site: Site, nodes: object[]) {
     const response = await parseInPage(site, createFeedResponse(nodes));
     return response.data[FEED_KEY].edges.map(edge => edge.node);
@@ -64,6 +68,14 @@ for (const { name, settingKey, node } of FILTERED_NODES) {
 
 test('the divider does not end the feed while suggestions are allowed', async ({ photoSite }) => {
     await openMain(photoSite, '/', '', { switches: { hideSuggested: false } });
+
+    const { data } = await parseInPage(photoSite, createFeedResponse([DIVIDER_NODE]));
+
+    expect(data[FEED_KEY].page_info.has_next_page).toBe(true);
+});
+
+test('the divider does not end the Following feed', async ({ photoSite }) => {
+    await openMain(photoSite, '/?variant=following', '');
 
     const { data } = await parseInPage(photoSite, createFeedResponse([DIVIDER_NODE]));
 
@@ -103,13 +115,25 @@ test.describe('with the default switches', () => {
     });
 
     test('drops the suggestions that are nested in the divider', async ({ photoSite }) => {
-        function createDivider(items: object[]) {
-            return { end_of_feed_demarcator: { group_set: { groups: [{ feed_items: items }] } } };
-        }
-
         const nodes = await pruneNodes(photoSite, [createDivider([createSuggestedNode('suggested'), FRIEND_NODE])]);
 
         expect(nodes).toEqual([createDivider([FRIEND_NODE])]);
+    });
+
+    test("shows a friend's post that is nested in the divider", async ({ photoSite, page }) => {
+        await pruneNodes(photoSite, [createDivider([FRIEND_NODE])]);
+
+        await appendHtml(page, 'main', `<div><h3>You're all caught up</h3></div>${buildPost('friend')}`);
+
+        await expect(page.locator('#friend')).toBeVisible();
+    });
+
+    test('a video with music stays when the response calls it an ordinary post', async ({ photoSite, page }) => {
+        await pruneNodes(photoSite, [FRIEND_NODE]);
+
+        await appendHtml(page, 'main', buildPost('friend', { authorRow: AUDIO_LINK, media: VIDEO }));
+
+        await expect(page.locator('#friend')).toBeVisible();
     });
 
     test('drops story ads', async ({ photoSite }) => {

@@ -50,6 +50,14 @@ test('shows the posts of a refreshed list that held only the divider', async ({ 
     expect(await getVisiblePostIds(page)).toEqual(['friend']);
 });
 
+test('shows the posts that replace a divider below a stories tray without attributes', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', `<div><ul><li>maya</li></ul><div id="list">${DIVIDERS.label}</div></div>`);
+
+    await page.locator('#list').evaluate((list, html) => (list.innerHTML = html), FRIEND_POST);
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
 test('keeps the posts after the divider while suggestions are allowed', async ({ photoSite, page }) => {
     await openMain(photoSite, '/', FRIEND_POST + DIVIDERS.label + buildPost('later'), {
         switches: { hideSuggested: false },

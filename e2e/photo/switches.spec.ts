@@ -119,6 +119,12 @@ test('search keeps its field, recent searches and results, and loses the grid an
     await expect(page.getByRole('progressbar')).toBeHidden();
 });
 
+test('keeps a recent search that is a button beside the grid', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/explore/search/', `<input><div><div role="button">maya</div>${GRID}</div>`);
+
+    await expect(page.getByRole('button', { name: 'maya' })).toBeVisible();
+});
+
 test('keeps the result grid of a keyword search', async ({ photoSite, page }) => {
     await openMain(photoSite, '/explore/search/keyword/?q=cats', GRID);
 

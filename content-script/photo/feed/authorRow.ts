@@ -32,12 +32,16 @@ export function hasLabel(row: TextLabel[], labels: LabelSet): boolean {
     return row.some(text => labels.has(text.label) && !isUserChosenName(text));
 }
 
-/** Recognises the Follow button in any language: it is the row's only `div` button that holds bare text. */
-export function hasFollowButton(row: TextLabel[], neutralLabels: LabelSet): boolean {
-    return row.some(
-        ({ label, node }) =>
-            node.parentElement?.matches('div[role=button]:not(:has(*))') &&
-            FOLLOW_LABEL_PATTERN.test(label) &&
-            !neutralLabels.has(label),
-    );
+/** Recognises the Follow button in any language: a `div` button with bare text, after the author's name. */
+export function hasFollowButton(post: Element, row: TextLabel[], neutralLabels: LabelSet): boolean {
+    const hasTextButton = row
+        .slice(1)
+        .some(
+            ({ label, node }) =>
+                node.parentElement?.matches('div[role=button]:not(:has(*))') &&
+                FOLLOW_LABEL_PATTERN.test(label) &&
+                !neutralLabels.has(label),
+        );
+    // The logged-out landing page is an article with a "Log in" button, but with no timestamp or action bar.
+    return hasTextButton && post.matches(':has(time,section)');
 }

@@ -5,14 +5,17 @@ import { findOutermostWrapper, isBefore } from '../tree';
 import { getPostCode } from './postCode';
 
 const laterCodes = new Set<string | null>();
-let divider: Element | undefined;
+let divider: Node | undefined;
 
-/** Remembers `block` as the "You're all caught up" divider, and hides the "Suggested Posts" heading below its title. */
-export function registerDivider(block: Element): void {
-    // In an otherwise empty feed `block` is the list itself, which outlives the divider.
-    divider = readLabels(block)[0]?.node.parentElement ?? block;
+/**
+ * Remembers the "You're all caught up" divider by `part`, and hides the "Suggested Posts" heading in `block`.
+ * In an otherwise empty feed, `block` is the whole list, which outlives the divider.
+ */
+export function registerDivider(part: Node, block: Element): void {
+    divider = part;
+    const title = readLabels(block)[0]?.node ?? part;
     for (const heading of findAll('h3', block)) {
-        if (!heading.contains(divider)) {
+        if (!heading.contains(title)) {
             setMark(findOutermostWrapper(heading), 'hidden', 'divider');
         }
     }

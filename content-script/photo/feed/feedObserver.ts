@@ -38,11 +38,18 @@ export function startFeedObserver(config: PhotoConfig): void {
     function filterPost(post: Element): void {
         const code = getPostCode(post);
         const item = getDeliveredItem(code);
-        const dividerRuleId = isAfterDivider(post, postSelector) && !item?.isFollowed ? 'divider' : null;
-        setMark(post, 'masked', item?.ruleId ?? classifyPost(post, item?.isFollowed) ?? dividerRuleId);
+        const dividerRuleId = !item?.isFollowed && isAfterDivider(post, postSelector) ? 'divider' : null;
+        setMark(post, 'masked', item?.ruleId ?? classifyPost(post, item)?.id ?? dividerRuleId);
         if (code && !item && !isInitialScan && document.readyState === 'complete') {
             recordUndeliveredPost(code, config.switches);
         }
+    }
+
+    function findDividerPart(block: Element): Node | null {
+        return (
+            readLabels(block).find(({ label }) => dividerLabels.has(label))?.node ??
+            block.querySelector(dividerSelector)
+        );
     }
 
     function filterBlock(title: Element): void {
@@ -53,11 +60,9 @@ export function startFeedObserver(config: PhotoConfig): void {
             title,
             parent => !parent.matches('main') && !parent.querySelector(`${postSelector},${LANDMARK_SELECTOR}`),
         );
-        if (
-            isFeedMounted &&
-            (block.querySelector(dividerSelector) || readLabels(block).some(({ label }) => dividerLabels.has(label)))
-        ) {
-            registerDivider(block);
+        const dividerPart = isFeedMounted && findDividerPart(block);
+        if (dividerPart) {
+            registerDivider(dividerPart, block);
             findAll(postSelector).forEach(filterPost);
         } else if (title.matches(accountsSelector) || suggestionLabels.has(readLabels(title)[0]?.label)) {
             hideSuggestedAccounts(title, block);

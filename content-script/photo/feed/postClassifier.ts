@@ -1,10 +1,12 @@
+import type { RuleIdentity } from '../../../src/filters/activeRules';
 import { prepareRules } from '../../shared/selectors';
 import type { PhotoConfig } from '../config';
 import { createLabelSet } from '../labels';
+import type { FeedItem } from '../responses/feedPage';
 import { hasFollowButton, hasLabel, readAuthorRow } from './authorRow';
 
-/** Returns the id of the rule that filters `post`, or null. */
-type PostClassifier = (post: Element, isFollowed: boolean | undefined) => string | null;
+/** Returns the rule that filters `post`, if any. What `item` says of the post overrules its markup. */
+type PostClassifier = (post: Element, item: FeedItem | undefined) => RuleIdentity | undefined;
 
 /** Classifies a post by its markup: structure first, whole labels in the author row second. */
 export function createPostClassifier({ rules, switches }: PhotoConfig): PostClassifier {
@@ -15,14 +17,14 @@ export function createPostClassifier({ rules, switches }: PhotoConfig): PostClas
         labels: createLabelSet(rule.labels),
     }));
 
-    return (post, isFollowed) => {
+    return (post, item) => {
         const authorRow = readAuthorRow(post);
-        const rule = postRules.find(({ settingKey, selector, labels }) => {
+        return postRules.find(({ settingKey, selector, labels }) => {
             const isMatch = (selector && post.querySelector(selector)) || hasLabel(authorRow, labels);
-            return settingKey === 'hideSuggested'
-                ? !isFollowed && (isMatch || hasFollowButton(authorRow, neutralLabels))
-                : isMatch;
+            if (settingKey === 'hideSuggested') {
+                return !item?.isFollowed && (isMatch || hasFollowButton(post, authorRow, neutralLabels));
+            }
+            return isMatch && !(settingKey === 'hideShortVideo' && item?.isOrdinaryPost);
         });
-        return rule?.id ?? null;
     };
 }

@@ -1,6 +1,7 @@
 import { selectActiveRules } from '../../../src/filters/activeRules';
 import { getJsonValue, isJsonObject } from '../../../src/filters/jsonPaths';
 import type { FeedItemRule } from '../../../src/filters/photoRuleSchema';
+import { matchRoute } from '../../../src/filters/routes';
 import { isFilterActive } from '../../../src/filters/settings';
 import type { PhotoConfig } from '../config';
 import { isFollowedMedia } from './followStatus';
@@ -11,7 +12,11 @@ export interface FeedItem {
     /** The rule that filters the item, or null for an item that stays. */
     ruleId: string | null;
     isFollowed: boolean | undefined;
+    /** True if the response says that the post is not a reel, whatever music or video it has. */
+    isOrdinaryPost: boolean;
 }
+
+const ORDINARY_PRODUCT_TYPES: unknown[] = ['feed', 'carousel_container'];
 
 function matchesRule(node: unknown, { paths, values }: FeedItemRule): boolean {
     return paths.map(path => getJsonValue(node, path)).some(value => values?.includes(`${value}`) ?? value);
@@ -25,6 +30,7 @@ function classifyNode(node: unknown, { rules, switches }: PhotoConfig, isAfterDi
         code: getJsonValue(node, 'media.code') ?? getJsonValue(node, 'explore_story.media.code'),
         ruleId: rule?.id ?? (isSuggested && isFilterActive(switches, 'hideSuggested') ? 'unfollowed' : null),
         isFollowed,
+        isOrdinaryPost: ORDINARY_PRODUCT_TYPES.includes(getJsonValue(node, 'media.product_type')),
     };
 }
 
@@ -33,13 +39,16 @@ function isKnownNode(node: unknown, { rules }: PhotoConfig): boolean {
     return paths.some(path => getJsonValue(node, path));
 }
 
-/** The divider carries the first items that follow it. */
-function pruneDividerGroups(divider: unknown, config: PhotoConfig): void {
-    for (const group of [getJsonValue(divider, 'group_set.groups')].flat()) {
-        if (isJsonObject(group) && Array.isArray(group.feed_items)) {
-            group.feed_items = group.feed_items.filter(node => !classifyNode(node, config, true).ruleId);
+/** The divider carries the first items that follow it. Drops the filtered ones in place, and returns all. */
+function pruneDividerGroups(divider: unknown, config: PhotoConfig): FeedItem[] {
+    return [getJsonValue(divider, 'group_set.groups')].flat().flatMap(group => {
+        if (!isJsonObject(group) || !Array.isArray(group.feed_items)) {
+            return [];
         }
-    }
+        const items = group.feed_items.map(node => classifyNode(node, config, true));
+        group.feed_items = group.feed_items.filter((_node, index) => !items[index]?.ruleId);
+        return items;
+    });
 }
 
 /**
@@ -70,11 +79,14 @@ export function pruneFeedPage(connection: unknown, isFirstPage: boolean, config:
         keptEdges.push(edges.find((_edge, index) => items[index]?.code) ?? edges[0]);
     }
     edges.splice(0, edges.length, ...keptEdges);
-    pruneDividerGroups(divider, config);
 
+    const isFollowingFeed = matchRoute(rules.routes, new URL(location.href)).name === 'following';
     const pageInfo = getJsonValue(connection, 'page_info');
-    if (isJsonObject(pageInfo) && (isFeedHidden || (divider && isFilterActive(switches, 'hideSuggested')))) {
+    if (
+        isJsonObject(pageInfo) &&
+        (isFeedHidden || (divider && !isFollowingFeed && isFilterActive(switches, 'hideSuggested')))
+    ) {
         pageInfo.has_next_page = false;
     }
-    return items;
+    return [...items, ...pruneDividerGroups(divider, config)];
 }

@@ -47,7 +47,11 @@ export function startResponsePruning(config: PhotoConfig): void {
             const items = pruneFeedPage(connection, isFirstPage, config);
             setFeedFailing('schema', switches, !items);
             if (items) {
-                recordDeliveredItems(items, switches);
+                // Only a first page can render a filtered item.
+                recordDeliveredItems(
+                    items.filter(item => isFirstPage || !item.ruleId),
+                    switches,
+                );
                 handleFeedPage(items, getJsonValue(connection, 'page_info'), isFirstPage);
             }
         }
