@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: 10,
     },
-    text: { flex: 1, gap: 1 },
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+    text: { flex: 1, gap: 2 },
+    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
     title: { flexShrink: 1 },
 });
