@@ -20,11 +20,15 @@ export function createPostClassifier({ rules, switches }: PhotoConfig): PostClas
     return (post, item) => {
         const authorRow = readAuthorRow(post);
         return postRules.find(({ settingKey, selector, labels }) => {
-            const isMatch = (selector && post.querySelector(selector)) || hasLabel(authorRow, labels);
-            if (settingKey === 'hideSuggested') {
-                return !item?.isFollowed && (isMatch || hasFollowButton(post, authorRow, neutralLabels));
+            const isSuggestionRule = settingKey === 'hideSuggested';
+            if ((isSuggestionRule && item?.isFollowed) || (settingKey === 'hideShortVideo' && item?.isOrdinaryPost)) {
+                return false;
             }
-            return isMatch && !(settingKey === 'hideShortVideo' && item?.isOrdinaryPost);
+            return (
+                (selector && post.querySelector(selector)) ||
+                hasLabel(authorRow, labels) ||
+                (isSuggestionRule && hasFollowButton(post, authorRow, neutralLabels))
+            );
         });
     };
 }

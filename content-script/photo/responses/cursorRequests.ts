@@ -18,5 +18,7 @@ export function trackCursorRequests(): void {
 
 /** False for a response of unknown origin, because treating a later page as a first page does no harm. */
 export function isCursorResponse(text: string | undefined): boolean {
-    return text !== undefined && String(latestCursorRequest?.response).includes(text);
+    const response = `${latestCursorRequest?.response}`;
+    // The site usually parses the whole response, and comparing is far cheaper than searching.
+    return text !== undefined && (text === response || response.includes(text));
 }
