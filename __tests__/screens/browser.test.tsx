@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPhoneScript } from '../../scripts/buildPhoneScript';
 import { buildCommandScript } from '../../src/filters/pageCommands';
 import { pressControl, pressSystemBack, setAppState, startApp, triggerDeviceEvent } from '../support/app';
 import {
@@ -20,6 +21,10 @@ beforeEach(async () => {
 describe('mounting', () => {
     test('the Video tab has no WebView before its first visit', () => {
         expect(getWebView('video')).toBeUndefined();
+    });
+
+    test('the tab injects the script that filter:print-script prints', () => {
+        expect(getWebView('photo').injectedJavaScriptBeforeContentLoaded).toBe(buildPhoneScript('photo'));
     });
 
     test('a WebView stays mounted across a tab switch', async () => {

@@ -1,9 +1,9 @@
 import { CONTENT_SCRIPTS } from '../generated/contentScript';
 import type { RuleFile } from './ruleSchema';
 import type { ScriptConfig } from './scriptConfig';
-import type { Service } from './settings';
+import { SETTING_KEYS, type Service } from './settings';
 
-export interface InjectedScriptOptions extends ScriptConfig<RuleFile> {
+interface InjectedScriptOptions extends ScriptConfig<RuleFile> {
     service: Service;
 }
 
@@ -11,7 +11,9 @@ export interface InjectedScriptOptions extends ScriptConfig<RuleFile> {
 export function buildInjectedScript({ service, ...config }: InjectedScriptOptions): string {
     const otherService = service === 'photo' ? 'video' : 'photo';
     const text = { ...config.text, [otherService]: undefined };
+    // The stored settings have fields that the page does not need.
+    const switches = Object.fromEntries(SETTING_KEYS.map(key => [key, config.switches[key]]));
     // With "<" escaped, rule data cannot end a script element that embeds the result.
-    const configJson = JSON.stringify({ ...config, text }).replace(/</g, '\\u003c');
+    const configJson = JSON.stringify({ ...config, switches, text }).replace(/</g, '\\u003c');
     return `(SCRIPT_CONFIG=>{${CONTENT_SCRIPTS[service]}})(${configJson});`;
 }
