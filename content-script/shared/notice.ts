@@ -1,9 +1,9 @@
-export interface NoticeAction {
+interface NoticeAction {
     label: string;
     onPress: () => void;
 }
 
-export interface Notice {
+interface Notice {
     text: string;
     actions?: NoticeAction[];
     /** The notice becomes its last child. Without it, the notice floats in the middle of the viewport. */

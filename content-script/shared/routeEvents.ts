@@ -1,7 +1,7 @@
 import type { RouteDecision, RouteMatch } from '../../src/filters/routes';
 import { isolateCallback } from './health';
 
-export interface RouteEvent {
+interface RouteEvent {
     url: URL;
     route: RouteMatch;
     decision: RouteDecision;

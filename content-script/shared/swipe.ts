@@ -1,6 +1,6 @@
 const SWIPE_DISTANCE_PX = 40;
 
-export interface SwipeOptions {
+interface SwipeOptions {
     /** Whether a gesture that starts on `target` belongs to the site, as one in a scrolling panel always does. */
     shouldIgnore: (target: Element) => boolean;
     onSwipe: () => void;

@@ -7,7 +7,7 @@ import { startSmtpServer, type ReceivedMail } from './smtpServer';
 
 const FREE_PORT = 0;
 
-export interface TestApi {
+interface TestApi {
     /** Accepts cross-origin requests from localhost pages. */
     baseUrl: string;
     /** Every e-mail sent so far, oldest first. */

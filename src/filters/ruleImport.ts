@@ -5,12 +5,12 @@ import type { Service } from './settings';
 
 export const MAX_RULE_FILE_BYTES = 256 * 1024;
 
-/** A field path can hold a key of any length, and it ends up in a dialog. */
+/** A field path can hold a key of any length, and it ends up in a message on screen. */
 const MAX_DETAIL_LENGTH = 80;
 
-export type RuleImportCause = 'tooLarge' | 'notJson' | 'unknownFormatVersion' | 'invalidField' | 'notNewer';
+type RuleImportCause = 'tooLarge' | 'notJson' | 'unknownFormatVersion' | 'invalidField' | 'notNewer';
 
-export type RuleImportResult =
+type RuleImportResult =
     | { ok: true; rules: RuleFile }
     /** `detail` is the field path, the file's format version or the current version; otherwise it is empty. */
     | { ok: false; cause: RuleImportCause; detail: string };

@@ -16,7 +16,7 @@ export type BlockRule = {
 };
 
 /** Every colour is `#RRGGBB`. */
-export type OverlayPalette = {
+type OverlayPalette = {
     background: string;
     surface: string;
     border: string;
@@ -27,7 +27,7 @@ export type OverlayPalette = {
 };
 
 /** Holds both palettes, because the system's colour scheme can change while JavaScript is not running. */
-export type OverlayTheme = {
+type OverlayTheme = {
     themeMode: 'system' | 'light' | 'dark';
     light: OverlayPalette;
     dark: OverlayPalette;

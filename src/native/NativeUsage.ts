@@ -1,6 +1,6 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
-export type AppUsage = {
+type AppUsage = {
     packageName: string;
     label: string;
     /** A `data:` URI of the launcher icon. */

@@ -12,7 +12,7 @@ export interface FeedNode {
     end_of_feed_demarcator: { title: string } | null;
 }
 
-export interface FeedConnection {
+interface FeedConnection {
     edges: { node: FeedNode }[];
     page_info: { has_next_page: boolean; end_cursor: string };
     pagination_source: 'feed_recs' | null;

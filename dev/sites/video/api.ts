@@ -38,7 +38,7 @@ export interface PlayerResponse {
     adPlacements?: { adPlacementRenderer: Ad }[];
 }
 
-export interface WatchNextResponse {
+interface WatchNextResponse {
     contents: { singleColumnWatchNextResults: { results: { results: { contents: Renderer[] } } } };
 }
 

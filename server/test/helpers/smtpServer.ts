@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 /** The server refuses this recipient, quoting it in the reply as real servers do. */
 export const REJECTED_EMAIL = 'no-such-mailbox@example.com';
 
-export interface Mail {
+interface Mail {
     recipients: string[];
     subject?: string;
     text?: string;

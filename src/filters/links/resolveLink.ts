@@ -5,7 +5,7 @@ import { unwrapRedirectors } from './redirectors';
 import { findService, rewriteOntoOrigin } from './serviceUrls';
 import { getHostname, isWebUrl, parseUrl } from './urlParts';
 
-export interface LinkContext {
+interface LinkContext {
     /** The service whose WebView asks to load the link. */
     service: Service;
     origins: ServiceOrigins;

@@ -7,7 +7,7 @@ import { ApiError, UnauthorizedError } from '../../errors.js';
 import { sessionUserId } from '../auth/sessions.js';
 import type { RoadmapItem, RoadmapStatus } from './schemas.js';
 
-export type NewRoadmapItem = Pick<RoadmapItem, 'title' | 'description' | 'status'>;
+type NewRoadmapItem = Pick<RoadmapItem, 'title' | 'description' | 'status'>;
 
 class ItemNotFoundError extends ApiError {
     constructor() {
