@@ -37,24 +37,20 @@ function printAddresses(): void {
     console.log(`SMTP:                smtp://localhost:${SMTP_PORT} (sign-in codes are printed here)`);
 }
 
-async function runDevelopmentApi(): Promise<void> {
-    const stopSignal = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+/** Handles no signal: `concurrently` sends each one to every descendant process, the API included. */
+async function startDevelopmentApi(): Promise<void> {
     const databaseUrl = getDevelopmentDatabaseUrl();
     const environment = createServerEnvironment(databaseUrl, SMTP_PORT, API_PORT);
     checkServerPackages();
     await prepareDatabase(databaseUrl, environment);
 
-    const smtpServer = await startSmtpServer(SMTP_PORT, printMail);
-    const corsProxy = await startCorsProxy(CORS_PROXY_PORT, API_PORT);
-    const server = spawnServer({ environment, watch: true, onLogLine: console.log });
-    await Promise.race([server.listeningPort.then(printAddresses), stopSignal]);
-
-    await stopSignal;
-    await server.stop();
-    await Promise.all([corsProxy.stop(), smtpServer.stop()]);
+    await startSmtpServer(SMTP_PORT, printMail);
+    await startCorsProxy(CORS_PROXY_PORT, API_PORT);
+    await spawnServer({ environment, watch: true, onLogLine: console.log }).listeningPort;
+    printAddresses();
 }
 
-runDevelopmentApi().catch((error: Error) => {
+startDevelopmentApi().catch((error: Error) => {
     console.error(`The API is not running: ${error.message}`);
     process.exit(error instanceof PrerequisiteError ? 0 : 1);
 });
