@@ -49,6 +49,14 @@ describe('PostgreSQL', () => {
         expect(countStatuses(await runTransactions())).toEqual({ 400: 30 });
     });
 
+    test('a query that times out stops waiting for its lock', async ({ member, database }) => {
+        const lock = await lockTable(database, 'votes');
+
+        expectError(await member.get('/roadmap'), 503, 'service_unavailable');
+
+        expect(await lock.terminateWaitingConnections()).toBe(0);
+    });
+
     test('losing the connection rolls back an account deletion', async ({ api, member, database }) => {
         const code = await api.requestCode(EMAIL);
         const lock = await lockTable(database, 'votes');

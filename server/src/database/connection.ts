@@ -6,6 +6,8 @@ import { isDatabaseUnavailable } from './errors.js';
 
 /** Applies to acquiring a connection and to each query, so that an outage fails within the app's 10 s timeout. */
 const DATABASE_TIMEOUT_MS = 3_000;
+/** The client's timeout does not cancel a query, so PostgreSQL must end it first. */
+const STATEMENT_TIMEOUT_MS = 2_500;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -17,6 +19,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
         connectionString: databaseUrl,
         connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
         query_timeout: DATABASE_TIMEOUT_MS,
+        statement_timeout: STATEMENT_TIMEOUT_MS,
     });
     // An `error` event without a listener ends the process. The pool listens to idle clients only. A client in
     // use also rejects its query, and the error is reported there.
