@@ -71,6 +71,10 @@ describe('POST /auth/verify', () => {
         expect(second.profile).toEqual(first.profile);
     });
 
+    test.for(['r&d@example.com', "o'neil+news@example.co.uk"])('signs in %s', async (email, { api }) => {
+        expect((await api.signIn(email)).profile.email).toBe(email);
+    });
+
     test('accepts a code pasted with spaces', async ({ api }) => {
         const code = await api.requestCode(EMAIL);
 

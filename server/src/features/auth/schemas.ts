@@ -3,6 +3,7 @@ import { profileSchema } from '../profile/schemas.js';
 
 export const CODE_LENGTH = 6;
 
+const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z\d-]+$/;
 const EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the e-mail.`;
 
@@ -11,7 +12,9 @@ export const emailSchema = z
     .trim()
     .toLowerCase()
     .max(254, { error: EMAIL_MESSAGE, abort: true })
-    .check(z.email(EMAIL_MESSAGE))
+    // Zod's default pattern rejects valid addresses, such as r&d@example.com.
+    .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
+    .refine(email => TOP_LEVEL_DOMAIN_PATTERN.test(email), EMAIL_MESSAGE)
     .describe('Case and surrounding whitespace are ignored.');
 
 const codeSchema = z
