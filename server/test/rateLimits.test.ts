@@ -49,6 +49,16 @@ describe('sign-in codes per address', () => {
         expectError(response, 429, 'rate_limited');
         expect(response.body.message).toContain('Try again in 22 hours.');
     });
+
+    test('repeated refusals at the daily limit keep naming its end', async ({ api, database }) => {
+        await api.requestCode(EMAIL);
+        await database.runQuery(`update rate_limits set points = 10 where key like 'code-email-day:%'`);
+        await runConcurrently(4, () => postCode(api, EMAIL).expect(429));
+
+        const response = await postCode(api, EMAIL);
+
+        expect(response.body.message).toContain('Try again in 24 hours.');
+    });
 });
 
 describe('sign-in codes per IP address', () => {

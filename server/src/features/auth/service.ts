@@ -13,11 +13,11 @@ export async function requestCode(context: AppContext, email: string, clientIp: 
     const { hourlyCodesPerIp, hourlyCodesPerEmail, dailyCodesPerEmail } = context.rateLimiters;
     await hourlyCodesPerIp.consumePoint(getNetworkKey(clientIp));
     await hourlyCodesPerEmail.consumePoint(email);
-    await dailyCodesPerEmail.consumePoint(email);
 
-    // A failed delivery must neither use up the address's limits nor replace its previous code.
+    // A request that sends no code must neither use up the address's limits nor replace its previous code.
     const code = generateCode();
     try {
+        await dailyCodesPerEmail.consumePoint(email);
         await sendCodeMail(context.mailer, email, code);
     } catch (error) {
         await Promise.all([hourlyCodesPerEmail.refundPoint(email), dailyCodesPerEmail.refundPoint(email)]);
