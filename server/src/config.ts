@@ -2,10 +2,13 @@ import { z } from 'zod';
 
 const proxyHopCountSchema = z.string().regex(/^\d+$/).transform(Number);
 
+/** Express rejects a prefix length of 0. */
+const subnetSchema = z.union([z.cidrv4(), z.cidrv6()]).refine(subnet => !subnet.endsWith('/0'));
+
 const proxyAddressesSchema = z
     .string()
     .transform(list => list.split(',').map(address => address.trim()))
-    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])])));
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), subnetSchema, z.enum(['loopback', 'uniquelocal'])])));
 
 export const databaseConfigSchema = z.object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('a postgres:// URL'),

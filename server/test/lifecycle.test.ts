@@ -42,6 +42,7 @@ test.for([
     ['PORT', '70000'],
     ['LISTEN_HOST', 'everywhere'],
     ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', '0.0.0.0/0'],
 ] as const)('%s=%s is invalid', ([name, value], { environment }) => {
     expect(() => parseConfig(serverConfigSchema, { ...environment, [name]: value })).toThrow(`${name} is invalid`);
 });
