@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createThread, expectError, NEW_THREAD } from './helpers/apiClient.js';
 import { EMAIL, test } from './helpers/fixtures.js';
 import { countRows } from './helpers/records.js';
@@ -60,6 +60,17 @@ describe('retention', () => {
         await startApi();
 
         await expect.poll(() => countRows(database, 'rate_limits')).toBe(1);
+    });
+
+    test('a running server keeps deleting expired rows', async ({ database, startApi, onTestFinished }) => {
+        vi.useFakeTimers({ toFake: ['setInterval'] });
+        onTestFinished(() => void vi.useRealTimers());
+        await (await startApi()).requestCode(EMAIL);
+        await database.runQuery('update sign_in_codes set expires_at = now()');
+
+        vi.advanceTimersByTime(10 * 60_000);
+
+        await expect.poll(() => countRows(database, 'sign_in_codes')).toBe(0);
     });
 
     test('rate limit keys hold no e-mail or IP address', async ({ api, database }) => {

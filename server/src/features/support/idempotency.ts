@@ -10,8 +10,8 @@ interface IdempotentInsert<Result> {
     insertRecord: () => Promise<Result | undefined>;
 }
 
-/** Inserts at most one record per idempotency key. A retry does not count towards the rate limit. */
-export async function insertOnce<Result>(insert: IdempotentInsert<Result>): Promise<Result> {
+/** Inserts at most one record per idempotency key. Once that record is committed, a retry is never rate-limited. */
+export async function insertRecordOnce<Result>(insert: IdempotentInsert<Result>): Promise<Result> {
     const { userId, rateLimiter, findOriginal, insertRecord } = insert;
     const original = await findOriginal();
     if (original) {

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.js';
 import { runTransaction, type Database } from '../../database/connection.js';
 import { supportMessages, supportThreads } from '../../database/tables.js';
 import { IdempotencyConflictError, ThreadNotFoundError } from './errors.js';
-import { insertOnce } from './idempotency.js';
+import { insertRecordOnce } from './idempotency.js';
 import { appendMessage, listMessages } from './messages.js';
 import type { SupportMessage, SupportThread, SupportThreadDetail } from './schemas.js';
 
@@ -39,7 +39,7 @@ export async function getThreadDetail(
 }
 
 export function createThread({ database, rateLimiters }: AppContext, thread: NewThread): Promise<SupportThreadDetail> {
-    return insertOnce({
+    return insertRecordOnce({
         userId: thread.userId,
         rateLimiter: rateLimiters.hourlyThreadsPerUser,
         findOriginal: () => findOriginalThread(database, thread),
@@ -50,7 +50,7 @@ export function createThread({ database, rateLimiters }: AppContext, thread: New
 export async function createReply({ database, rateLimiters }: AppContext, reply: NewReply): Promise<SupportMessage> {
     const { userId, ...message } = reply;
     await getOwnThread(database, userId, reply.threadId);
-    return insertOnce({
+    return insertRecordOnce({
         userId,
         rateLimiter: rateLimiters.hourlyRepliesPerUser,
         findOriginal: () => findOriginalReply(database, reply),
