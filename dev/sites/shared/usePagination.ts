@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 export interface Page<Item> {
     items: Item[];
@@ -15,7 +15,8 @@ export function usePagination<Item>(loadPage: (cursor?: string) => Promise<Page<
         void loadPage().then(setFeed);
     }, [loadPage]);
 
-    useEffect(() => {
+    // A passive effect can run after the last scroll event, and the next page would never load.
+    useLayoutEffect(() => {
         async function handleScroll(): Promise<void> {
             if (feed.nextCursor && document.body.scrollHeight - scrollY < innerHeight * PREFETCH_VIEWPORT_COUNT) {
                 window.removeEventListener('scroll', handleScroll);
