@@ -19,6 +19,7 @@ export function buildPhoneScript(service: Service, overrides: ScriptOverrides = 
         switches: { ...DEFAULT_SWITCHES, ...overrides.switches },
         rules: overrides.rules ?? BUILT_IN_RULES[service],
         text: pageText,
+        isSingleVideoViewer: overrides.allowedVideoId !== undefined,
         allowedVideoId: overrides.allowedVideoId ?? null,
     });
 }

@@ -38,6 +38,10 @@ export function reportPageState(service, overrides = {}, senderUrl = SERVICE_ORI
         isChatOpen: false,
         isViewerOpen: false,
         isFullscreen: false,
+        pageKind: 'other',
+        isSignedIn: false,
+        hasDraft: false,
+        isAdBlockerDialogOpen: false,
         failingSettingKeys: [],
         ...overrides,
     };

@@ -7,6 +7,10 @@ const state: PageState = {
     isChatOpen: false,
     isViewerOpen: false,
     isFullscreen: false,
+    pageKind: 'other',
+    isSignedIn: false,
+    hasDraft: false,
+    isAdBlockerDialogOpen: false,
     failingSettingKeys: [],
 };
 let postedStateJson = '';

@@ -10,6 +10,8 @@ export interface ScriptConfig<Rules extends CommonRules = CommonRules> {
     switches: FilterSwitches;
     rules: Rules;
     text: typeof pageText;
-    /** The one short video that this WebView was opened to play, or null in a tab. */
+    /** True in the single-video viewer, which shows one item and never the next, whatever the switches are. */
+    isSingleVideoViewer: boolean;
+    /** The id of that item. Null in a tab, and for a `/share/` link, whose item is the first one that loads. */
     allowedVideoId: string | null;
 }

@@ -14,6 +14,7 @@ export function useInjectedScript(service: Service, allowedVideoId: string | nul
 
     return useMemo(() => {
         const text = t('page', { returnObjects: true });
-        return buildInjectedScript({ service, origin, switches, rules, text, allowedVideoId });
+        const isSingleVideoViewer = allowedVideoId !== null;
+        return buildInjectedScript({ service, origin, switches, rules, text, isSingleVideoViewer, allowedVideoId });
     }, [service, origin, switches, rules, t, allowedVideoId]);
 }

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+import { SETTING_KEYS } from './settings';
+
+const MAX_RULE_ID_LENGTH = 64;
+
+const FAILURE_CAUSES = [
+    /** A page has rendered without an element that the filter depends on. */
+    'missingElement',
+    /** The site always shows the target, but no rule pruned or hid it. */
+    'missingMatch',
+    /** Filtered content is visible or playing. */
+    'leak',
+    /** A response has a structure that the rules do not describe. */
+    'unknownResponse',
+    /** The browser cannot parse one of the rule's selectors. */
+    'invalidSelector',
+    /** A feature of the content script threw an error. */
+    'scriptError',
+    /** The WebView lacks an API that the content script needs, or did not run the script. */
+    'unsupportedBrowser',
+] as const;
+
+/** Identifies one check of one rule. `ruleId` appears in reports, so it cannot hold a URL or a sentence. */
+export const ruleCheckSchema = v.object({
+    ruleId: v.pipe(v.string(), v.maxLength(MAX_RULE_ID_LENGTH), v.regex(/^[a-z][a-zA-Z0-9-]*$/)),
+    /** Null for a check that belongs to no switch. */
+    settingKey: v.nullable(v.picklist(SETTING_KEYS)),
+    cause: v.picklist(FAILURE_CAUSES),
+});
+
+export const checkResultSchema = v.object({ ...ruleCheckSchema.entries, isFailing: v.boolean() });
+
+export type RuleCheck = v.InferOutput<typeof ruleCheckSchema>;
+
+export type FailureCause = RuleCheck['cause'];
+
+export type CheckResult = v.InferOutput<typeof checkResultSchema>;
