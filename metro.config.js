@@ -5,8 +5,8 @@ const { buildContentScript } = require('./scripts/buildContentScript');
 buildContentScript();
 
 const config = getDefaultConfig(__dirname);
-// Transformed files hold the API address, and the cache key ignores it by default.
-config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+// Transformed files hold these addresses, and the cache key ignores them by default.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_UPDATES_URL]);
 // The browser preview loads Skia as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

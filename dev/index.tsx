@@ -24,6 +24,7 @@ async function startPreview(): Promise<void> {
         fetch,
         serviceOrigins: FIXTURE_ORIGINS,
         apiBaseUrl: new URLSearchParams(location.search).get('api') ?? 'http://localhost:3001',
+        updatesUrl: process.env.EXPO_PUBLIC_UPDATES_URL || null,
     };
 
     // Skia must be loaded before the first module that imports it.

@@ -68,6 +68,7 @@
         <dialog id="device" aria-label="Fake device">
             <form method="dialog">
                 <strong>Fake device</strong>
+                <output></output>
                 <label
                     >Accessibility service
                     <select name="service">
@@ -106,9 +107,20 @@
                         <option value="offline">Offline</option>
                     </select></label
                 >
+                <label
+                    >Tapped links open in
+                    <select name="links">
+                        <option value="apps">The sites’ apps</option>
+                        <option value="plainfeed">Plainfeed</option>
+                    </select></label
+                >
+                <label
+                    >Copied or shared text <input name="text" placeholder="https://www.instagram.com/reel/…"
+                /></label>
                 <button value="return">Return to Plainfeed</button>
                 <button value="photo">Hand off from Instagram</button>
                 <button value="video">Hand off from YouTube</button>
+                <button value="share">Share the text with Plainfeed</button>
             </form>
         </dialog>
         <script src="/dev/index.bundle?platform=web&dev=true"></script>

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
-import { pressControl, restartApp, startAppAtSetting } from '../support/app';
+import { importRuleFile, pressControl, restartApp, startAppAtSetting } from '../support/app';
 import { getWebView } from '../support/FakeWebView';
 
 const NEWER_RULES = { ...BUILT_IN_RULES.photo, version: 900 };
+const NEWER_VIDEO_RULES = { ...BUILT_IN_RULES.video, version: 901 };
 
 let phone;
 
-async function importFile(text) {
-    phone.fileSystem.read.mockImplementation(async (_uri, byteCount) => text.slice(0, byteCount));
-    await pressControl('Import filter update');
+function importRules(rules) {
+    return importRuleFile(phone, JSON.stringify(rules));
 }
 
 beforeEach(async () => {
@@ -17,34 +17,63 @@ beforeEach(async () => {
 });
 
 test('an imported file reloads its tab with the new rules', async () => {
-    await importFile(JSON.stringify(NEWER_RULES));
+    await importRules(NEWER_RULES);
 
     expect(getWebView('photo').injectedJavaScript).toContain('"version":900');
     expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
 });
 
 test('imported rules apply after a restart', async () => {
-    await importFile(JSON.stringify(NEWER_RULES));
+    await importRules(NEWER_RULES);
     await restartApp(phone);
 
     expect(getWebView('photo').injectedJavaScript).toContain('"version":900');
 });
 
+test('characters outside ASCII reach the page unchanged', async () => {
+    await importRules({ ...NEWER_RULES, loadingSelectors: ['[aria-label="Lädt… 読み込み中"]'] });
+
+    expect(getWebView('photo').injectedJavaScript).toContain('Lädt… 読み込み中');
+});
+
+test('a file for the other site selects that site', async () => {
+    await importRules(NEWER_VIDEO_RULES);
+
+    expect(screen.getByRole('radio', { name: 'YouTube' })).toBeChecked();
+});
+
 test('"Restore built-in filters" undoes an import', async () => {
-    await importFile(JSON.stringify(NEWER_RULES));
+    await importRules(NEWER_RULES);
     await pressControl('Restore built-in filters');
 
-    expect(screen.getByText(`Filter version ${BUILT_IN_RULES.photo.version}, built in`)).toBeOnTheScreen();
+    expect(screen.getByText(`Now using version ${BUILT_IN_RULES.photo.version}, built in`)).toBeOnTheScreen();
+});
+
+test('"Restore built-in filters" keeps the import of the other site', async () => {
+    await importRules(NEWER_RULES);
+    await importRules(NEWER_VIDEO_RULES);
+    await pressControl('Restore built-in filters');
+
+    expect(getWebView('photo').injectedJavaScript).toContain('"version":900');
+});
+
+test('a file that is older than the current import points to Restore', async () => {
+    await importRules({ ...NEWER_RULES, version: 20270108 });
+    await importRules(NEWER_RULES);
+
+    expect(screen.getByText(/version 20270108 .* “Restore built-in filters”/)).toBeOnTheScreen();
 });
 
 test.each([
+    ['empty', '', /is empty/],
     ['malformed', '{"formatVersion": 1,', /damaged/],
     ['oversized', ' '.repeat(300_000), /over 256 KB/],
+    ['UTF-16', Buffer.from(JSON.stringify(NEWER_RULES), 'utf16le'), /Save it as UTF-8/],
     ['of an unknown format', JSON.stringify({ ...NEWER_RULES, formatVersion: 7 }), /format 7/],
     ['invalid', JSON.stringify({ ...NEWER_RULES, routes: 'none' }), /mistake in “routes”/],
     ['not newer', JSON.stringify(BUILT_IN_RULES.photo), /isn’t newer/],
-])('a file that is %s is rejected with its cause', async (_kind, text, expectedMessage) => {
-    await importFile(text);
+])('a file that is %s is rejected with its cause', async (_kind, content, expectedMessage) => {
+    await importRuleFile(phone, content);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getWebView('photo').reload).not.toHaveBeenCalled();

@@ -1,5 +1,7 @@
-import { createAppStore } from '../../src/storage/store';
+import { DEFAULT_SWITCHES } from '../../src/filters/settings';
+import { loadAppStore } from '../../src/storage/store';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { serializeSlice } from '../support/storedState';
 
 const SWITCHES = {
     hideShortVideo: false,
@@ -37,42 +39,79 @@ const VERSION_1_STATE = {
         usageAccess: true,
         disclosureAcceptedAt: TIMESTAMP,
     },
+    supportDrafts: {
+        memberId: 'member-1',
+        byDraftId: { newThread: { subject: 'Ads', message: 'I still see' }, 'thread-1': { body: 'Thanks' } },
+    },
 };
-
-/** redux-persist serialises each field, and then the object of fields. */
-function serializeSlice(state) {
-    const fields = Object.entries({ ...state, _persist: { version: 1, rehydrated: true } });
-    return JSON.stringify(Object.fromEntries(fields.map(([name, value]) => [name, JSON.stringify(value)])));
-}
 
 function createVersion1Storage(overrides = {}) {
     const items = Object.entries(VERSION_1_STATE).map(([name, state]) => [`persist:${name}`, serializeSlice(state)]);
     return createMemoryStorage({ ...Object.fromEntries(items), ...overrides });
 }
 
-async function loadState(storage) {
-    const { store } = createAppStore(storage);
+async function loadStore(storage) {
+    const loading = loadAppStore({ storage, getMonotonicMs: () => 0 });
+    await Promise.all([loading, jest.runAllTimersAsync()]);
     await jest.runAllTimersAsync();
-    return store.getState();
+    const { store, damagedSliceNames } = await loading;
+    return { state: store.getState(), damagedSliceNames };
 }
 
 test('state of format version 1 loads whole', async () => {
-    expect(await loadState(createVersion1Storage())).toMatchObject(VERSION_1_STATE);
+    expect(await loadStore(createVersion1Storage())).toMatchObject({ state: VERSION_1_STATE, damagedSliceNames: [] });
 });
 
-test.each([
-    ['truncated JSON', '{"themeMode":"\\"da'],
-    ['an invalid field', serializeSlice({ themeMode: 'dark', accentId: 42 })],
-    ['null', 'null'],
-])('%s resets only its own slice', async (_kind, corruptValue) => {
-    const state = await loadState(createVersion1Storage({ 'persist:appearance': corruptValue }));
+test('state of format version 1 loads whole after it has been written in the current format', async () => {
+    const storage = createVersion1Storage();
+    await loadStore(storage);
 
-    expect(state).toMatchObject({ ...VERSION_1_STATE, appearance: { themeMode: 'system', accentId: 'blue' } });
+    expect(storage.items['persist:onboarding']).toContain('closedOffers');
+    expect(await loadStore(storage)).toMatchObject({ state: VERSION_1_STATE, damagedSliceNames: [] });
+});
+
+test('a fresh install has no damaged slice', async () => {
+    expect((await loadStore(createMemoryStorage())).damagedSliceNames).toEqual([]);
+});
+
+test.each(['{"themeMode":"\\"da', 'null', ''])('the value %j resets only its own slice', async corruptValue => {
+    expect(await loadStore(createVersion1Storage({ 'persist:appearance': corruptValue }))).toMatchObject({
+        state: { ...VERSION_1_STATE, appearance: { themeMode: 'system', accentId: 'blue' } },
+        damagedSliceNames: ['appearance'],
+    });
+});
+
+test('an invalid rule drops only itself', async () => {
+    const { byPackageName } = VERSION_1_STATE.blockRules;
+    const value = serializeSlice({ byPackageName: { ...byPackageName, 'com.example': { mode: 'sometimes' } } });
+    const { state, damagedSliceNames } = await loadStore(createVersion1Storage({ 'persist:blockRules': value }));
+
+    expect(state.blockRules.byPackageName).toEqual(byPackageName);
+    expect(damagedSliceNames).toEqual(['blockRules']);
+});
+
+test('an invalid switch resets only itself', async () => {
+    const { photo, video } = VERSION_1_STATE.filterSettings;
+    const value = serializeSlice({ photo: { ...photo, hideShortVideo: 'no' }, video });
+    const { state } = await loadStore(createVersion1Storage({ 'persist:filterSettings': value }));
+
+    expect(state.filterSettings).toMatchObject({
+        photo: { ...photo, hideShortVideo: DEFAULT_SWITCHES.hideShortVideo },
+        video,
+    });
+});
+
+test('a slice of a later format version is not overwritten', async () => {
+    const value = serializeSlice({ theme: 'sepia' }, 99);
+    const storage = createVersion1Storage({ 'persist:appearance': value });
+
+    await expect(loadStore(storage)).rejects.toThrow('format version 99');
+    expect(storage.items['persist:appearance']).toBe(value);
 });
 
 test('a slow read loses nothing', async () => {
     const storage = createVersion1Storage();
-    const getItem = key => new Promise(resolve => setTimeout(() => resolve(storage.items[key]), 20_000));
+    const getItem = key => new Promise(resolve => setTimeout(() => resolve(storage.items[key] ?? null), 20_000));
 
-    expect(await loadState({ ...storage, getItem })).toMatchObject(VERSION_1_STATE);
+    expect((await loadStore({ ...storage, getItem })).state).toMatchObject(VERSION_1_STATE);
 });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
+import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
 
 /** Exposes its props and its ref methods on a host view, where `getWebView` finds them. */
@@ -46,4 +47,15 @@ export function reportPageState(service, overrides = {}, senderUrl = SERVICE_ORI
         ...overrides,
     };
     return postPageMessage(service, { type: 'state', state }, senderUrl);
+}
+
+/** Without overrides, reports a leak of the ad filter. */
+export function reportCheck(service, resultOverrides = {}, messageOverrides = {}) {
+    return postPageMessage(service, {
+        type: 'checkResults',
+        rulesVersion: BUILT_IN_RULES[service].version,
+        siteLanguage: 'pt-BR',
+        results: [{ ruleId: 'feed-ads', settingKey: 'hideAds', cause: 'leak', isFailing: true, ...resultOverrides }],
+        ...messageOverrides,
+    });
 }

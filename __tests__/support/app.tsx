@@ -10,9 +10,14 @@ import { createMemoryStorage } from './memoryStorage';
 // The preset's AppState mock never calls its listeners.
 AppState.addEventListener.mockImplementation((_type, listener) => DeviceEventEmitter.addListener('appState', listener));
 
-export const INSTAGRAM = { packageName: 'com.instagram.android', label: 'Instagram', iconUri: 'data:,' };
+export const INSTAGRAM = { packageName: 'com.instagram.android', label: 'Instagram', service: 'photo' };
 
-export const ALL_PERMISSIONS = { accessibilityEnabled: true, serviceRunning: true, usageAccess: true };
+export const ALL_PERMISSIONS = {
+    accessibilityEnabled: true,
+    serviceRunning: true,
+    usageAccess: true,
+    notificationsEnabled: true,
+};
 
 /** Everything that outlives the app's process. `deviceFields` override those of `FakeDevice`. */
 export function createPhone(deviceFields = {}) {
@@ -44,7 +49,7 @@ export async function flushEffects() {
 }
 
 export async function launchApp({ device, api, ...fakes }) {
-    const addresses = { serviceOrigins: SERVICE_ORIGINS, apiBaseUrl: 'https://api.test' };
+    const addresses = { serviceOrigins: SERVICE_ORIGINS, apiBaseUrl: 'https://api.test', updatesUrl: null };
     render(
         <App
             dependencies={{ ...device.dependencies, ...addresses, WebView: FakeWebView, fetch: api.fetch, ...fakes }}
@@ -112,4 +117,12 @@ export async function signIn(email = 'ana@example.com', code = '123456') {
     await pressControl('Send code');
     await enterText('Code', code);
     await pressControl('Sign in');
+}
+
+/** `content` is a string or a buffer. */
+export async function importRuleFile(phone, content) {
+    phone.fileSystem.read.mockImplementation(async (_uri, byteCount) =>
+        Buffer.from(content).toString('latin1', 0, byteCount),
+    );
+    await pressControl('Import filter update');
 }

@@ -1,69 +1,157 @@
 import type { EventSubscription } from 'react-native';
 import type { Dependencies } from '../../src/context/DependenciesContext';
-import type { BlockRule, HandoffRequest, InstalledApp } from '../../src/native/NativeBlocking';
+import type {
+    BlockingStatus,
+    BlockRule,
+    GroupRule,
+    HandoffRequest,
+    InstalledApp,
+    LaunchableApp,
+    VisibleSection,
+} from '../../src/native/NativeBlocking';
+import type { IncomingIntent, LinkHandling } from '../../src/native/NativeLinks';
 import type { PermissionStatus } from '../../src/native/NativePermissions';
 import type { UsageReport } from '../../src/native/NativeUsage';
 
-type NativeDependencies = Pick<
+type NativeDependencies = Omit<
     Dependencies,
-    'appearance' | 'blocking' | 'browsingData' | 'permissions' | 'tokenStore' | 'usage' | 'netInfo'
+    'WebView' | 'storage' | 'imagePicker' | 'fileSystem' | 'fetch' | 'serviceOrigins' | 'apiBaseUrl' | 'updatesUrl'
 >;
 
-/** A call whose effect lies outside the app. */
-type SystemCall =
+/** A call whose effect lies outside the app, followed by its argument. */
+export type SystemCall =
     | 'openAccessibilitySettings'
     | 'openUsageAccessSettings'
     | 'openAppInfo'
-    | 'openLauncher'
+    | 'leaveApp'
     | 'clearData'
     | 'deleteBrowsingData'
-    | `pauseHandoff ${string}`;
+    | `${'launchApp' | 'grantExemption' | 'requestPermission' | 'openExternalUrl' | 'share'} ${string}`
+    | `${'openNotificationSettings' | 'openPictureInPictureSettings' | 'openLinkSettings'} ${string}`;
 
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener): EventSubscription {
-    listeners.add(listener);
-    return { remove: () => void listeners.delete(listener) } as EventSubscription;
-}
+type DeviceEvent = 'connection' | 'handoff' | 'incomingIntent' | 'serviceState' | 'blockingStatus';
 
 /** Stands in for the native modules in the preview and in tests. It returns its fields and applies no rule. */
 export class FakeDevice {
-    permissionStatus: PermissionStatus = { accessibilityEnabled: false, serviceRunning: false, usageAccess: false };
+    permissionStatus: PermissionStatus = {
+        accessibilityEnabled: false,
+        serviceRunning: false,
+        usageAccess: false,
+        notificationsEnabled: false,
+    };
+    permissionRequestResult: 'granted' | 'denied' | 'never_ask_again' = 'granted';
     installedApps: InstalledApp[] = [];
-    loadUsageReport: () => Promise<UsageReport> = async () => ({ dates: [], apps: [] });
+    loadLaunchableApps: () => Promise<LaunchableApp[]> = async () => [];
+    loadAppIcon: (packageName: string) => Promise<string | null> = async () => null;
+    loadUsageReport: (dayCount: number) => Promise<UsageReport> = async () => ({
+        dates: [],
+        measuredDates: [],
+        apps: [],
+        sections: { messages: [], photo: [], video: [] },
+    });
+    blockingStatus: BlockingStatus = { apps: [], photoRestriction: null, videoRestriction: null, sharedLimits: [] };
+    linkHandling: LinkHandling = { photo: false, video: false };
     rules: BlockRule[] = [];
+    groupRules: GroupRule[] = [];
+    visibleSection: VisibleSection = 'none';
     token: string | null = null;
+    clipboardText = '';
+    isScreenKeptOn = false;
+    getMonotonicMs: () => number = () => Date.now();
     onSystemCall: (call: SystemCall) => void = () => undefined;
 
     private isConnected = true;
     private handoffRequest: HandoffRequest | null = null;
-    private readonly connectionListeners = new Set<(state: { isConnected: boolean }) => void>();
-    private readonly handoffListeners = new Set<() => void>();
-    private readonly serviceListeners = new Set<() => void>();
+    private incomingIntent: IncomingIntent | null = null;
+    private readonly listeners = new Set<{ event: DeviceEvent; listener: () => unknown }>();
 
     readonly dependencies: NativeDependencies = {
+        androidVersion: '15',
         appearance: { setColorScheme: () => undefined },
         blocking: {
             getInstalledApps: async () => this.installedApps,
-            setRules: async rules => {
+            getLaunchableApps: () => this.loadLaunchableApps(),
+            getAppIcon: packageName => this.loadAppIcon(packageName),
+            launchApp: packageName => this.onSystemCall(`launchApp ${packageName}`),
+            setRules: async (rules, groupRules) => {
                 this.rules = rules;
+                this.groupRules = groupRules;
             },
             setOverlayTheme: async () => undefined,
+            getStatus: async () => this.blockingStatus,
+            setVisibleSection: section => {
+                this.visibleSection = section;
+            },
             consumeHandoffRequest: async () => {
                 const request = this.handoffRequest;
                 this.handoffRequest = null;
                 return request;
             },
-            pauseHandoff: async packageName => this.onSystemCall(`pauseHandoff ${packageName}`),
-            openLauncher: () => this.onSystemCall('openLauncher'),
+            grantExemption: async packageName => this.onSystemCall(`grantExemption ${packageName}`),
+            leaveApp: () => this.onSystemCall('leaveApp'),
             clearData: async () => this.onSystemCall('clearData'),
-            onHandoffRequested: listener => addListener(this.handoffListeners, listener),
+            onHandoffRequested: listener => this.addListener('handoff', listener),
+            onStatusChanged: listener => this.addListener('blockingStatus', listener),
         },
-        browsingData: { deleteBrowsingData: async () => this.onSystemCall('deleteBrowsingData') },
+        browsingData: {
+            deleteBrowsingData: async () => this.onSystemCall('deleteBrowsingData'),
+            getWebViewVersion: async () => '140.0.7339.51',
+        },
+        clipboard: {
+            getStringAsync: async () => this.clipboardText,
+            setStringAsync: async text => {
+                this.clipboardText = text;
+                return true;
+            },
+        },
+        clock: { getMonotonicMs: () => this.getMonotonicMs() },
+        keepAwake: {
+            activateKeepAwakeAsync: async () => {
+                this.isScreenKeptOn = true;
+            },
+            deactivateKeepAwake: async () => {
+                this.isScreenKeptOn = false;
+            },
+        },
+        links: {
+            consumeIncomingIntent: async () => {
+                const intent = this.incomingIntent;
+                this.incomingIntent = null;
+                return intent;
+            },
+            getLinkHandling: async () => this.linkHandling,
+            openLinkSettings: packageName => this.onSystemCall(`openLinkSettings ${packageName}`),
+            openExternalUrl: async url => this.onSystemCall(`openExternalUrl ${url}`),
+            onIncomingIntent: listener => this.addListener('incomingIntent', listener),
+        },
+        netInfo: {
+            addEventListener: listener => {
+                const reportState = (): void => listener({ isConnected: this.isConnected });
+                reportState();
+                return this.addListener('connection', reportState).remove;
+            },
+        },
         permissions: {
             getStatus: async () => ({ ...this.permissionStatus }),
             openAccessibilitySettings: () => this.onSystemCall('openAccessibilitySettings'),
             openUsageAccessSettings: () => this.onSystemCall('openUsageAccessSettings'),
             openAppInfo: () => this.onSystemCall('openAppInfo'),
-            onServiceStateChanged: listener => addListener(this.serviceListeners, listener),
+            openNotificationSettings: packageName => this.onSystemCall(`openNotificationSettings ${packageName}`),
+            openPictureInPictureSettings: packageName =>
+                this.onSystemCall(`openPictureInPictureSettings ${packageName}`),
+            onServiceStateChanged: listener => this.addListener('serviceState', listener),
+        },
+        runtimePermissions: {
+            request: async permission => {
+                this.onSystemCall(`requestPermission ${permission}`);
+                return this.permissionRequestResult;
+            },
+        },
+        shareSheet: {
+            share: async ({ message }) => {
+                this.onSystemCall(`share ${message}`);
+                return { action: 'sharedAction' };
+            },
         },
         tokenStore: {
             getToken: async () => this.token,
@@ -74,27 +162,41 @@ export class FakeDevice {
                 this.token = null;
             },
         },
-        usage: { getUsageReport: () => this.loadUsageReport() },
-        netInfo: {
-            addEventListener: listener => {
-                listener({ isConnected: this.isConnected });
-                return addListener(this.connectionListeners, listener).remove;
-            },
-        },
+        usage: { getUsageReport: dayCount => this.loadUsageReport(dayCount) },
     };
 
     setConnected(isConnected: boolean): void {
         this.isConnected = isConnected;
-        this.connectionListeners.forEach(listener => listener({ isConnected }));
+        this.emitEvent('connection');
     }
 
     setServiceRunning(serviceRunning: boolean): void {
-        this.permissionStatus.serviceRunning = serviceRunning;
-        this.serviceListeners.forEach(listener => listener());
+        this.permissionStatus = { ...this.permissionStatus, serviceRunning };
+        this.emitEvent('serviceState');
+    }
+
+    updateBlockingStatus(changes: Partial<BlockingStatus>): void {
+        this.blockingStatus = { ...this.blockingStatus, ...changes };
+        this.emitEvent('blockingStatus');
     }
 
     requestHandoff(request: HandoffRequest): void {
         this.handoffRequest = request;
-        this.handoffListeners.forEach(listener => listener());
+        this.emitEvent('handoff');
+    }
+
+    sendIntent(intent: IncomingIntent): void {
+        this.incomingIntent = intent;
+        this.emitEvent('incomingIntent');
+    }
+
+    private addListener(event: DeviceEvent, listener: () => unknown): EventSubscription {
+        const entry = { event, listener };
+        this.listeners.add(entry);
+        return { remove: () => void this.listeners.delete(entry) } as EventSubscription;
+    }
+
+    private emitEvent(event: DeviceEvent): void {
+        [...this.listeners].filter(entry => entry.event === event).forEach(entry => entry.listener());
     }
 }

@@ -1,6 +1,6 @@
 import type { UsageReport } from '../../src/native/NativeUsage';
 import type { FakeDevice } from '../fakes/FakeDevice';
-import { createSampleUsageReport, SAMPLE_APPS } from './sampleApps';
+import { createSampleIcon, createSampleUsageReport, SAMPLE_APPS } from './sampleApps';
 
 function loadUsageReport(variant: string | null): Promise<UsageReport> {
     switch (variant) {
@@ -19,8 +19,15 @@ function applySettings(device: FakeDevice, settings: URLSearchParams): void {
         accessibilityEnabled: service === 'running' || service === 'stopped',
         serviceRunning: service === 'running',
         usageAccess: settings.get('usageAccess') === 'granted',
+        notificationsEnabled: false,
     };
     device.installedApps = settings.get('apps') === 'none' ? [] : [SAMPLE_APPS.photo, SAMPLE_APPS.video];
+    device.loadAppIcon = async packageName => createSampleIcon(packageName);
+    device.linkHandling = {
+        photo: settings.get('links') === 'plainfeed',
+        video: settings.get('links') === 'plainfeed',
+    };
+    device.clipboardText = settings.get('text') ?? '';
     device.loadUsageReport = () => loadUsageReport(settings.get('usage'));
     device.setConnected(settings.get('network') !== 'offline');
 }
@@ -30,13 +37,14 @@ export function connectDevicePanel(device: FakeDevice, dialog: HTMLDialogElement
     const settings = new URLSearchParams(location.search);
     applySettings(device, settings);
 
-    for (const select of dialog.querySelectorAll('select')) {
-        select.value = settings.get(select.name) ?? select.value;
-        select.addEventListener('change', () => settings.set(select.name, select.value));
+    for (const field of dialog.querySelectorAll<HTMLSelectElement | HTMLInputElement>('select, input')) {
+        field.value = settings.get(field.name) ?? field.value;
+        field.addEventListener('input', () => settings.set(field.name, field.value));
     }
 
     device.onSystemCall = call => {
         if (call !== 'clearData' && call !== 'deleteBrowsingData') {
+            dialog.querySelector('output')?.replaceChildren(`Last call: ${call}`);
             dialog.showModal();
         }
     };
@@ -47,10 +55,12 @@ export function connectDevicePanel(device: FakeDevice, dialog: HTMLDialogElement
         // react-native-web reports this event as a return to the foreground.
         document.dispatchEvent(new Event('visibilitychange'));
 
-        const service = dialog.returnValue;
+        const button = dialog.returnValue;
         dialog.returnValue = '';
-        if (service === 'photo' || service === 'video') {
-            device.requestHandoff({ ...SAMPLE_APPS[service], service, canPause: true });
+        if (button === 'photo' || button === 'video') {
+            device.requestHandoff({ service: button });
+        } else if (button === 'share') {
+            device.sendIntent({ type: 'text', text: settings.get('text') ?? '' });
         }
     });
 }

@@ -22,7 +22,8 @@ export const previewFileSystem: Dependencies['fileSystem'] = {
     pickFile: () => pickFiles(''),
     read: async (uri, byteCount) => {
         const blob = await (await fetch(uri)).blob();
-        return blob.slice(0, byteCount).text();
+        const bytes = new Uint8Array(await blob.slice(0, byteCount).arrayBuffer());
+        return Array.from(bytes, byte => String.fromCharCode(byte)).join('');
     },
     readDir: async () => [],
     unlink: async () => undefined,

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
-import { useSession } from '../context/SessionContext';
+import { useSession } from './SessionContext';
 import { deleteDrafts, setDraftOwner } from '../storage/supportDrafts';
 import { unwrapResponse, type ApiSchemas } from './client';
 import { MEMBER_KEY, updateQueryData } from './queryClient';

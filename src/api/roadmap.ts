@@ -1,5 +1,5 @@
 import { useMutation, useMutationState, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useSession } from '../context/SessionContext';
+import { useSession } from './SessionContext';
 import { unwrapResponse, type ApiSchemas } from './client';
 import { API_KEY, MEMBER_KEY, updateQueryData } from './queryClient';
 import { useApiQuery, type ApiQuery } from './useApiQuery';

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useSession } from '../context/SessionContext';
+import { useSession } from './SessionContext';
 import { unwrapResponse, type ApiSchemas } from './client';
 import { MEMBER_KEY, updateQueryData } from './queryClient';
 import { useApiQuery, type ApiQuery } from './useApiQuery';

@@ -14,11 +14,20 @@ interface AppDialogProps {
     title: string;
     description: string;
     onCancel: () => void;
-    /** Any fields, then the confirming button. The dialog adds Cancel. */
+    /** The label of the button that the dialog adds last. Null omits that button. */
+    cancelLabel?: string | null;
+    /** Any fields, then the confirming button. */
     children: ReactNode;
 }
 
-export function AppDialog({ isVisible, title, description, onCancel, children }: AppDialogProps): ReactElement {
+export function AppDialog({
+    isVisible,
+    title,
+    description,
+    onCancel,
+    cancelLabel,
+    children,
+}: AppDialogProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const setDialogOpen = useSetDialogOpen();
@@ -49,7 +58,13 @@ export function AppDialog({ isVisible, title, description, onCancel, children }:
                         </Typography>
                         <Typography color="mutedText">{description}</Typography>
                         {children}
-                        <ActionButton label={t('common.cancel')} emphasis="secondary" onPress={onCancel} />
+                        {cancelLabel !== null && (
+                            <ActionButton
+                                label={cancelLabel ?? t('common.cancel')}
+                                emphasis="secondary"
+                                onPress={onCancel}
+                            />
+                        )}
                     </ScrollView>
                 </Panel>
             </Modal>

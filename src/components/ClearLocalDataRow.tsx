@@ -1,6 +1,7 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClearAccountData } from '../api/useClearAccountData';
 import { useShowSnackbar } from '../context/SnackbarContext';
 import { useClearLocalData } from '../hooks/useClearLocalData';
 import { ActionButton } from './ActionButton';
@@ -10,12 +11,15 @@ import { LinkRow } from './LinkRow';
 export function ClearLocalDataRow(): ReactElement {
     const { t } = useTranslation();
     const showSnackbar = useShowSnackbar();
-    const clearLocalData = useClearLocalData();
+    const clearLocalData = useClearLocalData(useClearAccountData());
     const [isConfirming, setIsConfirming] = useState(false);
 
     async function confirmClearing(): Promise<void> {
-        const isComplete = await clearLocalData();
-        showSnackbar(t(isComplete ? 'settings.clearData.done' : 'settings.clearData.failed'));
+        setIsConfirming(false);
+        const result = await clearLocalData();
+        if (result !== 'discarded') {
+            showSnackbar(t(`settings.clearData.${result}`));
+        }
     }
 
     return (

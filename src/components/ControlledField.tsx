@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextValues } from '../hooks/useApiForm';
+import type { TextValues } from '../api/useApiForm';
 import { countCharacters } from '../utils/textLength';
 import { FormField, type FormFieldProps } from './FormField';
 

@@ -3,7 +3,8 @@ import { Image, StyleSheet, type ImageSourcePropType } from 'react-native';
 import { RADIUS } from '../theme/metrics';
 
 interface LauncherIconProps {
-    source: ImageSourcePropType;
+    /** Undefined keeps the space empty. */
+    source: ImageSourcePropType | undefined;
 }
 
 export function LauncherIcon({ source }: LauncherIconProps): ReactElement {

@@ -8,7 +8,7 @@ export function LoadingIndicator(): ReactElement {
     const { palette } = useAppTheme();
     return (
         <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             size="large"
             color={palette.accent}
             style={styles.indicator}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '../context/AppThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { getToneColors, type Tone } from '../theme/palette';
 import { Typography } from './Typography';
@@ -10,27 +11,45 @@ import { Typography } from './Typography';
 interface NoticeBannerProps {
     icon: LucideIcon;
     message: string;
+    /** A second line. */
+    detail?: string;
     tone: Tone;
     onPress?: () => void;
     /** A button at the end of the banner. */
     trailing?: ReactNode;
 }
 
-export function NoticeBanner({ icon: Icon, message, tone, onPress, trailing }: NoticeBannerProps): ReactElement {
+export function NoticeBanner({
+    icon: Icon,
+    message,
+    detail,
+    tone,
+    onPress,
+    trailing,
+}: NoticeBannerProps): ReactElement {
     const { color, tint } = getToneColors(useAppTheme().palette, tone);
+    useAnnouncement(message);
+
     const content = (
         <View style={styles.content}>
             <Icon size={18} color={color} />
-            <Typography variant={onPress ? 'captionStrong' : 'caption'} style={styles.fill}>
-                {message}
-            </Typography>
+            <View style={styles.fill}>
+                <Typography variant={onPress || detail ? 'captionStrong' : 'caption'}>{message}</Typography>
+                {detail !== undefined && <Typography variant="caption">{detail}</Typography>}
+            </View>
         </View>
     );
 
     return (
-        <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
+        <View style={[styles.banner, { backgroundColor: tint }]}>
             {onPress ? (
-                <TouchableRipple role="button" aria-label={message} onPress={() => onPress()} style={styles.fill}>
+                <TouchableRipple
+                    role="button"
+                    aria-label={message}
+                    accessibilityHint={detail}
+                    onPress={() => onPress()}
+                    style={styles.fill}
+                >
                     {content}
                 </TouchableRipple>
             ) : (

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { FadeInView } from './FadeInView';
@@ -19,8 +20,9 @@ interface StatePanelProps {
 
 /** An empty, error or offline state: what happened and what to do next. */
 export function StatePanel({ icon, title, description, tone = 'accent', children }: StatePanelProps): ReactElement {
+    useAnnouncement(`${title}\n${description}`);
     return (
-        <FadeInView aria-live="polite">
+        <FadeInView>
             <Panel style={styles.panel}>
                 <IconSquare icon={icon} tone={tone} size={44} />
                 <View style={styles.text}>

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useRequiredContext } from '../hooks/useRequiredContext';
-import { useAppSelector } from '../storage/hooks';
+import { useRequiredContext } from './useRequiredContext';
+import type { Appearance } from '../storage/appearance';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { createPalette, type ColorScheme, type Palette } from '../theme/palette';
 import { useDependencies } from './DependenciesContext';
@@ -12,15 +12,14 @@ interface AppTheme {
     palette: Palette;
 }
 
-interface AppThemeProviderProps {
+interface AppThemeProviderProps extends Appearance {
     children: ReactNode;
 }
 
 const AppThemeContext = createContext<AppTheme | null>(null);
 
-export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElement {
+export function AppThemeProvider({ themeMode, accentId, children }: AppThemeProviderProps): ReactElement {
     const { appearance } = useDependencies();
-    const { themeMode, accentId } = useAppSelector(state => state.appearance);
     const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
 

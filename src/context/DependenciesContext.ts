@@ -1,17 +1,21 @@
 import type * as FileSystem from '@dr.pogodin/react-native-fs';
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { NetInfoState } from '@react-native-community/netinfo';
+import type * as Clipboard from 'expo-clipboard';
+import type * as KeepAwake from 'expo-keep-awake';
 import { createContext, type ComponentType, type RefCallback } from 'react';
-import type { Appearance } from 'react-native';
+import type { Appearance, PermissionsAndroid, Share } from 'react-native';
 import type * as ImagePicker from 'react-native-image-picker';
 import type { WebView, WebViewProps } from 'react-native-webview';
 import type { ServiceOrigins } from '../filters/origins';
-import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Spec as BlockingModule } from '../native/NativeBlocking';
 import type { Spec as BrowsingDataModule } from '../native/NativeBrowsingData';
+import type { Spec as ClockModule } from '../native/NativeClock';
+import type { Spec as LinksModule } from '../native/NativeLinks';
 import type { Spec as PermissionsModule } from '../native/NativePermissions';
 import type { Spec as TokenStoreModule } from '../native/NativeTokenStore';
 import type { Spec as UsageModule } from '../native/NativeUsage';
+import type { KeyValueStorage } from '../storage/storedSlice';
+import { useRequiredContext } from './useRequiredContext';
 
 export type WebViewHandle = Pick<WebView, 'goBack' | 'reload' | 'injectJavaScript'>;
 
@@ -22,11 +26,17 @@ export interface Dependencies {
     WebView: WebViewComponent;
     blocking: BlockingModule;
     browsingData: BrowsingDataModule;
+    clock: ClockModule;
+    links: LinksModule;
     permissions: PermissionsModule;
     tokenStore: TokenStoreModule;
     usage: UsageModule;
     appearance: Pick<typeof Appearance, 'setColorScheme'>;
-    storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
+    storage: KeyValueStorage;
+    clipboard: Pick<typeof Clipboard, 'getStringAsync' | 'setStringAsync'>;
+    keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
+    runtimePermissions: Pick<typeof PermissionsAndroid, 'request'>;
+    shareSheet: Pick<typeof Share, 'share'>;
     netInfo: { addEventListener(listener: (state: Pick<NetInfoState, 'isConnected'>) => void): () => void };
     imagePicker: Pick<typeof ImagePicker, 'launchImageLibrary'>;
     fileSystem: Pick<
@@ -34,8 +44,11 @@ export interface Dependencies {
         'pickFile' | 'read' | 'readDir' | 'unlink' | 'CachesDirectoryPath' | 'ExternalDirectoryPath'
     >;
     fetch: typeof fetch;
+    androidVersion: string;
     serviceOrigins: ServiceOrigins;
     apiBaseUrl: string;
+    /** The page that offers filter and app updates. Null when the build has none. */
+    updatesUrl: string | null;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -1,7 +1,7 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useRequiredContext } from './useRequiredContext';
 
 type SetDialogOpen = (isOpen: boolean) => void;
 

@@ -1,8 +1,8 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useRequiredContext } from '../hooks/useRequiredContext';
-import { useTabBarStyle } from '../navigation/useTabBarStyle';
+import { useRequiredContext } from './useRequiredContext';
+import { useTabBarStyle } from '../theme/useTabBarStyle';
 import { RADIUS, SPACING } from '../theme/metrics';
 
 type ShowSnackbar = (message: string) => void;

@@ -39,7 +39,13 @@ const pageMessageSchema = v.variant('type', [
     /** Sent at start, on every change, and in reply to the `reportState` command. */
     v.object({ type: v.literal('state'), state: pageStateSchema }),
     /** The first result of each check in a document, and each later change. `rulesVersion` is the page's. */
-    v.object({ type: v.literal('checkResults'), rulesVersion: v.number(), results: v.array(checkResultSchema) }),
+    v.object({
+        type: v.literal('checkResults'),
+        rulesVersion: v.number(),
+        /** The document's `lang` attribute. It appears in reports, so anything but a language tag is dropped. */
+        siteLanguage: v.fallback(v.optional(v.pipe(v.string(), v.regex(/^[a-z]{2,3}([-_]\w{2,4}){0,2}$/i))), undefined),
+        results: v.array(checkResultSchema),
+    }),
     /** Sent in the single-video viewer when the user leaves its item. */
     v.object({ type: v.literal('returnToChat') }),
     /** Sent instead of navigating from a chat to the item at `url`, which would unmount a draft. */

@@ -35,3 +35,27 @@ export type RuleCheck = v.InferOutput<typeof ruleCheckSchema>;
 export type FailureCause = RuleCheck['cause'];
 
 export type CheckResult = v.InferOutput<typeof checkResultSchema>;
+
+const SITE_CAUSES: FailureCause[] = ['missingElement', 'missingMatch', 'leak', 'unknownResponse'];
+
+export function isSameCheck(first: RuleCheck, second: RuleCheck): boolean {
+    return first.ruleId === second.ruleId && first.settingKey === second.settingKey && first.cause === second.cause;
+}
+
+/** True for a check that compares the rules with the site. The others can pass on an empty page. */
+export function isSiteCheck(check: RuleCheck): boolean {
+    return SITE_CAUSES.includes(check.cause);
+}
+
+/** Names what has to be updated to repair `failures`. */
+export function findFaultyPart(failures: RuleCheck[], areRulesImported: boolean): 'webView' | 'importedFile' | 'site' {
+    const causes = failures.map(failure => failure.cause);
+    if (causes.includes('unsupportedBrowser')) {
+        return 'webView';
+    }
+    if (causes.includes('invalidSelector')) {
+        // The tests parse every built-in selector, so only an old WebView rejects one.
+        return areRulesImported ? 'importedFile' : 'webView';
+    }
+    return 'site';
+}

@@ -1,16 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useDispatch } from 'react-redux';
-import { API_CACHE_STORAGE_KEY } from '../api/queryClient';
 import { useDependencies } from '../context/DependenciesContext';
-import { useSession } from '../context/SessionContext';
-import { resetStoredState } from '../storage/persistSlice';
+import { useStoreControls } from '../context/StoreContext';
+import { useChangeSettings } from '../storage/hooks';
+import { resetStoredState } from '../storage/rootReducer';
 
-/** Returns a function that resolves to false when a step failed. A failed step does not stop the others. */
-export function useClearLocalData(): () => Promise<boolean> {
-    const { blocking, browsingData, fileSystem, storage } = useDependencies();
-    const { endSession } = useSession();
-    const queryClient = useQueryClient();
-    const dispatch = useDispatch();
+type ClearingResult = 'done' | 'failed' | 'discarded';
+
+/** Returns a function that deletes everything that the app has stored. A failed step does not stop the others. */
+export function useClearLocalData(clearAccountData: () => Promise<void>): () => Promise<ClearingResult> {
+    const { blocking, browsingData, fileSystem } = useDependencies();
+    const { deleteStoredSlices } = useStoreControls();
+    const changeSettings = useChangeSettings();
 
     /** Subdirectories stay: deleting the WebView's in a live process breaks its cache and storage. */
     async function deleteFiles(directory: string): Promise<void> {
@@ -20,17 +19,18 @@ export function useClearLocalData(): () => Promise<boolean> {
 
     return async () => {
         // The app returns to onboarding, which unmounts the WebViews before their data is deleted.
-        dispatch(resetStoredState());
-        queryClient.clear();
+        if (!(await changeSettings(resetStoredState()))) {
+            return 'discarded';
+        }
         const appResults = await Promise.allSettled([
+            deleteStoredSlices(),
             blocking.clearData(),
-            endSession(),
-            storage.removeItem(API_CACHE_STORAGE_KEY),
+            clearAccountData(),
             // The image picker's copies, and the photos that the sites took with the camera.
             deleteFiles(fileSystem.CachesDirectoryPath),
             deleteFiles(fileSystem.ExternalDirectoryPath),
         ]);
         const webViewResults = await Promise.allSettled([browsingData.deleteBrowsingData()]);
-        return [...appResults, ...webViewResults].every(result => result.status === 'fulfilled');
+        return [...appResults, ...webViewResults].every(result => result.status === 'fulfilled') ? 'done' : 'failed';
     };
 }

@@ -6,6 +6,8 @@ export type PermissionStatus = {
     /** The system has bound the service. A killed service can stay enabled and unbound. */
     serviceRunning: boolean;
     usageAccess: boolean;
+    /** Android would show the notification that blocking has stopped. */
+    notificationsEnabled: boolean;
 };
 
 export interface Spec extends TurboModule {
@@ -14,6 +16,9 @@ export interface Spec extends TurboModule {
     openUsageAccessSettings(): void;
     /** Opens the system page that holds "Allow restricted settings". */
     openAppInfo(): void;
+    /** With a null `packageName`, opens Plainfeed's own page. */
+    openNotificationSettings(packageName: string | null): void;
+    openPictureInPictureSettings(packageName: string): void;
     /** Emitted when the accessibility service connects or disconnects. */
     readonly onServiceStateChanged: CodegenTypes.EventEmitter<void>;
 }

@@ -3,17 +3,21 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 type AppUsage = {
     packageName: string;
     label: string;
-    /** A `data:` URI of the launcher icon. */
-    iconUri: string;
-    /** One total per entry of `UsageReport.dates`: the larger of the system's and the service's. */
     foregroundMs: number[];
 };
 
+/** Plainfeed's own time. Its other screens are not counted. */
+type SectionUsage = { messages: number[]; photo: number[]; video: number[] };
+
+/** Every list of numbers holds one total in milliseconds for each entry of `dates`. */
 export type UsageReport = {
     /** Consecutive local dates as YYYY-MM-DD, oldest first. The last one is today. */
     dates: string[];
-    /** The installed supported apps, then Plainfeed itself. */
+    /** The entries of `dates` on which other apps' time was measured. On those, a total of 0 means no use. */
+    measuredDates: string[];
+    /** The installed apps among the supported ones and those that a rule names. */
     apps: AppUsage[];
+    sections: SectionUsage;
 };
 
 export interface Spec extends TurboModule {

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppTheme } from '../context/AppThemeContext';
 import { HandoffProvider } from '../context/HandoffContext';
-import { SessionProvider } from '../context/SessionContext';
+import { SessionProvider } from '../api/SessionContext';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { StackNavigator } from './StackNavigator';
 

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useSession } from '../context/SessionContext';
+import { useSession } from '../api/SessionContext';
+import { StorageAlerts } from '../components/StorageAlerts';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
@@ -15,38 +16,50 @@ import { RoadmapScreen } from '../screens/RoadmapScreen';
 import { SupportScreen } from '../screens/SupportScreen';
 import { SupportThreadScreen } from '../screens/SupportThreadScreen';
 import { useAppSelector } from '../storage/hooks';
-import type { StackParamList } from './routes';
+import type { StackParamList } from '../constants/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparentModal', animation: 'fade' };
 
+/** With Metro's inline requires, `getComponent` loads a screen's module when that screen first opens. */
 export function StackNavigator(): ReactElement {
     const isOnboardingComplete = useAppSelector(state => state.onboarding.isComplete);
     const { isSignedIn } = useSession();
 
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {isOnboardingComplete ? (
-                <>
-                    <Stack.Screen name="Tabs" component={TabNavigator} />
-                    <Stack.Screen name="MessageVideo" component={MessageVideoScreen} options={{ animation: 'fade' }} />
-                    <Stack.Screen name="FiltersSheet" component={FiltersSheetScreen} options={SHEET_OPTIONS} />
-                    <Stack.Screen name="Filters" component={FiltersScreen} />
-                    <Stack.Screen name="Blocking" component={BlockingScreen} />
-                    <Stack.Screen name="Disclosure" component={DisclosureScreen} />
-                    <Stack.Screen name="Permissions" component={PermissionsScreen} />
-                    <Stack.Screen name="Account" component={AccountScreen} />
-                    <Stack.Screen name="Roadmap" component={RoadmapScreen} />
-                    <Stack.Screen name="Support" component={SupportScreen} />
-                    {isSignedIn && <Stack.Screen name="SupportThread" component={SupportThreadScreen} />}
-                    <Stack.Screen name="Appearance" component={AppearanceScreen} />
-                    <Stack.Screen name="About" component={AboutScreen} />
-                </>
-            ) : (
-                <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-            )}
-        </Stack.Navigator>
+        <>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                {isOnboardingComplete ? (
+                    <>
+                        <Stack.Screen name="Tabs" component={TabNavigator} />
+                        <Stack.Screen
+                            name="MessageVideo"
+                            getComponent={() => MessageVideoScreen}
+                            options={{ animation: 'fade' }}
+                        />
+                        <Stack.Screen
+                            name="FiltersSheet"
+                            getComponent={() => FiltersSheetScreen}
+                            options={SHEET_OPTIONS}
+                        />
+                        <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
+                        <Stack.Screen name="Blocking" getComponent={() => BlockingScreen} />
+                        <Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
+                        <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
+                        <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+                        <Stack.Screen name="Roadmap" getComponent={() => RoadmapScreen} />
+                        <Stack.Screen name="Support" getComponent={() => SupportScreen} />
+                        {isSignedIn && <Stack.Screen name="SupportThread" getComponent={() => SupportThreadScreen} />}
+                        <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
+                        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+                    </>
+                ) : (
+                    <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+                )}
+            </Stack.Navigator>
+            <StorageAlerts />
+        </>
     );
 }

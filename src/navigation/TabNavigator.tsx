@@ -13,8 +13,8 @@ import { useNativeSync } from '../hooks/useNativeSync';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { ServiceScreen } from '../screens/ServiceScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { SERVICE_TABS, type TabParamList } from './routes';
-import { MAX_TAB_FONT_SCALE, useTabBarStyle } from './useTabBarStyle';
+import { SERVICE_TABS, type TabParamList } from '../constants/routes';
+import { MAX_TAB_FONT_SCALE, useTabBarStyle } from '../theme/useTabBarStyle';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -60,8 +60,8 @@ export function TabNavigator(): ReactElement {
         >
             <Tab.Screen name="Photo" component={ServiceScreen} />
             <Tab.Screen name="Video" component={ServiceScreen} />
-            <Tab.Screen name="Insights" component={InsightsScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
+            <Tab.Screen name="Insights" getComponent={() => InsightsScreen} />
+            <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Tab.Navigator>
     );
 }

@@ -1,4 +1,4 @@
-import type { StackParamList } from './routes';
+import type { StackParamList } from '../constants/routes';
 
 declare global {
     namespace ReactNavigation {

@@ -10,8 +10,8 @@ import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { LinkRow } from '../components/LinkRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
-import { useSession } from '../context/SessionContext';
-import type { StackScreenProps } from '../navigation/routes';
+import { useSession } from '../api/SessionContext';
+import type { StackScreenProps } from '../constants/routes';
 
 function MemberAccount(): ReactElement {
     const { t } = useTranslation();

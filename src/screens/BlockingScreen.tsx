@@ -5,7 +5,7 @@ import { ActionButton } from '../components/ActionButton';
 import { InstalledAppList } from '../components/blocking/InstalledAppList';
 import { NoticeBanner } from '../components/NoticeBanner';
 import { ScreenLayout } from '../components/ScreenLayout';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 import { useAppSelector } from '../storage/hooks';
 import { selectBlockingStatus } from '../storage/selectors';
 

@@ -15,7 +15,7 @@ import { Typography } from '../components/Typography';
 import { useDependencies } from '../context/DependenciesContext';
 import { useAppStateEffect } from '../hooks/useAppStateEffect';
 import { useRefreshPermissions } from '../hooks/useRefreshPermissions';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 import { setBlockRule } from '../storage/blockRules';
 import { useAppSelector } from '../storage/hooks';
 import { setDisclosureAcceptedAt } from '../storage/permissionState';

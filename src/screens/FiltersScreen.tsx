@@ -5,12 +5,17 @@ import { FilterSwitchGroup } from '../components/filters/FilterSwitchGroup';
 import { RuleUpdateSection } from '../components/filters/RuleUpdateSection';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { SERVICES } from '../filters/settings';
-import type { StackScreenProps } from '../navigation/routes';
+import { SERVICES, type Service } from '../filters/settings';
+import type { StackScreenProps } from '../constants/routes';
 
 export function FiltersScreen({ route, navigation }: StackScreenProps<'Filters'>): ReactElement {
     const { t } = useTranslation();
     const { service } = route.params;
+
+    function selectService(selectedService: Service): void {
+        navigation.setParams({ service: selectedService });
+    }
+
     return (
         <ScreenLayout title={t('filters.title')} subtitle={t('filters.subtitle')}>
             <SegmentedControl
@@ -18,11 +23,11 @@ export function FiltersScreen({ route, navigation }: StackScreenProps<'Filters'>
                 values={SERVICES}
                 selectedValue={service}
                 getLabel={value => t(`common.sites.${value}`)}
-                onSelect={value => navigation.setParams({ service: value })}
+                onSelect={selectService}
             />
             <FilterStatusGroup service={service} />
             <FilterSwitchGroup service={service} />
-            <RuleUpdateSection />
+            <RuleUpdateSection service={service} onSelectService={selectService} />
         </ScreenLayout>
     );
 }

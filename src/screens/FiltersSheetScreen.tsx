@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../components/BottomSheet';
 import { FilterSwitchGroup } from '../components/filters/FilterSwitchGroup';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 
 export function FiltersSheetScreen({ route, navigation }: StackScreenProps<'FiltersSheet'>): ReactElement {
     const { t } = useTranslation();

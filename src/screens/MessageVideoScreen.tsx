@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ViewerToolbar } from '../components/browser/BrowserToolbar';
 import { FilteredWebView } from '../components/browser/FilteredWebView';
 import { useBrowser } from '../hooks/browser/useBrowser';
-import { createOpenTabAction, type StackScreenProps } from '../navigation/routes';
+import { createOpenTabAction, type StackScreenProps } from '../constants/routes';
 
 /** Plays one Short that was linked in an Instagram chat. The chat stays mounted below. */
 export function MessageVideoScreen({ route, navigation }: StackScreenProps<'MessageVideo'>): ReactElement {

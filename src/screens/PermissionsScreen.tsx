@@ -9,7 +9,7 @@ import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StatusBadge } from '../components/StatusBadge';
 import { useDependencies } from '../context/DependenciesContext';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 import { useAppSelector } from '../storage/hooks';
 import type { Tone } from '../theme/palette';
 import { getServiceState, type ServiceState } from '../utils/blockRule';

@@ -8,9 +8,9 @@ import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { RoadmapItemPanel } from '../components/roadmap/RoadmapItemPanel';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StatePanel } from '../components/StatePanel';
-import { useSession } from '../context/SessionContext';
+import { useSession } from '../api/SessionContext';
 import { useShowSnackbar } from '../context/SnackbarContext';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 import { playHapticTick } from '../utils/haptics';
 
 export function RoadmapScreen({ navigation }: StackScreenProps<'Roadmap'>): ReactElement {

@@ -9,8 +9,8 @@ import { useHandoff } from '../context/HandoffContext';
 import { useBrowser, type Browser } from '../hooks/browser/useBrowser';
 import { useTabLink } from '../hooks/browser/useTabLink';
 import { useSystemBack } from '../hooks/useSystemBack';
-import type { TabScreenProps } from '../navigation/routes';
-import { useTabBarStyle } from '../navigation/useTabBarStyle';
+import type { TabScreenProps } from '../constants/routes';
+import { useTabBarStyle } from '../theme/useTabBarStyle';
 
 type BackAction = (() => void) | null;
 
@@ -42,7 +42,7 @@ export function ServiceScreen({ route, navigation }: TabScreenProps<'Photo' | 'V
     const isViewerOpen = browser.state.page?.isViewerOpen ?? false;
 
     // After a handoff, the installed app lies below ours and would hand off again.
-    const exitAction = lastRequest?.service === service ? (): void => blocking.openLauncher() : null;
+    const exitAction = lastRequest?.service === service ? (): void => blocking.leaveApp() : null;
     useSystemBack(isFocused ? (backAction ?? exitAction) : null);
 
     useEffect(() => {

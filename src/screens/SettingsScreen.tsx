@@ -14,8 +14,9 @@ import { LinkRow } from '../components/LinkRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
-import { useSession } from '../context/SessionContext';
+import { useSession } from '../api/SessionContext';
 import { SERVICES } from '../filters/settings';
+import { selectFilterFailures } from '../storage/filterSelectors';
 import { useAppSelector } from '../storage/hooks';
 import { selectBlockingStatus } from '../storage/selectors';
 
@@ -26,7 +27,9 @@ export function SettingsScreen(): ReactElement {
     const { navigate } = useNavigation();
     const { isSignedIn } = useSession();
     const blockingStatus = useAppSelector(selectBlockingStatus);
-    const failingService = useAppSelector(state => SERVICES.find(service => state.filterHealth[service].length > 0));
+    const failingService = useAppSelector(state =>
+        SERVICES.find(service => selectFilterFailures(state, service).length > 0),
+    );
     const { accessibilityEnabled, usageAccess } = useAppSelector(state => state.permissionState);
 
     return (

@@ -9,8 +9,8 @@ import { Section } from '../components/Section';
 import { StatePanel } from '../components/StatePanel';
 import { NewThreadForm } from '../components/support/NewThreadForm';
 import { ThreadList } from '../components/support/ThreadList';
-import { useSession } from '../context/SessionContext';
-import type { StackScreenProps } from '../navigation/routes';
+import { useSession } from '../api/SessionContext';
+import type { StackScreenProps } from '../constants/routes';
 
 function MemberSupport(): ReactElement {
     const { t } = useTranslation();

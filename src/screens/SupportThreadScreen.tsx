@@ -6,7 +6,7 @@ import { ScreenLayout } from '../components/ScreenLayout';
 import { MessagePanel } from '../components/support/MessagePanel';
 import { ReplyForm } from '../components/support/ReplyForm';
 import { Typography } from '../components/Typography';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackScreenProps } from '../constants/routes';
 
 export function SupportThreadScreen({ route }: StackScreenProps<'SupportThread'>): ReactElement {
     const { t } = useTranslation();

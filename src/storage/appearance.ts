@@ -1,17 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { ACCENT_IDS, THEME_MODES, type AccentId, type ThemeMode } from '../theme/palette';
-import type { StoredSlice } from './persistSlice';
+import type { StoredSlice } from './storedSlice';
 
 const schema = v.object({ themeMode: v.picklist(THEME_MODES), accentId: v.picklist(ACCENT_IDS) });
 
-type Appearance = v.InferOutput<typeof schema>;
+export type Appearance = v.InferOutput<typeof schema>;
 
-const initialState: Appearance = { themeMode: 'system', accentId: 'blue' };
+export const DEFAULT_APPEARANCE: Appearance = { themeMode: 'system', accentId: 'blue' };
 
 const slice = createSlice({
     name: 'appearance',
-    initialState,
+    initialState: DEFAULT_APPEARANCE,
     reducers: {
         setThemeMode(state, action: PayloadAction<ThemeMode>): void {
             state.themeMode = action.payload;
@@ -24,4 +24,4 @@ const slice = createSlice({
 
 export const { setThemeMode, setAccent } = slice.actions;
 
-export const appearanceSlice: StoredSlice<Appearance> = { ...slice, schema, formatVersion: 1 };
+export const appearanceSlice: StoredSlice<Appearance> = { ...slice, schema, migrations: [] };

@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type { BlockRule } from '../native/NativeBlocking';
 import { BLOCK_MODES, limitMinutesSchema } from '../utils/blockRule';
-import type { StoredSlice } from './persistSlice';
+import type { StoredSlice } from './storedSlice';
 
-const blockRuleSchema = v.object({
+export const blockRuleSchema = v.object({
     packageName: v.string(),
     label: v.string(),
     mode: v.picklist(BLOCK_MODES),
@@ -30,4 +30,4 @@ const slice = createSlice({
 
 export const { setBlockRule } = slice.actions;
 
-export const blockRulesSlice: StoredSlice<BlockRules> = { ...slice, schema, formatVersion: 1 };
+export const blockRulesSlice: StoredSlice<BlockRules> = { ...slice, schema, migrations: [] };

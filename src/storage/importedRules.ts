@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { ruleFileSchema, type RuleFile } from '../filters/ruleSchema';
-import { SERVICES } from '../filters/settings';
-import type { StoredSlice } from './persistSlice';
+import { SERVICES, type Service } from '../filters/settings';
+import type { StoredSlice } from './storedSlice';
 
 const schema = v.object(v.entriesFromList(SERVICES, v.optional(ruleFileSchema)));
 
@@ -17,10 +17,12 @@ const slice = createSlice({
         importRules(state, action: PayloadAction<RuleFile>): void {
             state[action.payload.service] = action.payload;
         },
-        restoreBuiltInRules: (): ImportedRules => initialState,
+        restoreBuiltInRules(state, { payload: service }: PayloadAction<Service>): void {
+            delete state[service];
+        },
     },
 });
 
 export const { importRules, restoreBuiltInRules } = slice.actions;
 
-export const importedRulesSlice: StoredSlice<ImportedRules> = { ...slice, schema, formatVersion: 1 };
+export const importedRulesSlice: StoredSlice<ImportedRules> = { ...slice, schema, migrations: [] };

@@ -1,12 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type { StoredSlice } from './persistSlice';
+import type { StoredSlice } from './storedSlice';
 
-const schema = v.object({ isComplete: v.boolean() });
+/** The cards that a tab shows until the user has answered them once. */
+const OFFER_IDS = ['handoff', 'hideVideoHome'] as const;
+
+const schema = v.object({ isComplete: v.boolean(), closedOffers: v.record(v.picklist(OFFER_IDS), v.literal(true)) });
 
 type Onboarding = v.InferOutput<typeof schema>;
 
-const initialState: Onboarding = { isComplete: false };
+const initialState: Onboarding = { isComplete: false, closedOffers: {} };
 
 const slice = createSlice({
     name: 'onboarding',
@@ -15,9 +18,16 @@ const slice = createSlice({
         completeOnboarding(state): void {
             state.isComplete = true;
         },
+        closeOffer(state, { payload: offerId }: PayloadAction<(typeof OFFER_IDS)[number]>): void {
+            state.closedOffers[offerId] = true;
+        },
     },
 });
 
-export const { completeOnboarding } = slice.actions;
+export const { completeOnboarding, closeOffer } = slice.actions;
 
-export const onboardingSlice: StoredSlice<Onboarding> = { ...slice, schema, formatVersion: 1 };
+export const onboardingSlice: StoredSlice<Onboarding> = {
+    ...slice,
+    schema,
+    migrations: [fields => ({ ...fields, closedOffers: {} })],
+};

@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type { PermissionStatus } from '../native/NativePermissions';
-import type { StoredSlice } from './persistSlice';
+import type { StoredSlice } from './storedSlice';
 
 const schema = v.object({
     accessibilityEnabled: v.boolean(),
     serviceRunning: v.boolean(),
     usageAccess: v.boolean(),
+    notificationsEnabled: v.boolean(),
     disclosureAcceptedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
 });
 
@@ -16,6 +17,7 @@ const initialState: PermissionState = {
     accessibilityEnabled: false,
     serviceRunning: false,
     usageAccess: false,
+    notificationsEnabled: false,
     disclosureAcceptedAt: null,
 };
 
@@ -35,4 +37,8 @@ const slice = createSlice({
 
 export const { setPermissionStatus, setDisclosureAcceptedAt } = slice.actions;
 
-export const permissionStateSlice: StoredSlice<PermissionState> = { ...slice, schema, formatVersion: 1 };
+export const permissionStateSlice: StoredSlice<PermissionState> = {
+    ...slice,
+    schema,
+    migrations: [fields => ({ ...fields, notificationsEnabled: false })],
+};

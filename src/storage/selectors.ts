@@ -1,5 +1,5 @@
 import { getServiceState, isRuleActive, type ServiceState } from '../utils/blockRule';
-import type { RootState } from './store';
+import type { RootState } from './rootReducer';
 
 /** The state of the accessibility service matters only while a rule needs it. */
 export function selectBlockingStatus(state: RootState): ServiceState | 'unused' {

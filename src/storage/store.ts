@@ -1,42 +1,59 @@
-import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
-import type { Dependencies } from '../context/DependenciesContext';
-import { appearanceSlice } from './appearance';
-import { blockRulesSlice } from './blockRules';
-import { filterHealthSlice } from './filterHealth';
-import { filterSettingsSlice } from './filterSettings';
-import { importedRulesSlice } from './importedRules';
-import { onboardingSlice } from './onboarding';
-import { permissionStateSlice } from './permissionState';
-import { persistSlice } from './persistSlice';
-import { supportDraftsSlice } from './supportDrafts';
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { createLockGuard, type LockGuardOptions } from './lock/lockGuard';
+import { createRetryingWriter } from './retryingWriter';
+import { createRootReducer, SLICE_NAMES, SLICES, type RootState, type SliceName } from './rootReducer';
+import { getFormatVersion, getStorageKey, readSlice, type KeyValueStorage } from './storedSlice';
 
-export interface RootState {
-    appearance: ReturnType<typeof appearanceSlice.reducer>;
-    blockRules: ReturnType<typeof blockRulesSlice.reducer>;
-    filterHealth: ReturnType<typeof filterHealthSlice.reducer>;
-    filterSettings: ReturnType<typeof filterSettingsSlice.reducer>;
-    importedRules: ReturnType<typeof importedRulesSlice.reducer>;
-    onboarding: ReturnType<typeof onboardingSlice.reducer>;
-    permissionState: ReturnType<typeof permissionStateSlice.reducer>;
-    supportDrafts: ReturnType<typeof supportDraftsSlice.reducer>;
+interface AppStoreOptions extends LockGuardOptions {
+    storage: KeyValueStorage;
+    onWriteFailure: () => void;
 }
 
-export function createAppStore(storage: Dependencies['storage']): { store: Store<RootState>; persistor: Persistor } {
-    const reducer = combineReducers({
-        appearance: persistSlice(appearanceSlice, storage),
-        blockRules: persistSlice(blockRulesSlice, storage),
-        filterHealth: filterHealthSlice.reducer,
-        filterSettings: persistSlice(filterSettingsSlice, storage),
-        importedRules: persistSlice(importedRulesSlice, storage),
-        onboarding: persistSlice(onboardingSlice, storage),
-        permissionState: persistSlice(permissionStateSlice, storage),
-        supportDrafts: persistSlice(supportDraftsSlice, storage),
-    });
+export interface AppStore {
+    store: Store<RootState>;
+    /** The slices whose stored value was wholly or partly invalid. */
+    damagedSliceNames: SliceName[];
+    /** Writes every unsaved change now. JavaScript timers stop in the background, and redux-persist writes from one. */
+    flushWrites: () => Promise<void>;
+    /** Rejects unless every stored slice is deleted. Dispatch `resetStoredState` first. */
+    deleteStoredSlices: () => Promise<void>;
+}
+
+/** Rejects when a slice cannot be read. No store exists then, so no default can overwrite a stored value. */
+export async function loadAppStore({ storage, onWriteFailure, ...guardOptions }: AppStoreOptions): Promise<AppStore> {
+    const readResults = await Promise.all(
+        SLICE_NAMES.map(async name => ({ name, ...(await readSlice(SLICES[name], storage)) })),
+    );
+    const writer = createRetryingWriter(storage, onWriteFailure);
+    // redux-persist only writes: it would treat a failed read as an empty value.
+    const writeOnlyStorage = { getItem: async () => null, setItem: writer.setItem, removeItem: writer.removeItem };
+
     const store = configureStore({
-        reducer,
+        reducer: createRootReducer((reducer, slice) =>
+            persistReducer(
+                { key: slice.name, version: getFormatVersion(slice), storage: writeOnlyStorage, timeout: 0 },
+                reducer,
+            ),
+        ),
+        preloadedState: Object.fromEntries(readResults.map(({ name, state }) => [name, state])) as RootState,
         middleware: getDefaultMiddleware =>
-            getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
+            getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }).concat(
+                createLockGuard(guardOptions),
+            ),
     });
-    return { store, persistor: persistStore(store) };
+    const persistor = persistStore(store);
+
+    return {
+        store,
+        damagedSliceNames: readResults.filter(result => result.isDamaged).map(result => result.name),
+        flushWrites: async () => {
+            await persistor.flush();
+            await writer.retryFailedWrites();
+        },
+        deleteStoredSlices: async () => {
+            await persistor.flush();
+            await Promise.all(Object.values(SLICES).map(slice => writer.removeItem(getStorageKey(slice))));
+        },
+    };
 }

@@ -1,15 +1,48 @@
-/** `date` is YYYY-MM-DD. It parses as UTC midnight, so it is formatted in UTC. */
-export function formatWeekday(date: string, weekday: 'short' | 'long', locale: string): string {
-    return new Date(date).toLocaleDateString(locale, { weekday, timeZone: 'UTC' });
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
+
+export interface DateFormat {
+    /** `time` is an ISO timestamp or epoch milliseconds. */
+    formatDateTime: (time: string | number) => string;
+    /** The time of day, preceded by the weekday when `epochMs` is a day or more ahead. */
+    formatUpcomingTime: (epochMs: number) => string;
+    formatMinuteOfDay: (minuteOfDay: number) => string;
+    /** `date` is YYYY-MM-DD. */
+    formatWeekday: (date: string, weekday: 'narrow' | 'short' | 'long') => string;
 }
 
-/** Uses the phone's locale and time zone. */
-export function formatDateTime(timestamp: string): string {
-    return new Date(timestamp).toLocaleString(undefined, {
-        year: 'numeric',
-        month: 'short',
-        day: 'numeric',
+/** With a null `uses24HourClock`, the locale decides. */
+export function createDateFormat(locale: string, uses24HourClock: boolean | null): DateFormat {
+    const hourCycle = uses24HourClock ? 'h23' : 'h12';
+    const timeOptions: Intl.DateTimeFormatOptions = {
         hour: 'numeric',
         minute: '2-digit',
-    });
+        ...(uses24HourClock !== null && { hourCycle }),
+    };
+
+    function formatDate(time: string | number, options: Intl.DateTimeFormatOptions): string {
+        return new Intl.DateTimeFormat(locale, options).format(new Date(time));
+    }
+
+    return {
+        formatDateTime: time => formatDate(time, { year: 'numeric', month: 'short', day: 'numeric', ...timeOptions }),
+        formatUpcomingTime: epochMs =>
+            formatDate(epochMs, epochMs - Date.now() < DAY_MS ? timeOptions : { weekday: 'short', ...timeOptions }),
+        // These two values parse as UTC, so they are formatted in UTC.
+        formatMinuteOfDay: minuteOfDay => formatDate(minuteOfDay * MINUTE_MS, { ...timeOptions, timeZone: 'UTC' }),
+        formatWeekday: (date, weekday) => formatDate(date, { weekday, timeZone: 'UTC' }),
+    };
+}
+
+/** Returns the time from `epochMs` until the local clock next shows the full `hour`. */
+export function getMsUntilHour(hour: number, epochMs: number): number {
+    const nextTime = new Date(epochMs);
+    if (nextTime.getHours() >= hour) {
+        nextTime.setDate(nextTime.getDate() + 1);
+    }
+    return nextTime.setHours(hour, 0, 0, 0) - epochMs;
+}
+
+/** Converts a time on the monotonic clock. It rounds to a second, because the two clocks are read a moment apart. */
+export function convertToEpochMs(monotonicMs: number, monotonicNow: number): number {
+    return Math.round((Date.now() + monotonicMs - monotonicNow) / SECOND_MS) * SECOND_MS;
 }

@@ -6,7 +6,7 @@ import { useRequestCode, useVerifyCode } from '../../api/account';
 import { getErrorMessage } from '../../api/errorMessage';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useApiForm } from '../../api/useApiForm';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
 

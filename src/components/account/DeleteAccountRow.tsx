@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useDeleteAccount } from '../../api/account';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useApiForm } from '../../api/useApiForm';
 import { ActionButton } from '../ActionButton';
 import { AppDialog } from '../AppDialog';
 import { ControlledField } from '../ControlledField';

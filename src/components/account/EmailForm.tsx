@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useRequestCode } from '../../api/account';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useApiForm } from '../../api/useApiForm';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
 

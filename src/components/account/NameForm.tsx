@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { useUpdateProfile } from '../../api/account';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useApiForm } from '../../api/useApiForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';

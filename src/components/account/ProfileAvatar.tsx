@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSession } from '../../context/SessionContext';
+import { useSession } from '../../api/SessionContext';
 import { RADIUS } from '../../theme/metrics';
 import { IconSquare } from '../IconSquare';
 

@@ -17,7 +17,7 @@ import {
 } from '../../utils/blockRule';
 import { convertToMinutes, formatMinutes } from '../../utils/usageTime';
 import { InfoRow } from '../InfoRow';
-import { LauncherIcon } from '../LauncherIcon';
+import { InstalledAppIcon } from '../InstalledAppIcon';
 import { RowGroup } from '../RowGroup';
 import { SegmentedControl } from '../SegmentedControl';
 import { StatusBadge } from '../StatusBadge';
@@ -53,7 +53,7 @@ export function BlockRuleGroup({ app, usedTodayMs }: BlockRuleGroupProps): React
     return (
         <RowGroup>
             <InfoRow
-                leading={<LauncherIcon source={{ uri: app.iconUri }} />}
+                leading={<InstalledAppIcon packageName={app.packageName} />}
                 title={app.label}
                 description={
                     usedTodayMs === undefined

@@ -7,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../context/AppThemeContext';
-import { useHandoff } from '../../context/HandoffContext';
 import type { Service } from '../../filters/settings';
 import { SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
-import { PauseHandoffButton } from '../blocking/PauseHandoffButton';
 import { ToolbarButton } from '../ToolbarButton';
 import { Typography } from '../Typography';
 
@@ -41,7 +39,6 @@ function ToolbarFrame({ children }: { children: ReactNode }): ReactElement {
 export function BrowserToolbar({ service, onBack, onReload }: BrowserToolbarProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { lastRequest, isPauseOffered } = useHandoff();
 
     return (
         <ToolbarFrame>
@@ -51,13 +48,9 @@ export function BrowserToolbar({ service, onBack, onReload }: BrowserToolbarProp
                 disabled={!onBack}
                 onPress={() => onBack?.()}
             />
-            {isPauseOffered && lastRequest?.service === service ? (
-                <PauseHandoffButton request={lastRequest} />
-            ) : (
-                <Typography role="heading" variant="heading" style={styles.title}>
-                    {t(`common.sites.${service}`)}
-                </Typography>
-            )}
+            <Typography role="heading" variant="heading" style={styles.title}>
+                {t(`common.sites.${service}`)}
+            </Typography>
             <ToolbarButton icon={RotateCwIcon} label={t('browser.reload')} onPress={onReload} />
             <ToolbarButton
                 icon={ShieldCheckIcon}

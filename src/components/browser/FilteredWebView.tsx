@@ -12,6 +12,7 @@ import {
     useReloadOnReconnect,
     useReloadOnScriptChange,
 } from '../../hooks/browser/usePageLifecycle';
+import { useScriptCheck } from '../../hooks/browser/useScriptCheck';
 import { useWebViewCallbacks } from '../../hooks/browser/useWebViewCallbacks';
 import { BrowserBanner } from './BrowserBanner';
 import { BrowserOverlay } from './BrowserOverlay';
@@ -49,6 +50,7 @@ export function FilteredWebView({
 
     useReloadOnScriptChange(browser, script);
     useReloadOnReconnect(browser);
+    useScriptCheck(service, browser);
     useMediaSuspension(browser);
 
     return (

@@ -1,13 +1,14 @@
-import ShieldAlertIcon from 'lucide-react-native/icons/shield-alert';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import ShieldIcon from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BUILT_IN_RULES } from '../../filters/builtInRules';
-import { SETTING_KEYS, type Service } from '../../filters/settings';
-import { useFilterRules } from '../../hooks/useFilterRules';
+import type { Service } from '../../filters/settings';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { selectFilterFailures, selectFilterHealth } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
 import { InfoRow } from '../InfoRow';
 import { RowGroup } from '../RowGroup';
+import { FilterFailureGroup } from './FilterFailureGroup';
 
 interface FilterStatusGroupProps {
     service: Service;
@@ -15,33 +16,27 @@ interface FilterStatusGroupProps {
 
 export function FilterStatusGroup({ service }: FilterStatusGroupProps): ReactElement {
     const { t } = useTranslation();
-    const rules = useFilterRules(service);
-    const failingKeys = useAppSelector(state => state.filterHealth[service]);
+    const { formatDateTime } = useDateFormat();
+    const { checkedAt } = useAppSelector(state => selectFilterHealth(state, service));
+    const failures = useAppSelector(state => selectFilterFailures(state, service));
 
-    const source = rules === BUILT_IN_RULES[service] ? 'builtIn' : 'imported';
-    const versionText = t(`filters.version.${source}`, { version: rules.version });
-    const failingTitles = SETTING_KEYS.filter(key => failingKeys.includes(key)).map(key =>
-        t(`filters.${service}.${key}.title`),
-    );
-    const affectedText = failingKeys.includes(null)
-        ? t('filters.health.allAffected')
-        : t('filters.health.affected', { filters: failingTitles.join(', ') });
-
+    if (failures.length > 0) {
+        return <FilterFailureGroup service={service} failures={failures} />;
+    }
     return (
         <RowGroup>
-            {failingKeys.length === 0 ? (
+            {checkedAt === null ? (
                 <InfoRow
-                    icon={ShieldCheckIcon}
-                    tone="success"
-                    title={t('filters.health.healthy')}
-                    description={versionText}
+                    icon={ShieldIcon}
+                    title={t('filters.health.unchecked.title')}
+                    description={t('filters.health.unchecked.description', { site: t(`common.sites.${service}`) })}
                 />
             ) : (
                 <InfoRow
-                    icon={ShieldAlertIcon}
-                    tone="warning"
-                    title={t('filters.health.failing')}
-                    description={`${affectedText}\n${versionText}`}
+                    icon={ShieldCheckIcon}
+                    tone="success"
+                    title={t('filters.health.healthy.title')}
+                    description={t('filters.health.healthy.description', { time: formatDateTime(checkedAt) })}
                 />
             )}
         </RowGroup>

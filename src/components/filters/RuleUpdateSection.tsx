@@ -2,45 +2,33 @@ import FileDownIcon from 'lucide-react-native/icons/file-down';
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { useDependencies } from '../../context/DependenciesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { MAX_RULE_FILE_BYTES, readRuleFile } from '../../filters/ruleImport';
-import { SERVICES } from '../../filters/settings';
-import { useFilterRules } from '../../hooks/useFilterRules';
-import { useAppSelector } from '../../storage/hooks';
-import { importRules, restoreBuiltInRules } from '../../storage/importedRules';
+import type { Service } from '../../filters/settings';
+import { useRuleImport } from '../../hooks/useRuleImport';
+import { selectFilterRules, selectImportedRules } from '../../storage/filterSelectors';
+import { useAppSelector, useChangeSettings } from '../../storage/hooks';
+import { restoreBuiltInRules } from '../../storage/importedRules';
 import { LinkRow } from '../LinkRow';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 
-export function RuleUpdateSection(): ReactElement {
+interface RuleUpdateSectionProps {
+    service: Service;
+    onSelectService: (service: Service) => void;
+}
+
+export function RuleUpdateSection({ service, onSelectService }: RuleUpdateSectionProps): ReactElement {
     const { t } = useTranslation();
-    const { fileSystem } = useDependencies();
-    const dispatch = useDispatch();
+    const changeSettings = useChangeSettings();
     const showSnackbar = useShowSnackbar();
-    const currentRules = { photo: useFilterRules('photo'), video: useFilterRules('video') };
-    const hasImportedRules = useAppSelector(state => SERVICES.some(service => state.importedRules[service]));
+    const importRuleFile = useRuleImport(onSelectService);
+    const { version } = useAppSelector(state => selectFilterRules(state, service));
+    const isImported = useAppSelector(state => selectImportedRules(state, service) !== null);
 
-    async function importRuleFile(): Promise<void> {
-        const [uri] = await fileSystem.pickFile();
-        if (uri === undefined) {
-            return;
+    async function restoreRules(): Promise<void> {
+        if (await changeSettings(restoreBuiltInRules(service))) {
+            showSnackbar(t('filters.updates.restored', { site: t(`common.sites.${service}`) }));
         }
-        // One byte past the limit identifies an oversized file without loading all of it.
-        const result = readRuleFile(await fileSystem.read(uri, MAX_RULE_FILE_BYTES + 1), currentRules);
-        if (result.ok) {
-            const { service, version } = result.rules;
-            dispatch(importRules(result.rules));
-            showSnackbar(t('filters.updates.imported', { site: t(`common.sites.${service}`), version }));
-        } else {
-            showSnackbar(t(`filters.updates.errors.${result.cause}`, { detail: result.detail }));
-        }
-    }
-
-    function restoreRules(): void {
-        dispatch(restoreBuiltInRules());
-        showSnackbar(t('filters.updates.restored'));
     }
 
     return (
@@ -49,15 +37,17 @@ export function RuleUpdateSection(): ReactElement {
                 <LinkRow
                     icon={FileDownIcon}
                     title={t('filters.updates.import')}
-                    onPress={() => importRuleFile().catch(() => showSnackbar(t('filters.updates.errors.unreadable')))}
+                    description={t(isImported ? 'filters.version.imported' : 'filters.version.builtIn', { version })}
+                    onPress={importRuleFile}
                 />
-                <LinkRow
-                    icon={RotateCcwIcon}
-                    title={t('filters.updates.restore')}
-                    disabled={!hasImportedRules}
-                    hasChevron={false}
-                    onPress={restoreRules}
-                />
+                {isImported && (
+                    <LinkRow
+                        icon={RotateCcwIcon}
+                        title={t('filters.updates.restore')}
+                        hasChevron={false}
+                        onPress={restoreRules}
+                    />
+                )}
             </RowGroup>
         </Section>
     );

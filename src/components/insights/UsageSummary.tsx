@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/AppThemeContext';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import type { UsageReport } from '../../native/NativeUsage';
 import { SPACING } from '../../theme/metrics';
 import { getSeriesColor } from '../../theme/palette';
-import { formatWeekday } from '../../utils/dates';
 import { convertToMinutes, formatMinutes, sumMinutes } from '../../utils/usageTime';
 import { InfoRow } from '../InfoRow';
-import { LauncherIcon } from '../LauncherIcon';
+import { InstalledAppIcon } from '../InstalledAppIcon';
 import { MetricTile } from '../MetricTile';
 import { Panel } from '../Panel';
 import { RowGroup } from '../RowGroup';
@@ -24,7 +24,8 @@ interface UsageSummaryProps {
 const PERIODS = ['today', 'week'] as const;
 
 export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
+    const { formatWeekday } = useDateFormat();
     const { colorScheme } = useAppTheme();
     const [period, setPeriod] = useState<(typeof PERIODS)[number]>('today');
 
@@ -49,8 +50,8 @@ export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
     const dayBars: ChartBar[] = report.dates.map((date, dayIndex) => {
         const segments = apps.map(app => ({ ...app, minutes: app.dailyMinutes[dayIndex] ?? 0 }));
         return {
-            label: formatWeekday(date, 'short', i18n.language),
-            accessibilityLabel: [formatWeekday(date, 'long', i18n.language), ...segments.map(describeUsage)].join(', '),
+            label: formatWeekday(date, 'short'),
+            accessibilityLabel: [formatWeekday(date, 'long'), ...segments.map(describeUsage)].join(', '),
             segments,
         };
     });
@@ -83,7 +84,7 @@ export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
                     {apps.map(app => (
                         <InfoRow
                             key={app.packageName}
-                            leading={<LauncherIcon source={{ uri: app.iconUri }} />}
+                            leading={<InstalledAppIcon packageName={app.packageName} />}
                             title={app.label}
                             description={formatMinutes(app.minutes, t)}
                             trailing={<View style={[styles.legendSwatch, { backgroundColor: app.color }]} />}

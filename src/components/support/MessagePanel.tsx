@@ -5,7 +5,7 @@ import type { ApiSchemas } from '../../api/client';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { SPACING } from '../../theme/metrics';
 import { getToneColors } from '../../theme/palette';
-import { formatDateTime } from '../../utils/dates';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { Panel } from '../Panel';
 import { Typography } from '../Typography';
 
@@ -15,6 +15,7 @@ interface MessagePanelProps {
 
 export function MessagePanel({ message }: MessagePanelProps): ReactElement {
     const { t } = useTranslation();
+    const { formatDateTime } = useDateFormat();
     const { tint } = getToneColors(useAppTheme().palette, 'accent');
 
     return (

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useCreateThread } from '../../api/support';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useSupportForm } from '../../hooks/useSupportForm';
+import { useSupportForm } from '../../api/useSupportForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';

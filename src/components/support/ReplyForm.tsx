@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
 import { useSendReply } from '../../api/support';
-import { useSupportForm } from '../../hooks/useSupportForm';
+import { useSupportForm } from '../../api/useSupportForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiSchemas } from '../../api/client';
 import type { Tone } from '../../theme/palette';
-import { formatDateTime } from '../../utils/dates';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { InfoRow } from '../InfoRow';
 import { LinkRow } from '../LinkRow';
 import { RowGroup } from '../RowGroup';
@@ -22,6 +22,7 @@ const STATUS_TONES: Record<ApiSchemas['SupportStatus'], Tone> = {
 
 export function ThreadList({ threads }: ThreadListProps): ReactElement {
     const { t } = useTranslation();
+    const { formatDateTime } = useDateFormat();
     const navigation = useNavigation();
 
     return (

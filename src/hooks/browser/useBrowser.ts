@@ -1,9 +1,7 @@
-import { useEffect, useEffectEvent, useReducer, useRef, type Dispatch } from 'react';
+import { useEffect, useReducer, useRef, type Dispatch } from 'react';
 import type { WebViewHandle } from '../../context/DependenciesContext';
 import { buildCommandScript, type PageCommand } from '../../filters/pageCommands';
-import { createBrowserState, reduceBrowserState, type BrowserEvent, type BrowserState } from '../../utils/browserState';
-
-const SCRIPT_CHECK_TIMEOUT_MS = 5000;
+import { createBrowserState, reduceBrowserState, type BrowserEvent, type BrowserState } from './browserState';
 
 export interface Browser {
     state: BrowserState;
@@ -49,17 +47,6 @@ export function useBrowser(initialUrl: string): Browser {
             webViewRef.current?.injectJavaScript(`location.replace(${JSON.stringify(state.lastAllowedUrl)});`);
         }
     }, [state.isForeignPage, state.lastAllowedUrl]);
-
-    const requestPageState = useEffectEvent(() => sendCommand('reportState'));
-
-    useEffect(() => {
-        if (state.scriptCheck !== 'pending') {
-            return undefined;
-        }
-        requestPageState();
-        const timer = setTimeout(() => dispatch({ type: 'scriptCheckTimedOut' }), SCRIPT_CHECK_TIMEOUT_MS);
-        return () => clearTimeout(timer);
-    }, [state.scriptCheck]);
 
     return { state, dispatch, setWebView, goBack, reload, loadUrl, sendCommand };
 }

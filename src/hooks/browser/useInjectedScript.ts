@@ -4,13 +4,13 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { buildInjectedScript } from '../../filters/injectedScript';
 import type { Service } from '../../filters/settings';
 import { useAppSelector } from '../../storage/hooks';
-import { useFilterRules } from '../useFilterRules';
+import { selectFilterRules, selectFilterSwitches } from '../../storage/filterSelectors';
 
 export function useInjectedScript(service: Service, allowedVideoId: string | null): string {
     const { t } = useTranslation();
     const origin = useDependencies().serviceOrigins[service];
-    const switches = useAppSelector(state => state.filterSettings[service]);
-    const rules = useFilterRules(service);
+    const switches = useAppSelector(state => selectFilterSwitches(state, service));
+    const rules = useAppSelector(state => selectFilterRules(state, service));
 
     return useMemo(() => {
         const text = t('page', { returnObjects: true });

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import type { LinkAction } from '../../filters/links/resolveLink';
 import { isFilterActive, type Service } from '../../filters/settings';
-import { createOpenTabAction } from '../../navigation/routes';
+import { createOpenTabAction } from '../../constants/routes';
 import { useAppSelector } from '../../storage/hooks';
 
 /** Returns the function that opens a link which must not load in the WebView where it was tapped. */

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../constants/routes';
 import type { Browser } from './useBrowser';
 
 /**

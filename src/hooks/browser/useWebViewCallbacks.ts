@@ -4,12 +4,14 @@ import { resolveLink, type LinkAction } from '../../filters/links/resolveLink';
 import { parsePageMessage } from '../../filters/pageMessages';
 import type { Service } from '../../filters/settings';
 import type { Browser } from './useBrowser';
+import { useCheckRecorder } from './useCheckRecorder';
 import { useLinkOpener } from './useLinkOpener';
 
 /** Applies the link policy to the WebView's requests, and translates its events for `browser`. */
 export function useWebViewCallbacks(service: Service, browser: Browser, onReturnToChat?: () => void): WebViewProps {
     const { serviceOrigins } = useDependencies();
     const openLink = useLinkOpener(service);
+    const recordChecks = useCheckRecorder(service);
     const { state, dispatch } = browser;
     const origin = serviceOrigins[service];
 
@@ -50,6 +52,8 @@ export function useWebViewCallbacks(service: Service, browser: Browser, onReturn
             const message = parsePageMessage(nativeEvent.data, nativeEvent.url, origin);
             if (message?.type === 'state') {
                 dispatch({ type: 'pageReported', page: message.state });
+            } else if (message?.type === 'checkResults') {
+                recordChecks(message);
             } else if (message?.type === 'returnToChat') {
                 onReturnToChat?.();
             }

@@ -11,6 +11,7 @@ import page from './page.json';
 import permissions from './permissions.json';
 import roadmap from './roadmap.json';
 import settings from './settings.json';
+import storage from './storage.json';
 import support from './support.json';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
     permissions,
     roadmap,
     settings,
+    storage,
     support,
 };

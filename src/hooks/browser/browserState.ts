@@ -1,4 +1,4 @@
-import type { PageState } from '../filters/pageMessages';
+import type { PageState } from '../../filters/pageMessages';
 
 /** A renderer that dies twice within this time would die again, so the user decides whether to retry. */
 const RENDERER_RESTART_WINDOW_MS = 30_000;

@@ -4,12 +4,12 @@ import { PersistQueryClientProvider, persistQueryClientSave } from '@tanstack/re
 import { Image } from 'expo-image';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createApiClient, type ApiClient } from '../api/client';
-import { createPersistOptions, createQueryClient, MEMBER_KEY, type PersistOptions } from '../api/queryClient';
+import { createApiClient, type ApiClient } from './client';
+import { createPersistOptions, createQueryClient, MEMBER_KEY, type PersistOptions } from './queryClient';
 import { useAppStateEffect } from '../hooks/useAppStateEffect';
-import { useRequiredContext } from '../hooks/useRequiredContext';
-import { useDependencies } from './DependenciesContext';
-import { useShowSnackbar } from './SnackbarContext';
+import { useRequiredContext } from '../context/useRequiredContext';
+import { useDependencies } from '../context/DependenciesContext';
+import { useShowSnackbar } from '../context/SnackbarContext';
 
 interface Session {
     isSignedIn: boolean;

@@ -2,8 +2,8 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type DefaultValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as v from 'valibot';
-import { ApiError } from '../api/client';
-import { getErrorMessage } from '../api/errorMessage';
+import { ApiError } from './client';
+import { getErrorMessage } from './errorMessage';
 
 export type TextValues = Record<string, string>;
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TEXT_VARIANTS } from '../theme/typography';
+import { TEXT_VARIANTS } from './typography';
 
 const HEIGHT_WITHOUT_LABEL = 42;
 
