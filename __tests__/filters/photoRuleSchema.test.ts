@@ -9,7 +9,7 @@ test.each([
     ['feedItemRules.0.paths.0', { feedItemRules: [{ ...RULE, paths: ['constructor.prototype'] }] }],
     ['styleRules.0.id', { styleRules: [{ ...RULE, id: 'a]{color:red}', selectors: ['a'] }] }],
     ['styleRules.0.click', { styleRules: [{ ...RULE, selectors: ['a'], click: true }] }],
-    ['routes.0.patterns.0', { routes: [{ name: 'home', patterns: ['https://example.com/'] }] }],
+    ['routes.0.patterns.0', { routes: [{ name: 'home', patterns: ['https://example.com/'] }, ...photoRules.routes] }],
 ])('rejects an unsafe value at %s', (expectedPath, fields) => {
     const { issues } = v.safeParse(photoRuleFileSchema, { ...photoRules, ...fields });
 

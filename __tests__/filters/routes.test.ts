@@ -1,4 +1,4 @@
-import { matchRoute } from '../../src/filters/routes';
+import { matchRoute } from '../../content-script/shared/navigation/routes';
 
 function matchPattern(pattern: string, path: string) {
     return matchRoute([{ name: 'expected', patterns: [pattern] }], new URL(`https://example.com${path}`));
@@ -13,6 +13,9 @@ test.each([
     ['/direct/**', '/direct', null],
     ['/p/:id/**', '/p/AbC/c/1/', 'AbC'],
     ['/?variant=reels', '/?hl=fr&variant=reels', null],
+    ['/**/reels/:id/**', '/reels/AbC/', 'AbC'],
+    ['/**/reels/:id/**', '/popular/cats/reels/AbC/1', 'AbC'],
+    ['/**/reels', '/popular/cats/reels/', null],
     ['/watch?v=:id', '/watch?v=AbC', 'AbC'],
 ])('%s matches %s with id %s', (pattern, path, id) => {
     expect(matchPattern(pattern, path)).toEqual({ name: 'expected', id });
@@ -24,6 +27,8 @@ test.each([
     ['/reel/:id/**', '/reel/'],
     ['/?variant=reels', '/?variant=following'],
     ['/watch?v=:id', '/watch'],
+    ['/**/reels', '/maya/reels/AbC/'],
+    ['/**/reels/:id', '/reels/'],
 ])('%s does not match %s', (pattern, path) => {
     expect(matchPattern(pattern, path)).toEqual({ name: 'other', id: null });
 });

@@ -1,19 +1,17 @@
-import { selectRouteRules } from '../../src/filters/activeRules';
-import { MARK_ATTRIBUTES } from '../../src/filters/markAttributes';
 import type { ElementRule } from '../../src/filters/photoRuleSchema';
-import { createElementObserver } from '../shared/elementObserver';
-import { runIsolated } from '../shared/health';
-import { setMark } from '../shared/marks';
-import { addRouteListener } from '../shared/routeEvents';
-import { joinSelectors, prepareRules } from '../shared/selectors';
-import type { PhotoConfig } from './config';
-import { findOutermostWrapper } from './tree';
+import { createElementObserver } from '../shared/dom/elementObserver';
+import { MARK_ATTRIBUTES } from '../shared/dom/markAttributes';
+import { setMark } from '../shared/dom/marks';
+import { findAll, findOutermostWrapper } from '../shared/dom/tree';
+import { selectRouteRules } from '../shared/rules/activeRules';
+import { joinSelectors, prepareHidingRules } from '../shared/rules/selectors';
+import type { PhotoContext } from './context';
 
-function startElementRule(rule: ElementRule): void {
+function startElementRule(context: PhotoContext, rule: ElementRule): void {
     const selector = joinSelectors(rule.selectors);
     const markSelector = `[${MARK_ATTRIBUTES[rule.mark]}=${rule.id}]`;
 
-    /** A marked wrapper is reported too, because it can be reused or gain other content. */
+    /** `element` is a match, or a marked wrapper, which the site can reuse or give other content. */
     function updateMark(element: Element): void {
         const match = element.matches(selector) ? element : element.querySelector(selector);
         const wrapper = match && findOutermostWrapper(match);
@@ -26,16 +24,22 @@ function startElementRule(rule: ElementRule): void {
         }
     }
 
-    const setObserving = createElementObserver({
+    const setObserving = createElementObserver(context, {
+        id: 'element-rules',
         selector: `${selector},${markSelector}`,
         attributeFilter: ['href'],
-        // A rule for every route is about the site's navigation, which is never inside a post.
         leafSelector: rule.routes ? undefined : 'article',
-        onElement: element => runIsolated(rule, () => updateMark(element)),
+        onElement: element => context.failures.runIsolated(rule, () => updateMark(element)),
     });
-    addRouteListener(({ route }) => setObserving(selectRouteRules([rule], route.name).length > 0));
+    context.route.subscribe('element-rule-routes', route => {
+        const isOnRoute = selectRouteRules([rule], route.name).length > 0;
+        setObserving(isOnRoute);
+        if (!isOnRoute) {
+            findAll(markSelector).forEach(element => setMark(element, rule.mark, null));
+        }
+    });
 }
 
-export function startElementRules({ rules, switches }: PhotoConfig): void {
-    prepareRules(rules.elementRules, switches).forEach(startElementRule);
+export function startElementRules(context: PhotoContext): void {
+    prepareHidingRules(context, context.config.rules.elementRules).forEach(rule => startElementRule(context, rule));
 }

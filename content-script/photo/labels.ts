@@ -3,10 +3,7 @@ export function normalizeLabel(text: string): string {
     return text.replace(/[\s\p{Cf}\u034f•·'’]/gu, '').toLowerCase();
 }
 
-/** Can be asked about a missing label. */
-export type LabelSet = Set<string | undefined>;
-
-export function createLabelSet(labels: string[]): LabelSet {
+export function createLabelSet(labels: string[]): Set<string> {
     return new Set(labels.map(normalizeLabel));
 }
 

@@ -1,42 +1,47 @@
-import { isInChatContext } from '../../src/filters/photoRoutes';
 import { isFilterActive } from '../../src/filters/settings';
-import { createElementObserver } from '../shared/elementObserver';
-import { isMarked } from '../shared/marks';
-import { blockPage } from '../shared/pageBlock';
-import { addRouteListener } from '../shared/routeEvents';
-import type { PhotoConfig } from './config';
-import { getDeliveredItem } from './feed/deliveredItems';
-import { createPostClassifier } from './feed/postClassifier';
-import { getPostCode } from './feed/postCode';
-import { getViewerContext } from './viewer/viewerContext';
+import { createElementObserver } from '../shared/dom/elementObserver';
+import { prepareSelector } from '../shared/rules/selectors';
+import type { PhotoContext } from './context';
+import { isOpenedPost } from './feed/postCode';
+import type { PostSources } from './feed/postFilter';
 
-/** A `/p/` URL also serves reels. Outside a chat, blocks the page as soon as its content shows that it is one. */
-export function startReelPostGuard(config: PhotoConfig): void {
+const REEL_LINK_SELECTOR = '[href*="/reel"]';
+const REEL_CODE_PATTERN = /\/reels?\/([\w-]+)/;
+
+/** A `/p/` URL also serves reels. Blocks the page once its content shows a reel, unless a message opened it. */
+export function startReelPostGuard(
+    context: PhotoContext,
+    { session, deliveredItems, classifyPost }: PostSources,
+): void {
+    const { config, route, pageBlock } = context;
     if (!isFilterActive(config.switches, 'hideShortVideo')) {
         return;
     }
-    const classifyPost = createPostClassifier(config);
-    let code: string | null = null;
+    const postSelector = prepareSelector(context, 'post-selectors', config.rules.feed.postSelectors);
+
+    function isOwnReelLink(element: Element): boolean {
+        return element.getAttribute('href')?.match(REEL_CODE_PATTERN)?.[1] === route.current.id;
+    }
 
     /** The feed can still be mounted, with reels that are not this post. */
     function isOpenedReel(post: Element | null): boolean {
-        const isOpenedPost = post !== null && !isMarked(post) && (getPostCode(post) ?? code) === code;
-        return isOpenedPost && classifyPost(post, getDeliveredItem(code))?.settingKey === 'hideShortVideo';
+        const code = route.current.id;
+        if (post === null || !isOpenedPost(post, code, postSelector)) {
+            return false;
+        }
+        return classifyPost(post, deliveredItems.getItem(code), 'opened')?.settingKey === 'hideShortVideo';
     }
 
-    const setObserving = createElementObserver({
-        selector: 'article,[href*="/reel"]',
+    const setObserving = createElementObserver(context, {
+        id: 'reel-post-guard',
+        selector: `${postSelector},${REEL_LINK_SELECTOR}`,
         onElement(element): void {
-            const isOwnReelLink = element.getAttribute('href')?.match(/\/reels?\/([\w-]+)/)?.[1] === code;
-            if (isOwnReelLink || isOpenedReel(element.closest('article'))) {
-                blockPage('hideShortVideo');
+            if (isOwnReelLink(element) || isOpenedReel(element.closest(postSelector))) {
+                pageBlock.blockPage('hideShortVideo');
             }
         },
     });
-    addRouteListener(({ route, decision }) => {
-        code = route.id;
-        setObserving(
-            route.name === 'post' && decision.action === 'allow' && !isInChatContext(getViewerContext(), route),
-        );
-    });
+    route.subscribe('reel-post-guard-route', ({ name, url }) =>
+        setObserving(name === 'post' && session.decideRoute(url).action === 'allow' && !session.isOnAllowedItem()),
+    );
 }

@@ -1,41 +1,40 @@
 import type { CommonRules } from '../../src/filters/ruleFields';
 import type { ScriptConfig } from '../../src/filters/scriptConfig';
-import { addCommandListener, postPageState, updatePageState } from './bridge';
-import { isolateCallback } from './health';
-import { startMarks } from './marks';
-import { pauseMedia, preventPlayback } from './media';
-import { type NavigationPolicy, startNavigationGuard } from './navigationGuard';
-import { isPageHidden } from './pageBlock';
-import { startRequiredElements } from './requiredElements';
-import { startStyleRules } from './stylesheet';
+import { CONTROL_FEATURES } from '../controls';
+import { startSelectorChecks } from './checks/selectorChecks';
+import { createPageContext, type PageContext, type RouteMatcher } from './context/pageContext';
+import { startMarks } from './dom/marks';
+import { startSheetRestoration } from './dom/sheetRestoration';
+import { startUrlTracking } from './navigation/urlTracking';
+import { startStyleRules } from './rules/styleRules';
 
-function startPageControls(): void {
-    let isMediaSuspended = false;
-    addCommandListener('reportState', postPageState);
-    addCommandListener('suspendMedia', () => {
-        isMediaSuspended = true;
-        pauseMedia();
-    });
-    addCommandListener('resumeMedia', () => {
-        isMediaSuspended = false;
-    });
-    addCommandListener('exitFullscreen', () => document.fullscreenElement && document.exitFullscreen());
-    addEventListener(
-        'fullscreenchange',
-        () => updatePageState({ isFullscreen: document.fullscreenElement !== null }),
-        true,
-    );
-    preventPlayback(() => isMediaSuspended || isPageHidden());
+/** Start functions by id. Their order has no effect: a feature receives what it depends on as a parameter. */
+export type Features<Context = PageContext> = Record<string, (context: Context) => void>;
+
+const SHARED_FEATURES: Features = {
+    'url-tracking': startUrlTracking,
+    'sheet-restoration': startSheetRestoration,
+    marks: startMarks,
+    'style-rules': startStyleRules,
+    'selector-checks': startSelectorChecks,
+};
+
+function isBrowserSupported(): boolean {
+    return typeof navigation !== 'undefined' && CSS.supports('selector(:has(a))');
 }
 
-/**
- * Starts the shared mechanisms, then each of the service's `features`, then the navigation guard, which sends the first
- * route event. One that throws is reported and the rest still start. A second injection only reports the state.
- */
-export function runContentScript<Rules extends CommonRules>(
+/** A feature that throws is recorded as the check `start-<id>`, and the others still start. */
+function startFeatures<Context extends PageContext>(context: Context, features: Features<Context>): void {
+    for (const [id, startFeature] of Object.entries(features)) {
+        context.failures.isolateCallback(`start-${id}`, startFeature)(context);
+    }
+}
+
+/** Starts the controls, the shared filters and the service's features. A second injection only posts the state. */
+export function runContentScript<Rules extends CommonRules, RouteName extends string>(
     config: ScriptConfig<Rules>,
-    policy: NavigationPolicy,
-    features: ((config: ScriptConfig<Rules>) => void)[],
+    matchServiceRoute: RouteMatcher<Rules, RouteName>,
+    createServiceFeatures: (context: PageContext<Rules, RouteName>) => Features<PageContext<Rules, RouteName>>,
 ): void {
     if (location.origin !== config.origin) {
         return;
@@ -44,10 +43,16 @@ export function runContentScript<Rules extends CommonRules>(
         window.plainfeedPostState();
         return;
     }
-    window.plainfeedPostState = postPageState;
+    const context = createPageContext(config, matchServiceRoute);
+    window.plainfeedPostState = context.state.post;
+    startFeatures(context, CONTROL_FEATURES);
 
-    for (const startFeature of [startPageControls, startMarks, startStyleRules, startRequiredElements, ...features]) {
-        isolateCallback(startFeature)(config);
+    const isSupported = isBrowserSupported();
+    context.failures.setRuleFailure({ id: 'browser-apis', settingKey: null }, 'unsupportedBrowser', !isSupported);
+    if (isSupported) {
+        startFeatures(context, SHARED_FEATURES);
+        context.failures.runIsolated({ id: 'start-service', settingKey: null }, () =>
+            startFeatures(context, createServiceFeatures(context)),
+        );
     }
-    isolateCallback(startNavigationGuard)(config, policy);
 }

@@ -1,19 +1,16 @@
 import { isFilterActive } from '../../src/filters/settings';
-import { SEARCH_HASH } from '../../src/filters/videoRoutes';
-import { createElementObserver } from '../shared/elementObserver';
-import { setMark } from '../shared/marks';
-import { hideNotice, showNotice } from '../shared/notice';
-import { addRouteListener } from '../shared/routeEvents';
-import { findAll, prepareSelector } from '../shared/selectors';
-import type { VideoConfig } from './config';
-import { addFeedListener, scheduleFeedEvent } from './feedEvents';
-import { addResponseListener } from './responses';
+import { findAll } from '../shared/dom/tree';
+import { createEmptyFeed } from '../shared/responses/emptyFeed';
+import { prepareSelector } from '../shared/rules/selectors';
+import type { VideoContext } from './context';
+import type { FeedEvents } from './feedEvents';
+import type { ResponseEvents } from './responses';
+import type { VideoRouteName } from './routes';
 
-/** With nothing to push it out of view, a feed's continuation would load page after page. */
 const MAX_CONSECUTIVE_EMPTY_PAGES = 3;
 
 /** The lists on these routes are comments, which no filter empties. */
-const PLAYER_ROUTES = ['watch', 'short'];
+const PLAYER_ROUTES: VideoRouteName[] = ['watch', 'short'];
 
 interface FeedState {
     /** Tells a feed that pruning emptied from one that is still loading. */
@@ -34,7 +31,8 @@ const INITIAL_STATE: FeedState = {
     isPaused: false,
 };
 
-function isVisible(element: Element): boolean {
+/** Ignores `visibility`, which a blocked page sets on every element. */
+function isDisplayed(element: Element): boolean {
     return element.checkVisibility();
 }
 
@@ -48,94 +46,69 @@ function countUnprunedPage(state: FeedState, isEmpty: boolean, contentCount: num
     state.contentCount = contentCount;
 }
 
-function resumePagination(state: FeedState): void {
-    state.emptyPageCount = 0;
-    scheduleFeedEvent();
-}
-
-/** Returns a function that stops or resumes pagination. A hidden continuation never comes into view. */
-function createPaginationToggle(selector: string): (isPaused: boolean) => void {
-    const setObserving = createElementObserver({
-        selector,
-        onElement: continuation => setMark(continuation, 'hidden', 'paused-continuation'),
+/** Explains a feed that the filters leave empty, and pauses it after `MAX_CONSECUTIVE_EMPTY_PAGES`. */
+export function startEmptyFeedHandling(context: VideoContext, responses: ResponseEvents, feedEvents: FeedEvents): void {
+    const { rules, switches, text } = context.config;
+    const feedSelector = prepareSelector(context, 'feed-selectors', rules.elements.feed);
+    const contentSelector = prepareSelector(context, 'feed-content-selectors', rules.elements.feedContent);
+    const emptyFeed = createEmptyFeed(context, {
+        loaderSelector: prepareSelector(context, 'continuation-selectors', rules.elements.continuation),
+        onLoadMore: resumePagination,
     });
-    return isPaused => {
-        setObserving(isPaused);
-        if (!isPaused) {
-            document.querySelectorAll(selector).forEach(continuation => setMark(continuation, 'hidden', null));
-        }
-    };
-}
-
-/** Explains a feed that the filters leave empty, and stops it from loading filtered pages without end. */
-export function startEmptyFeedHandling({ rules, switches, text }: VideoConfig): void {
-    const feedSelector = prepareSelector(rules.elements.feed);
-    const contentSelector = prepareSelector(rules.elements.feedContent);
-    const setPaginationPaused = createPaginationToggle(prepareSelector(rules.elements.continuation));
     let pagePath = '';
-    let isHomeHidden = false;
     /** Null on a page that shows no feed. */
     let feedState: FeedState | null = null;
 
+    function resumePagination(): void {
+        if (feedState) {
+            feedState.emptyPageCount = 0;
+            feedEvents.scheduleEvent();
+        }
+    }
+
     function updateFeed(state: FeedState): void {
         // Earlier pages stay in the DOM, hidden.
-        const feed = findAll(feedSelector).find(isVisible);
+        const feed = findAll(feedSelector).find(isDisplayed);
         const content = feed ? findAll(contentSelector, feed) : [];
-        const isEmpty = content.length > 0 ? !content.some(isVisible) : feed !== undefined && state.hasEmptiedList;
+        const isEmpty = content.length > 0 ? !content.some(isDisplayed) : feed !== undefined && state.hasEmptiedList;
         countUnprunedPage(state, isEmpty, content.length);
         const isPaused = state.emptyPageCount >= MAX_CONSECUTIVE_EMPTY_PAGES;
         if (isEmpty === state.isEmpty && isPaused === state.isPaused) {
             return;
         }
         Object.assign(state, { isEmpty, isPaused });
-        setPaginationPaused(isPaused);
-        const actions = isPaused ? [{ label: text.loadMore, onPress: () => resumePagination(state) }] : [];
-        if (isEmpty) {
-            showNotice({ text: text.video.pageEmpty, actions });
-        } else if (isPaused) {
-            showNotice({ text: text.video.loadingPaused, actions, parent: feed });
+        const notice = isEmpty ? { text: text.video.pageEmpty } : { text: text.video.loadingPaused, parent: feed };
+        if (isPaused) {
+            emptyFeed.pauseLoading(notice);
+        } else if (isEmpty) {
+            emptyFeed.showNotice(notice);
         } else {
-            hideNotice();
+            emptyFeed.reset();
         }
     }
 
-    function updateHomeNotice(): void {
-        if (!isHomeHidden || !document.body) {
-            return;
-        }
-        // The notice would cover the search suggestions.
-        if (location.hash === SEARCH_HASH) {
-            hideNotice();
-        } else {
-            showNotice({ text: text.video.homeHidden });
-        }
-    }
-
-    document.addEventListener('DOMContentLoaded', updateHomeNotice);
-    addRouteListener(({ url, route }) => {
+    context.route.subscribe('empty-feed-route', ({ url, name }) => {
         // Search and menus change only the hash, and leave the feed as it is.
         if (url.pathname + url.search !== pagePath) {
             pagePath = url.pathname + url.search;
-            isHomeHidden = route.name === 'home' && isFilterActive(switches, 'hideHomeFeed');
-            feedState = isHomeHidden || PLAYER_ROUTES.includes(route.name) ? null : { ...INITIAL_STATE };
-            setPaginationPaused(false);
-            hideNotice();
+            const isHomeHidden = name === 'home' && isFilterActive(switches, 'hideHomeFeed');
+            feedState = isHomeHidden || PLAYER_ROUTES.includes(name) ? null : { ...INITIAL_STATE };
+            emptyFeed.reset();
         }
-        updateHomeNotice();
     });
 
-    addResponseListener(({ hasEmptiedList, isPageEmptied }) => {
+    responses.addListener('empty-feed-response', ({ hasEmptiedList, isPageEmptied }) => {
         if (!feedState) {
             return;
         }
         feedState.hasEmptiedList ||= hasEmptiedList;
         if (isPageEmptied !== undefined) {
             feedState.emptyPageCount = isPageEmptied ? feedState.emptyPageCount + 1 : 0;
-            scheduleFeedEvent();
+            feedEvents.scheduleEvent();
         }
     });
 
-    addFeedListener(() => {
+    feedEvents.addListener('empty-feed', () => {
         // A feed that is scrolled and loading normally needs no query, whose cost would grow with its length.
         if (feedState && (scrollY === 0 || feedState.emptyPageCount > 0 || feedState.isPaused || feedState.isEmpty)) {
             updateFeed(feedState);

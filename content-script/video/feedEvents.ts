@@ -1,35 +1,37 @@
-import { isolateCallback } from '../shared/health';
-import { prepareSelector } from '../shared/selectors';
-import type { VideoConfig } from './config';
+import { createEventChannel, type EventChannel } from '../shared/context/eventChannel';
+import { prepareSelector } from '../shared/rules/selectors';
+import type { VideoContext } from './context';
 import { observeUntilScroll } from './observeUntilScroll';
 
 const SCROLL_THROTTLE_MS = 1000;
 
-const listeners: (() => void)[] = [];
-let frameId: number | null = null;
-
-/** Calls `listener` before the next frame when a feed may have changed: it has rendered, or the user has scrolled. */
-export function addFeedListener(listener: () => void): void {
-    listeners.push(isolateCallback(listener));
+/** Fires before the next frame when a feed may have changed: it has rendered, or the user has scrolled. */
+export interface FeedEvents extends Pick<EventChannel, 'addListener'> {
+    scheduleEvent(): void;
 }
 
-/** Listeners read styles and layout, which the browser is about to compute for that frame anyway. */
-export function scheduleFeedEvent(): void {
-    frameId ??= requestAnimationFrame(() => {
-        frameId = null;
-        listeners.forEach(listener => listener());
-    });
-}
+export function createFeedEvents(context: VideoContext): FeedEvents {
+    const channel = createEventChannel(context.failures);
+    let frameId: number | null = null;
 
-function scheduleAfterNextScroll(): void {
-    function handleTimeout(): void {
-        scheduleFeedEvent();
-        scheduleAfterNextScroll();
+    /** Emits in an animation frame, because listeners read the styles and layout that the frame needs anyway. */
+    function scheduleEvent(): void {
+        frameId ??= requestAnimationFrame(() => {
+            frameId = null;
+            channel.emit();
+        });
     }
-    document.addEventListener('scroll', () => setTimeout(handleTimeout, SCROLL_THROTTLE_MS), { once: true });
-}
 
-export function startFeedEvents({ rules }: VideoConfig): void {
-    observeUntilScroll({ selector: prepareSelector(rules.elements.feed), onElement: scheduleFeedEvent });
+    function scheduleAfterNextScroll(): void {
+        function handleTimeout(): void {
+            scheduleEvent();
+            scheduleAfterNextScroll();
+        }
+        document.addEventListener('scroll', () => setTimeout(handleTimeout, SCROLL_THROTTLE_MS), { once: true });
+    }
+
+    const selector = prepareSelector(context, 'feed-selectors', context.config.rules.elements.feed);
+    observeUntilScroll(context, { id: 'feed-events', selector, onElement: scheduleEvent });
     scheduleAfterNextScroll();
+    return { addListener: channel.addListener, scheduleEvent };
 }

@@ -1,29 +1,15 @@
-import { getJsonValue, type JsonObject } from '../../src/filters/jsonPaths';
-import { getMessageVideoId } from '../../src/filters/videoRoutes';
-import { postPageMessage, updatePageState } from '../shared/bridge';
-import { createElementObserver } from '../shared/elementObserver';
-import { setMark } from '../shared/marks';
-import { setPageHidden } from '../shared/pageBlock';
-import { addRouteListener } from '../shared/routeEvents';
-import { prepareSelector } from '../shared/selectors';
-import { createSwipeCapture } from '../shared/swipe';
-import type { VideoConfig } from './config';
-import { addResponseListener } from './responses';
+import { createElementObserver } from '../shared/dom/elementObserver';
+import { setMark } from '../shared/dom/marks';
+import { createSwipeCapture } from '../shared/dom/swipe';
+import { getJsonValue, type JsonObject } from '../shared/responses/jsonPaths';
+import { prepareSelector } from '../shared/rules/selectors';
+import type { VideoContext } from './context';
+import type { ResponseEvents } from './responses';
+import { getMessageVideoId } from './routes';
 
-const UNMUTE_BUTTON = 'button.ytp-unmute';
+const UNMUTE_BUTTON_SELECTOR = 'button.ytp-unmute';
 /** Comments, menus and the consent dialog, which the user scrolls or drags shut. */
-const PANELS = 'panel-container,bottom-sheet-container,ytm-engagement-panel,ytm-consent-bump-v2-renderer';
-
-let hasReturned = false;
-
-/** The app closes this WebView with an animation, during which the page must stay hidden and silent. */
-export function returnToChat(): void {
-    setPageHidden(true);
-    if (!hasReturned) {
-        hasReturned = true;
-        postPageMessage({ type: 'returnToChat' });
-    }
-}
+const PANEL_SELECTOR = 'panel-container,bottom-sheet-container,ytm-engagement-panel,ytm-consent-bump-v2-renderer';
 
 /** The site starts a video muted on a page that has not been tapped. Runs once, so that the user can mute it again. */
 function unmuteFirstPlayback({ target }: Event): void {
@@ -33,7 +19,7 @@ function unmuteFirstPlayback({ target }: Event): void {
     window.removeEventListener('timeupdate', unmuteFirstPlayback, true);
     if (target.muted) {
         // The site's own button also updates the player's state and removes its prompt.
-        document.querySelector<HTMLElement>(UNMUTE_BUTTON)?.click();
+        document.querySelector<HTMLElement>(UNMUTE_BUTTON_SELECTOR)?.click();
         target.muted = false;
     }
 }
@@ -49,24 +35,25 @@ function clearShortsSequence(response: JsonObject, videoId: string): void {
 }
 
 /** Plays the one Short that was sent in a chat. The URL guard returns to the chat from every other page. */
-export function startMessageVideo(config: VideoConfig): void {
-    const videoId = getMessageVideoId(config);
+export function startMessageVideo(context: VideoContext, responses: ResponseEvents, returnToChat: () => void): void {
+    const videoId = getMessageVideoId(context.config);
     if (!videoId) {
         return;
     }
-    updatePageState({ isViewerOpen: true });
+    context.state.update({ isViewerOpen: true });
     window.addEventListener('timeupdate', unmuteFirstPlayback, true);
-    addResponseListener((_result, response) => clearShortsSequence(response, videoId));
+    responses.addListener('shorts-sequence', ({ response }) => clearShortsSequence(response, videoId));
 
     const setCapturingSwipes = createSwipeCapture({
-        shouldIgnore: target => target.closest(PANELS) !== null,
+        shouldIgnore: target => target.closest(PANEL_SELECTOR) !== null,
         onSwipe: returnToChat,
     });
-    const setHidingNextShorts = createElementObserver({
-        selector: prepareSelector(config.rules.elements.nextShort),
+    const setHidingNextShorts = createElementObserver(context, {
+        id: 'next-short',
+        selector: prepareSelector(context, 'next-short-selectors', context.config.rules.elements.nextShort),
         onElement: element => setMark(element, 'hidden', 'next-short'),
     });
-    addRouteListener(({ route }) => {
+    context.route.subscribe('message-video', route => {
         setCapturingSwipes(route.name === 'short');
         setHidingNextShorts(route.name === 'short');
     });

@@ -1,5 +1,5 @@
 import { isFilterActive } from '../../src/filters/settings';
-import type { VideoConfig } from './config';
+import type { VideoContext } from './context';
 
 const PLAYER_SHOWING_AD = '.ad-showing';
 
@@ -19,8 +19,8 @@ function skipAd({ target }: Event): void {
 }
 
 /** Seeks past an ad that pruning missed, as when the player read its response before a late injection. */
-export function startAdSkipping({ switches }: VideoConfig): void {
-    if (isFilterActive(switches, 'hideAds')) {
+export function startAdSkipping({ config }: VideoContext): void {
+    if (isFilterActive(config.switches, 'hideAds')) {
         window.addEventListener('timeupdate', skipAd, true);
     }
 }

@@ -1,7 +1,7 @@
-import { selectActiveRules } from '../../src/filters/activeRules';
-import { getJsonValue, isJsonObject, type JsonObject } from '../../src/filters/jsonPaths';
 import type { FilterSwitches } from '../../src/filters/settings';
 import type { ItemRule, ResponseRules } from '../../src/filters/videoRuleSchema';
+import { getJsonValue, isJsonObject, type JsonObject } from '../shared/responses/jsonPaths';
+import { selectActiveRules } from '../shared/rules/activeRules';
 
 export interface PruneResult {
     /** The items left in all lists, which is an upper bound on the cards that the response can render. */

@@ -1,20 +1,18 @@
-import { isJsonObject, type JsonObject } from '../../src/filters/jsonPaths';
-import { isolateCallback } from '../shared/health';
-import { interceptJson } from '../shared/jsonHooks';
-import type { VideoConfig } from './config';
+import type { EventChannel } from '../shared/context/eventChannel';
+import { interceptJson } from '../shared/responses/jsonHook';
+import { isJsonObject, type JsonObject } from '../shared/responses/jsonPaths';
+import type { VideoContext } from './context';
 import { createResponsePruner, type PruneResult } from './responsePruner';
 
-type ResponseListener = (result: PruneResult, response: JsonObject) => void;
+export interface PrunedResponse extends PruneResult {
+    response: JsonObject;
+}
+
+/** Fires for each pruned response, before the site reads it. */
+export type ResponseEvents = EventChannel<PrunedResponse>;
 
 /** An inline script can assign these as object literals, which no JSON hook sees. */
 const RESPONSE_GLOBALS = ['ytInitialPlayerResponse', 'ytInitialData'];
-
-const listeners: ResponseListener[] = [];
-
-/** Calls `listener` for each pruned response, before the site reads it. */
-export function addResponseListener(listener: ResponseListener): void {
-    listeners.push(isolateCallback(listener));
-}
 
 function interceptGlobal(name: string, filterValue: (value: unknown) => void): void {
     let currentValue: unknown = Reflect.get(window, name);
@@ -27,14 +25,16 @@ function interceptGlobal(name: string, filterValue: (value: unknown) => void): v
             currentValue = value;
         },
     });
-    filterValue(currentValue);
+    // After a late injection the global has a value. A microtask runs once every feature has added its listeners.
+    queueMicrotask(() => filterValue(currentValue));
     // A global that the page has already declared with `var` cannot be redefined, and may not have its value yet.
     if (!isIntercepted) {
         document.addEventListener('readystatechange', () => filterValue(Reflect.get(window, name)));
     }
 }
 
-export function startResponsePruning({ rules, switches }: VideoConfig): void {
+export function startResponsePruning(context: VideoContext, responses: ResponseEvents): void {
+    const { rules, switches } = context.config;
     const pruneResponse = createResponsePruner(rules.responses, switches);
     // The site assigns a parsed response to a global, so the same object can arrive twice.
     const prunedResponses = new WeakSet<JsonObject>();
@@ -51,11 +51,12 @@ export function startResponsePruning({ rules, switches }: VideoConfig): void {
     function filterValue(value: unknown): void {
         for (const response of (Array.isArray(value) ? value : [value]).filter(isNewResponse)) {
             prunedResponses.add(response);
-            const result = pruneResponse(response);
-            listeners.forEach(listener => listener(result, response));
+            responses.emit({ ...pruneResponse(response), response });
         }
     }
 
-    interceptJson(filterValue);
-    RESPONSE_GLOBALS.forEach(name => interceptGlobal(name, isolateCallback(filterValue)));
+    interceptJson(context, filterValue);
+    RESPONSE_GLOBALS.forEach(name =>
+        interceptGlobal(name, context.failures.isolateCallback('response-globals', filterValue)),
+    );
 }

@@ -1,25 +1,21 @@
 import { isFilterActive } from '../../src/filters/settings';
-import { blockPage } from '../shared/pageBlock';
-import { addRouteListener } from '../shared/routeEvents';
-import { prepareSelector } from '../shared/selectors';
-import type { VideoConfig } from './config';
+import { prepareSelector } from '../shared/rules/selectors';
+import type { VideoContext } from './context';
 
-/** Blocks the Shorts player by its markup when it plays at a URL that no route names. */
-export function startShortsPlayerGuard({ rules, switches }: VideoConfig): void {
-    if (!isFilterActive(switches, 'hideShortVideo')) {
+/** Blocks the Shorts player by its markup when it plays on the route `other`. */
+export function startShortsPlayerGuard(context: VideoContext): void {
+    const { config, route, pageBlock } = context;
+    if (!isFilterActive(config.switches, 'hideShortVideo')) {
         return;
     }
-    const playerSelector = prepareSelector(rules.elements.shortsPlayer);
-    let isUnknownRoute = false;
+    const playerSelector = prepareSelector(context, 'shorts-player-selectors', config.rules.elements.shortsPlayer);
 
     function blockShortsPlayer({ target }: Event): void {
+        const isUnknownRoute = route.current.name === 'other';
         if (isUnknownRoute && target instanceof Element && target.closest(playerSelector)?.checkVisibility()) {
-            blockPage('hideShortVideo');
+            pageBlock.blockPage('hideShortVideo');
         }
     }
 
-    addRouteListener(({ route }) => {
-        isUnknownRoute = route.name === 'other';
-    });
     window.addEventListener('play', blockShortsPlayer, true);
 }

@@ -1,5 +1,5 @@
 import { isFilterActive } from '../../src/filters/settings';
-import type { VideoConfig } from './config';
+import type { VideoContext } from './context';
 import { observeUntilScroll } from './observeUntilScroll';
 
 // These selectors are code, not rule data: an imported rule file must not be able to click anything.
@@ -38,12 +38,13 @@ function createClicker(selector: string): () => void {
 }
 
 /** Turns autoplay off and closes the Open App dialog. Hidden, one would still count down and the other lock the page. */
-export function startSiteControls({ switches }: VideoConfig): void {
+export function startSiteControls(context: VideoContext): void {
     const clickers = [createClicker(OPEN_APP_DISMISS_BUTTON)];
-    if (isFilterActive(switches, 'hideSuggested')) {
+    if (isFilterActive(context.config.switches, 'hideSuggested')) {
         clickers.push(createClicker(ENABLED_AUTOPLAY_TOGGLE));
     }
-    observeUntilScroll({
+    observeUntilScroll(context, {
+        id: 'site-controls',
         selector: `${MESSAGE_DIALOG},${ENABLED_AUTOPLAY_TOGGLE}`,
         attributeFilter: ['aria-pressed', 'aria-checked'],
         onElement: () => clickers.forEach(clickMatch => clickMatch()),

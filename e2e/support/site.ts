@@ -3,6 +3,7 @@ import { buildPhoneScript, type ScriptOverrides } from '../../scripts/buildPhone
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
 import { buildCommandScript, type PageCommand } from '../../src/filters/pageCommands';
 import { type PageMessage, type PageState, parsePageMessage } from '../../src/filters/pageMessages';
+import type { FailureCause } from '../../src/filters/ruleChecks';
 import type { Service } from '../../src/filters/settings';
 
 /** A string is served as HTML, and any other value as JSON. */
@@ -75,6 +76,36 @@ export class Site {
 
     async sendCommand(command: PageCommand) {
         await this.page.evaluate(buildCommandScript(command));
+    }
+
+    /** Advances an installed `page.clock` until the page has run and confirmed its checks. */
+    async runChecks() {
+        await this.page.clock.runFor(10_000);
+    }
+
+    async readCheckResults() {
+        await this.page.evaluate(() => undefined);
+        return this.messages.flatMap(message => (message.type === 'checkResults' ? message.results : []));
+    }
+
+    /** Waits until the results that the check (`ruleId`, `cause`) has posted are exactly `expected`. */
+    async expectCheckHistory(ruleId: string, cause: FailureCause, expected: ('passed' | 'failed')[]) {
+        await expect
+            .poll(async () =>
+                (await this.readCheckResults())
+                    .filter(result => result.ruleId === ruleId && result.cause === cause)
+                    .map(result => (result.isFailing ? 'failed' : 'passed')),
+            )
+            .toEqual(expected);
+    }
+
+    /** Waits until the checks that have ever failed are exactly `expectedRuleIds`. */
+    async expectFailures(expectedRuleIds: string[]) {
+        await expect
+            .poll(async () =>
+                (await this.readCheckResults()).filter(result => result.isFailing).map(result => result.ruleId),
+            )
+            .toEqual(expectedRuleIds);
     }
 
     getState(): PageState | undefined {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { type RuleIdentity, selectActiveRules, selectRouteRules } from '../../src/filters/activeRules';
-import { MARK_ATTRIBUTES } from '../../src/filters/markAttributes';
-import { matchRoute } from '../../src/filters/routes';
+import { type RuleIdentity, selectActiveRules, selectRouteRules } from '../../content-script/shared/rules/activeRules';
+import { MARK_ATTRIBUTES } from '../../content-script/shared/dom/markAttributes';
+import { matchPhotoRoute } from '../../content-script/photo/routes';
+import { matchVideoRoute } from '../../content-script/video/routes';
 import type { CheckOptions } from './options';
 import type { SnapshotPage } from './snapshotPage';
 
@@ -87,7 +88,7 @@ function buildPostRows(page: Page, postSelectors: string[]): Promise<string[][]>
 /** Lists what the rules did to the page. Rules for JSON responses have nothing to match in a snapshot. */
 export async function buildReport({ page, state, redirectUrl }: SnapshotPage, options: CheckOptions): Promise<string> {
     const { rules, url } = options;
-    const routeName = matchRoute(rules.routes, url).name;
+    const routeName = (rules.service === 'photo' ? matchPhotoRoute(rules, url) : matchVideoRoute(rules, url)).name;
     const unblockedResult = redirectUrl ? `redirected to ${redirectUrl}` : 'allowed';
     const failures = state.failingSettingKeys.map(settingKey => settingKey ?? '(no switch)');
     const postRows = rules.service === 'photo' ? await buildPostRows(page, rules.feed.postSelectors) : [];

@@ -42,8 +42,10 @@ export async function openSnapshot(browser: Browser, options: CheckOptions): Pro
     const { messages, redirectUrl } = await page.evaluate<{ messages: string[]; redirectUrl: string | null }>(
         'recording',
     );
-    const message = parsePageMessage(messages.at(-1) ?? '', url.origin, url.origin);
-    if (message?.type !== 'state') {
+    const message = messages
+        .map(data => parsePageMessage(data, url.origin, url.origin))
+        .findLast(candidate => candidate?.type === 'state');
+    if (!message) {
         throw new Error('The content script did not report its state');
     }
     return { page, state: message.state, redirectUrl };

@@ -1,14 +1,36 @@
 import * as v from 'valibot';
 import {
-    commonRulesSchema,
+    createCommonRulesSchema,
     jsonPathSchema,
     labelSchema,
     nameSchema,
-    routeNamesSchema,
     selectorSchema,
     selectorsSchema,
     settingKeySchema,
 } from './ruleFields';
+
+const REQUIRED_ROUTE_NAMES = [
+    'home',
+    'following',
+    'inbox',
+    'chat',
+    'explore',
+    'search',
+    'results',
+    'people',
+    'story',
+    'post',
+    'postDetails',
+    'reel',
+    'reelList',
+    'profile',
+    'profileReels',
+    'activity',
+] as const;
+/** Routes that version 1 of the rules lacks. */
+const OPTIONAL_ROUTE_NAMES = ['create', 'reelDetails'] as const;
+
+const commonRulesSchema = createCommonRulesSchema(REQUIRED_ROUTE_NAMES, OPTIONAL_ROUTE_NAMES);
 
 const ruleEntries = { id: nameSchema, settingKey: settingKeySchema };
 const labelsSchema = v.array(labelSchema);
@@ -32,9 +54,8 @@ const postRuleSchema = v.strictObject({
 
 /** Marks each match of `selectors` together with the wrappers that hold nothing else, so that no gap remains. */
 const elementRuleSchema = v.strictObject({
+    ...commonRulesSchema.entries.styleRules.item.entries,
     ...ruleEntries,
-    routes: v.optional(routeNamesSchema),
-    selectors: selectorsSchema,
     mark: v.picklist(['hidden', 'masked']),
 });
 
@@ -71,6 +92,7 @@ export const photoRuleFileSchema = v.strictObject({
 });
 
 export type PhotoRuleFile = v.InferOutput<typeof photoRuleFileSchema>;
+export type PhotoRuleRouteName = PhotoRuleFile['routes'][number]['name'];
 export type FeedRules = v.InferOutput<typeof feedSchema>;
 export type FeedItemRule = v.InferOutput<typeof feedItemRuleSchema>;
 export type ElementRule = v.InferOutput<typeof elementRuleSchema>;

@@ -5,7 +5,7 @@ export const RULE_FORMAT_VERSION = 1;
 
 const PROTOTYPE_KEYS = ['__proto__', 'constructor', 'prototype'];
 
-/** A rule id or a route name. */
+/** A rule id. */
 export const nameSchema = v.pipe(
     v.string(),
     v.regex(/^[a-z][a-zA-Z0-9-]{0,63}$/, 'Expected up to 64 letters, digits and hyphens, starting with a-z'),
@@ -30,50 +30,68 @@ export const jsonPathSchema = v.pipe(
     ),
 );
 
-export const routeNamesSchema = v.pipe(v.array(nameSchema), v.nonEmpty());
+const routePatternSchema = v.pipe(v.string(), v.startsWith('/'), v.maxLength(200));
 
-/** Names a kind of page. The first route with a matching pattern wins; `matchRoute` describes the patterns. */
-const routeSchema = v.strictObject({
-    name: nameSchema,
-    patterns: v.array(v.pipe(v.string(), v.startsWith('/'), v.maxLength(200))),
-});
+/**
+ * Returns the schema of the fields that both services' rule files have. A file must define each of `requiredNames`,
+ * and can name no route but those, `optionalNames` and `other`, which is the route of a URL that no pattern matches.
+ */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- The rule types are inferred from it.
+export function createCommonRulesSchema<RouteName extends string>(
+    requiredNames: readonly RouteName[],
+    optionalNames: readonly RouteName[],
+) {
+    const routeNameSchema = v.picklist([...requiredNames, ...optionalNames, 'other' as const]);
+    const routeNamesSchema = v.pipe(v.array(routeNameSchema), v.nonEmpty());
 
-/** Blocks `routes`. */
-const routeRuleSchema = v.strictObject({
-    id: nameSchema,
-    settingKey: settingKeySchema,
-    routes: routeNamesSchema,
-});
+    /** Names a kind of page. The first route with a matching pattern wins; `matchRoute` describes the patterns. */
+    const routeSchema = v.strictObject({ name: routeNameSchema, patterns: v.array(routePatternSchema) });
 
-/** Hides what `selectors` match: on every route without `routes`, and always with a null `settingKey`. */
-const styleRuleSchema = v.strictObject({
-    id: nameSchema,
-    settingKey: v.nullable(settingKeySchema),
-    routes: v.optional(routeNamesSchema),
-    selectors: selectorsSchema,
-});
+    /** Applies on `routes`, or on every route but `exceptRoutes`. With a null `settingKey` it is always on. */
+    const selectorRuleSchema = v.strictObject({
+        id: nameSchema,
+        settingKey: v.nullable(settingKeySchema),
+        routes: v.optional(routeNamesSchema),
+        exceptRoutes: v.optional(routeNamesSchema),
+        selectors: selectorsSchema,
+    });
 
-/** Reports `settingKey` as failing when a loaded page of `routes` matches none of `selectors`. */
-const requiredElementSchema = v.strictObject({
-    id: nameSchema,
-    settingKey: v.nullable(settingKeySchema),
-    routes: routeNamesSchema,
-    selectors: selectorsSchema,
-});
+    /** Fails on a rendered page that matches none of `selectors`, provided that it matches one of `contextSelectors`. */
+    const requirementSchema = v.strictObject({
+        ...selectorRuleSchema.entries,
+        contextSelectors: v.optional(selectorsSchema),
+    });
 
-/** The fields that the rule files of both services have. */
-export const commonRulesSchema = v.strictObject({
-    formatVersion: v.literal(RULE_FORMAT_VERSION),
-    version: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
-    routes: v.array(routeSchema),
-    routeRules: v.array(routeRuleSchema),
-    styleRules: v.array(styleRuleSchema),
-    requiredElements: v.array(requiredElementSchema),
-    /** While one of these matches, the page is still loading and no element is required. */
-    loadingSelectors: v.array(selectorSchema),
-});
+    function findMissingRoute(routes: { name?: string; patterns?: string[] }[]): RouteName | undefined {
+        return requiredNames.find(name => !routes.some(route => route.name === name && route.patterns?.length));
+    }
 
-export type Route = v.InferOutput<typeof routeSchema>;
-export type RouteRule = v.InferOutput<typeof routeRuleSchema>;
-export type RequiredElement = v.InferOutput<typeof requiredElementSchema>;
-export type CommonRules = v.InferOutput<typeof commonRulesSchema>;
+    return v.strictObject({
+        formatVersion: v.literal(RULE_FORMAT_VERSION),
+        version: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+        routes: v.pipe(
+            v.array(routeSchema),
+            v.check(
+                routes => findMissingRoute(routes) === undefined,
+                issue => `Expected a pattern for the route "${findMissingRoute(issue.input)}"`,
+            ),
+        ),
+        /** Each rule blocks its `routes`. */
+        routeRules: v.array(v.strictObject({ id: nameSchema, settingKey: settingKeySchema, routes: routeNamesSchema })),
+        /** Each rule hides the matches of its `selectors`. */
+        styleRules: v.array(selectorRuleSchema),
+        /** Elements that a filter depends on. */
+        requiredElements: v.array(requirementSchema),
+        /** Targets of a filter that the site always shows. */
+        expectedMatches: v.optional(v.array(requirementSchema)),
+        /** Each check fails while a match of its `selectors` is visible. */
+        leakChecks: v.optional(v.array(selectorRuleSchema)),
+        /** While one of these matches, the page is still loading and no check runs. */
+        loadingSelectors: v.array(selectorSchema),
+    });
+}
+
+export type CommonRules = v.InferOutput<ReturnType<typeof createCommonRulesSchema<string>>>;
+export type RouteRule = CommonRules['routeRules'][number];
+export type SelectorRule = CommonRules['styleRules'][number];
+export type ElementRequirement = CommonRules['requiredElements'][number];

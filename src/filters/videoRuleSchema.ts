@@ -1,5 +1,20 @@
 import * as v from 'valibot';
-import { commonRulesSchema, jsonPathSchema, nameSchema, selectorsSchema, settingKeySchema } from './ruleFields';
+import { createCommonRulesSchema, jsonPathSchema, nameSchema, selectorsSchema, settingKeySchema } from './ruleFields';
+
+const REQUIRED_ROUTE_NAMES = [
+    'home',
+    'watch',
+    'search',
+    'subscriptions',
+    'short',
+    'shortsGrid',
+    'posts',
+    'explore',
+] as const;
+/** Routes that version 1 of the rules lacks. */
+const OPTIONAL_ROUTE_NAMES = [] as const;
+
+const commonRulesSchema = createCommonRulesSchema(REQUIRED_ROUTE_NAMES, OPTIONAL_ROUTE_NAMES);
 
 const jsonKeysSchema = v.array(v.pipe(jsonPathSchema, v.excludes('.', 'Expected one JSON key, without dots')));
 const jsonPathsSchema = v.array(jsonPathSchema);
@@ -59,3 +74,4 @@ export const videoRuleFileSchema = v.strictObject({
 export type ItemRule = v.InferOutput<typeof itemRuleSchema>;
 export type ResponseRules = v.InferOutput<typeof responseRulesSchema>;
 export type VideoRuleFile = v.InferOutput<typeof videoRuleFileSchema>;
+export type VideoRuleRouteName = VideoRuleFile['routes'][number]['name'];

@@ -1,5 +1,5 @@
-import { type LabelSet, normalizeLabel, readLabels, type TextLabel } from '../labels';
-import { climbWhile } from '../tree';
+import { findHighestAncestor } from '../../shared/dom/tree';
+import { normalizeLabel, readLabels, type TextLabel } from '../labels';
 
 /** The media and the action bar. An avatar is an image too, but the direct child of a link. */
 const ROW_END_SELECTOR = 'video,section,img:not([role=link]>*)';
@@ -25,15 +25,19 @@ export function readAuthorRow(post: Element): TextLabel[] {
     const labels = readLabels(post);
     const lastNode = labels.at(-1)?.node ?? null;
     const authorName = labels[0]?.node.parentElement;
-    return authorName ? readLabels(climbWhile(authorName, parent => !parent.contains(lastNode))) : [];
+    return authorName ? readLabels(findHighestAncestor(authorName, parent => !parent.contains(lastNode))) : [];
 }
 
-export function hasLabel(row: TextLabel[], labels: LabelSet): boolean {
+export function isButtonLabel({ node }: TextLabel): boolean {
+    return Boolean(node.parentElement?.closest('button,[role=button]'));
+}
+
+export function hasLabel(row: TextLabel[], labels: Set<string>): boolean {
     return row.some(text => labels.has(text.label) && !isUserChosenName(text));
 }
 
 /** Recognises the Follow button in any language: a `div` button with bare text, after the author's name. */
-export function hasFollowButton(post: Element, row: TextLabel[], neutralLabels: LabelSet): boolean {
+export function hasFollowButton(post: Element, row: TextLabel[], neutralLabels: Set<string>): boolean {
     const hasTextButton = row
         .slice(1)
         .some(

@@ -1,34 +1,42 @@
-import type { FilterSwitches } from '../../../src/filters/settings';
-import type { FeedItem } from '../responses/feedPage';
-import { setFeedFailing } from './feedHealth';
+import { createResponseChecks } from '../../shared/checks/responseChecks';
+import type { PhotoContext } from '../context';
+import type { FeedItem, FeedPageEvents } from '../responses/feedPage';
 
 const MAX_ITEM_COUNT = 100;
-/** More than one page, because a late injection misses the first. */
-const MAX_UNDELIVERED_COUNT = 14;
+/** A page has 12 items. */
+const MAX_UNINTERCEPTED_POST_COUNT = 14;
 
-const undeliveredCodes = new Set<string>();
-let latestItems: FeedItem[] = [];
-
-function reportInterception(switches: FilterSwitches): void {
-    setFeedFailing('interception', switches, undeliveredCodes.size > MAX_UNDELIVERED_COUNT);
+/** The latest items of the feed's responses, which classify a post more reliably than its markup does. */
+export interface DeliveredItems {
+    getItem(code: string | null): FeedItem | undefined;
+    /** Records that the feed rendered the new post `code`, for which `getItem` has no item. */
+    recordUninterceptedPost(code: string): void;
 }
 
-/** Remembers the latest items of the feed's responses: they say more about a post than its markup does. */
-export function recordDeliveredItems(items: FeedItem[], switches: FilterSwitches): void {
-    latestItems = [...items, ...latestItems].slice(0, MAX_ITEM_COUNT);
-    undeliveredCodes.clear();
-    reportInterception(switches);
-}
+export function createDeliveredItems(context: PhotoContext, feedPages: FeedPageEvents): DeliveredItems {
+    const checks = createResponseChecks(context, {
+        settingKeys: ['hideShortVideo', 'hideAds', 'hideSuggested'],
+        maxUninterceptedCount: MAX_UNINTERCEPTED_POST_COUNT,
+    });
+    const uninterceptedCodes = new Set<string>();
+    let latestItems: FeedItem[] = [];
 
-export function getDeliveredItem(code: string | null): FeedItem | undefined {
-    return latestItems.find(item => code && item.code === code);
-}
+    feedPages.addListener('delivered-items', ({ items, isFirstPage, hasKnownSchema }) => {
+        // Only a first page can render a filtered item.
+        const renderableItems = items.filter(item => isFirstPage || item.ruleId === null);
+        latestItems = [...renderableItems, ...latestItems].slice(0, MAX_ITEM_COUNT);
+        uninterceptedCodes.clear();
+        checks.recordResponse(hasKnownSchema);
+    });
 
-/** Reports a failure when new posts keep rendering that no intercepted response contained. */
-export function recordUndeliveredPost(code: string, switches: FilterSwitches): void {
-    // Once items have been evicted, an unknown code can be an old post that was mounted again.
-    if (latestItems.length < MAX_ITEM_COUNT && undeliveredCodes.size <= MAX_UNDELIVERED_COUNT) {
-        undeliveredCodes.add(code);
-        reportInterception(switches);
-    }
+    return {
+        getItem: code => (code === null ? undefined : latestItems.find(item => item.code === code)),
+        recordUninterceptedPost(code): void {
+            // Once items have been evicted, an unknown code can be an old post that was mounted again.
+            if (latestItems.length < MAX_ITEM_COUNT && uninterceptedCodes.size <= MAX_UNINTERCEPTED_POST_COUNT) {
+                uninterceptedCodes.add(code);
+                checks.recordUninterceptedCount(uninterceptedCodes.size);
+            }
+        },
+    };
 }

@@ -1,110 +1,121 @@
-import { getJsonValue } from '../../../src/filters/jsonPaths';
-import { FEED_ROUTES } from '../../../src/filters/photoRoutes';
-import { hideNotice, showNotice } from '../../shared/notice';
-import { addRouteListener } from '../../shared/routeEvents';
-import { findAll, prepareSelector } from '../../shared/selectors';
-import { createStyleToggle } from '../../shared/stylesheet';
-import type { PhotoConfig } from '../config';
-import type { FeedItem } from '../responses/feedPage';
+import { addUserInputListener } from '../../shared/dom/events';
+import { findAll } from '../../shared/dom/tree';
+import { createEmptyFeed } from '../../shared/responses/emptyFeed';
+import { prepareSelector } from '../../shared/rules/selectors';
+import type { PhotoContext } from '../context';
+import type { FeedPage, FeedPageEvents } from '../responses/feedPage';
+import { FEED_ROUTES } from '../routes';
+import { observeTabVisibility } from './tabVisibility';
 
 /** A page that keeps this many items is long enough to scroll. */
 const SUFFICIENT_ITEM_COUNT = 4;
 const MAX_PAGES_WITHOUT_FOLLOWED_ITEM = 10;
-/** Bounds the requests for a feed whose followed accounts post only reels. */
-const MAX_EMPTY_PAGES = 30;
+/** Bounds the requests from the user's account between two user inputs, whatever the responses hold. */
+const MAX_AUTOMATIC_LOAD_COUNT = 30;
 const MAX_ATTEMPTS_PER_PAGE = 8;
 const BASE_DELAY_MS = 100;
 const MAX_DELAY_MS = 4000;
-
-type FeedPageHandler = (items: FeedItem[], pageInfo: unknown, isFirstPage: boolean) => void;
+/** The delay before a page grows with the load count up to this multiple of `BASE_DELAY_MS`. */
+const MAX_DELAY_FACTOR = 8;
+const LOADER_OFFSCREEN_MS = 50;
+const FOLLOWING_FEED_URL = '/?variant=following';
 
 function getRemainingScroll(): number {
     return document.documentElement.scrollHeight - scrollY - innerHeight;
 }
 
-/** Sends both signals that a loader can wait for: a real scroll event, and its own return into the viewport. */
+/**
+ * Scrolls by 1 px and moves each `loaderSelector` match off screen for `LOADER_OFFSCREEN_MS`, to fire the site's scroll
+ * and IntersectionObserver callbacks.
+ */
 function triggerSiteLoader(loaderSelector: string): void {
     scrollBy(0, getRemainingScroll() > 1 ? 1 : -1);
     for (const loader of findAll(loaderSelector)) {
-        loader.animate({ translate: ['0 -999vh', '0 -999vh'] }, 50);
+        loader.animate({ translate: ['0 -999vh', '0 -999vh'] }, LOADER_OFFSCREEN_MS);
     }
 }
 
-/**
- * Phones load the next page only on scroll, so a page that the filters emptied would stall the feed.
- * Returns the function to call with each page.
- */
-export function createFeedLoader({ rules, text }: PhotoConfig): FeedPageHandler {
-    const loaderSelector = prepareSelector(rules.feed.loaderSelectors);
-    const setScrollable = createStyleToggle('html{min-height:105vh}');
-    let isFeedRoute = false;
-    let isMoreNeeded = false;
-    let emptyPageCount = 0;
+/** Loads the next page after one that the filters left too short to scroll, because the site loads only on scroll. */
+export function startFeedLoader(context: PhotoContext, feedPages: FeedPageEvents): void {
+    const { config, route, styleSheets } = context;
+    const loaderSelector = prepareSelector(context, 'loader-selectors', config.rules.feed.loaderSelectors);
+    const emptyFeed = createEmptyFeed(context, { loaderSelector, onLoadMore: resumeLoading });
+    const setScrollable = styleSheets.createToggle('html { min-height: 105vh }');
+    const isTabVisible = observeTabVisibility(restartAttempts);
+    let shouldLoadNextPage = false;
+    /** Each attempt counts, and so does each page that the site loads without one. */
+    let automaticLoadCount = 0;
+    let attemptCount = 0;
     let unfollowedPageCount = 0;
-    let latestCursor: unknown;
+    let latestCursor: string | null = null;
     let timerId: number | undefined;
 
-    function resetPageCounts(): void {
-        emptyPageCount = 0;
+    function resumeLoading(): void {
+        automaticLoadCount = 0;
         unfollowedPageCount = 0;
-    }
-
-    function loadMore(): void {
-        resetPageCounts();
         restartAttempts();
     }
 
-    function attemptLoad(attemptIndex: number): void {
-        if (unfollowedPageCount >= MAX_PAGES_WITHOUT_FOLLOWED_ITEM || emptyPageCount >= MAX_EMPTY_PAGES) {
-            showNotice({
-                text: text.photo.noFollowedPosts,
-                actions: [
-                    { label: text.loadMore, onPress: loadMore },
-                    { label: text.photo.openFollowing, onPress: () => location.assign('/?variant=following') },
-                ],
-                parent: document.querySelector('main'),
-            });
-        } else if (attemptIndex < MAX_ATTEMPTS_PER_PAGE && getRemainingScroll() < innerHeight) {
+    function pauseLoading(): void {
+        emptyFeed.pauseLoading({
+            text: config.text.photo.noFollowedPosts,
+            actions: [{ label: config.text.photo.openFollowing, onPress: () => location.assign(FOLLOWING_FEED_URL) }],
+            parent: document.querySelector('main'),
+        });
+    }
+
+    function attemptLoad(): void {
+        if (getRemainingScroll() < innerHeight) {
+            automaticLoadCount++;
+            attemptCount++;
             triggerSiteLoader(loaderSelector);
-            scheduleAttempt(attemptIndex + 1);
+            scheduleAttempt();
         }
     }
 
-    function scheduleAttempt(attemptIndex: number): void {
-        const delayMs = Math.min(BASE_DELAY_MS * (emptyPageCount + 1) * 2 ** attemptIndex, MAX_DELAY_MS);
-        timerId = setTimeout(attemptLoad, delayMs, attemptIndex);
+    function scheduleAttempt(): void {
+        if (automaticLoadCount >= MAX_AUTOMATIC_LOAD_COUNT || unfollowedPageCount >= MAX_PAGES_WITHOUT_FOLLOWED_ITEM) {
+            pauseLoading();
+        } else if (attemptCount < MAX_ATTEMPTS_PER_PAGE && isTabVisible()) {
+            const delayFactor = Math.min(automaticLoadCount + 1, MAX_DELAY_FACTOR) * 2 ** attemptCount;
+            timerId = setTimeout(attemptLoad, Math.min(BASE_DELAY_MS * delayFactor, MAX_DELAY_MS));
+        }
     }
 
     function restartAttempts(): void {
-        hideNotice();
+        const isLoading = shouldLoadNextPage && FEED_ROUTES.includes(route.current.name);
+        emptyFeed.reset();
         clearTimeout(timerId);
-        setScrollable(isMoreNeeded && isFeedRoute);
-        if (isMoreNeeded && isFeedRoute) {
-            scheduleAttempt(0);
+        attemptCount = 0;
+        setScrollable(isLoading);
+        if (isLoading) {
+            scheduleAttempt();
         }
     }
 
-    addRouteListener(({ route }) => {
-        isFeedRoute = FEED_ROUTES.includes(route.name);
-        restartAttempts();
-    });
-
-    return (items, pageInfo, isFirstPage) => {
-        const cursor = getJsonValue(pageInfo, 'end_cursor');
-        const keptCount = items.filter(item => !item.ruleId).length;
-        const wasMoreNeeded = isMoreNeeded;
-        if (isFirstPage || keptCount > 0) {
-            resetPageCounts();
+    function handlePage({ items, isFirstPage, endCursor, hasNextPage }: FeedPage): void {
+        const keptCount = items.filter(item => item.ruleId === null).length;
+        const hasFollowedItem = keptCount > 0 || items.some(item => item.isFollowed);
+        if (isFirstPage || hasFollowedItem) {
+            unfollowedPageCount = 0;
         }
         // The site can parse one response twice.
-        if (keptCount === 0 && (isFirstPage || cursor !== latestCursor)) {
-            emptyPageCount++;
-            unfollowedPageCount = items.some(item => item.isFollowed) ? 0 : unfollowedPageCount + 1;
+        if (!hasFollowedItem && (isFirstPage || endCursor !== latestCursor)) {
+            unfollowedPageCount++;
         }
-        latestCursor = cursor;
-        isMoreNeeded = getJsonValue(pageInfo, 'has_next_page') === true && keptCount < SUFFICIENT_ITEM_COUNT;
-        if (isMoreNeeded || wasMoreNeeded) {
-            restartAttempts();
+        if (keptCount >= SUFFICIENT_ITEM_COUNT) {
+            automaticLoadCount = 0;
+        } else if (attemptCount === 0) {
+            automaticLoadCount++;
         }
-    };
+        latestCursor = endCursor;
+        shouldLoadNextPage = hasNextPage && keptCount < SUFFICIENT_ITEM_COUNT;
+        restartAttempts();
+    }
+
+    addUserInputListener(() => {
+        automaticLoadCount = 0;
+    });
+    feedPages.addListener('feed-loader', handlePage);
+    route.subscribe('feed-loader-route', restartAttempts);
 }

@@ -1,26 +1,28 @@
-import { FEED_ROUTES } from '../../../src/filters/photoRoutes';
 import { isFilterActive } from '../../../src/filters/settings';
-import { createElementObserver } from '../../shared/elementObserver';
-import { showNotice } from '../../shared/notice';
-import { addRouteListener } from '../../shared/routeEvents';
-import { prepareSelector } from '../../shared/selectors';
-import type { PhotoConfig } from '../config';
+import { createElementObserver } from '../../shared/dom/elementObserver';
+import { createNotice } from '../../shared/dom/notice';
+import { joinSelectors, prepareRules } from '../../shared/rules/selectors';
+import type { PhotoContext } from '../context';
+import { FEED_ROUTES } from '../routes';
 
-/**
- * Says why Home is empty, once there is a feed to hide: the logged-out landing page has the same URL.
- * The feed loader removes any notice on a change of route.
- */
-export function startHiddenFeedNotice({ rules, switches, text }: PhotoConfig): void {
+/** Explains the empty Home of `hideHomeFeed` once a rule matches, because the signed-out page has the same URL. */
+export function startHiddenFeedNotice(context: PhotoContext): void {
+    const { rules, switches, text } = context.config;
     if (!isFilterActive(switches, 'hideHomeFeed')) {
         return;
     }
     const feedRules = rules.styleRules.filter(rule => rule.settingKey === 'hideHomeFeed');
-    const setObserving = createElementObserver({
-        selector: prepareSelector(feedRules.flatMap(rule => rule.selectors)),
+    const notice = createNotice();
+    const setObserving = createElementObserver(context, {
+        id: 'hidden-feed-notice',
+        selector: joinSelectors(prepareRules(context, feedRules).flatMap(rule => rule.selectors)),
         onElement(): void {
             setObserving(false);
-            showNotice({ text: text.photo.homeHidden });
+            notice.show({ text: text.photo.homeHidden });
         },
     });
-    addRouteListener(({ route }) => setObserving(FEED_ROUTES.includes(route.name)));
+    context.route.subscribe('hidden-feed-notice-route', route => {
+        notice.hide();
+        setObserving(FEED_ROUTES.includes(route.name));
+    });
 }

@@ -1,19 +1,76 @@
-import { setMark } from '../../shared/marks';
-import { climbWhile, isBefore } from '../tree';
+import { setMark } from '../../shared/dom/marks';
+import { findAll, findHighestAncestor, isBefore } from '../../shared/dom/tree';
+import type { PhotoContext } from '../context';
+import { createLabelSet, normalizeLabel, readLabels } from '../labels';
 
 const RULE_ID = 'suggested-accounts';
+/** An avatar, or an account's list item. */
+const ACCOUNT_SELECTOR = 'img,li';
 
-/** Hides the accounts below `title`, which is their heading or their "See all" link and lies within `block`. */
-export function hideSuggestedAccounts(title: Element, block: Element): void {
-    // An item of the virtualised list must keep its height.
+function hasAccount(element: Element): boolean {
+    return element.matches(ACCOUNT_SELECTOR) || element.querySelector(ACCOUNT_SELECTOR) !== null;
+}
+
+/**
+ * Returns the siblings that hold `title` and the accounts after it, or their parent if it has no other child. Content
+ * before the title or after the accounts, such as a bio or notifications, is not included.
+ */
+function findAccountElements(title: Element, block: Element): Element[] {
+    const firstAccount = findAll(ACCOUNT_SELECTOR, block).find(account => isBefore(title, account));
+    if (!firstAccount) {
+        return [];
+    }
+    const titleRow = findHighestAncestor(title, parent => !parent.contains(firstAccount));
+    const elements = [titleRow];
+    let sibling = titleRow.nextElementSibling;
+    while (sibling && (isBefore(sibling, firstAccount) || hasAccount(sibling))) {
+        elements.push(sibling);
+        sibling = sibling.nextElementSibling;
+    }
+    const parent = titleRow.parentElement;
+    return parent?.childElementCount === elements.length ? [parent] : elements;
+}
+
+function hideAccounts(title: Element, block: Element): void {
+    // An item of the virtualised feed must keep its height.
     if (block.matches('article+*')) {
         setMark(block, 'masked', RULE_ID);
-        return;
+    } else {
+        findAccountElements(title, block).forEach(element => setMark(element, 'hidden', RULE_ID));
     }
-    const accounts = climbWhile(title, (_parent, child) => child !== block && !child.querySelector('img'));
-    const firstAvatar = accounts.querySelector('img');
-    // An avatar above the title belongs to other content, such as notifications.
-    if (firstAvatar && isBefore(title, firstAvatar)) {
-        setMark(accounts, 'hidden', RULE_ID);
+}
+
+/** Returns a function that hides the accounts in `block` if `title` is a suggestions heading or their "See all" link. */
+export function createAccountsFilter(
+    { config, failures }: PhotoContext,
+    linkSelector: string,
+): (title: Element, block: Element) => void {
+    const labels = createLabelSet(
+        config.rules.postRules.flatMap(rule => (rule.settingKey === 'hideSuggested' ? rule.labels : [])),
+    );
+    const observedTitles = new WeakSet<Element>();
+
+    function isAccountsTitle(title: Element): boolean {
+        const [text] = readLabels(title);
+        // A profile's heading is its user name, which can equal a label.
+        const isLabel =
+            text && labels.has(text.label) && !normalizeLabel(location.pathname).startsWith(`/${text.label}/`);
+        return isLabel || title.matches(linkSelector);
     }
+
+    return (title, block) => {
+        if (!isAccountsTitle(title)) {
+            return;
+        }
+        hideAccounts(title, block);
+        // The accounts can load after their title.
+        if (!observedTitles.has(title)) {
+            observedTitles.add(title);
+            const handleChange = failures.isolateCallback(
+                RULE_ID,
+                () => title.isConnected && hideAccounts(title, block),
+            );
+            new MutationObserver(handleChange).observe(block, { childList: true, subtree: true });
+        }
+    };
 }

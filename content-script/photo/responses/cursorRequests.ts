@@ -1,24 +1,45 @@
+import type { JsonSource } from '../../shared/responses/jsonHook';
+
 /** A non-empty `after` variable, in JSON or in URL-encoded JSON. */
 const AFTER_CURSOR_PATTERN = /after(":"|%22%3A%22)(?!"|%22)/;
 
-let latestCursorRequest: XMLHttpRequest | undefined;
+function hasCursor(body: unknown): boolean {
+    return (typeof body === 'string' || body instanceof URLSearchParams) && AFTER_CURSOR_PATTERN.test(String(body));
+}
 
-/** A response does not say whether it is a first page; only its request does. */
-export function trackCursorRequests(): void {
+/**
+ * Records the requests whose body has an `after` cursor, because a response has no page index. Returns a function that
+ * tells whether `source` answers one. It is false for an unknown source: a later page can safely count as a first page.
+ */
+export function trackCursorRequests(): (source: JsonSource) => boolean {
+    const cursorResponses = new WeakSet<Response>();
+    let latestCursorXhr: XMLHttpRequest | undefined;
+
     XMLHttpRequest.prototype.send = new Proxy(XMLHttpRequest.prototype.send, {
-        apply(send, request, args): void {
-            // Converting an upload's typed array to a string would take seconds.
-            if (!ArrayBuffer.isView(args[0]) && AFTER_CURSOR_PATTERN.test(args[0])) {
-                latestCursorRequest = request;
+        apply(send, request: XMLHttpRequest, args): void {
+            if (hasCursor(args[0])) {
+                latestCursorXhr = request;
             }
             Reflect.apply(send, request, args);
         },
     });
-}
 
-/** False for a response of unknown origin, because treating a later page as a first page does no harm. */
-export function isCursorResponse(text: string | undefined): boolean {
-    const response = `${latestCursorRequest?.response}`;
-    // The site usually parses the whole response, and comparing is far cheaper than searching.
-    return text !== undefined && (text === response || response.includes(text));
+    window.fetch = new Proxy(window.fetch, {
+        async apply(fetchResource, receiver, args: Parameters<typeof fetch>): Promise<Response> {
+            const response = await fetchResource.apply(receiver, args);
+            if (hasCursor(args[1]?.body)) {
+                cursorResponses.add(response);
+            }
+            return response;
+        },
+    });
+
+    return source => {
+        if (typeof source !== 'string') {
+            return source instanceof Response ? cursorResponses.has(source) : source === latestCursorXhr;
+        }
+        const responseText: unknown = latestCursorXhr?.response;
+        // The site usually parses the whole response, and comparing is far cheaper than searching.
+        return typeof responseText === 'string' && (source === responseText || responseText.includes(source));
+    };
 }

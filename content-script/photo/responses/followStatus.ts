@@ -1,23 +1,23 @@
-import { getJsonValue } from '../../../src/filters/jsonPaths';
 import type { FeedRules } from '../../../src/filters/photoRuleSchema';
+import { getJsonString, getJsonValue, hasJsonValue } from '../../shared/responses/jsonPaths';
 
-/**
- * True for a post by a followed account or by the user, alone or in a collaboration.
- * Undefined when `media` does not say.
- */
-export function isFollowedMedia(media: unknown, feed: FeedRules): boolean | undefined {
+const VIEWER_ID_COOKIE_PATTERN = /\bds_user_id=(\w+)/;
+
+/** True for a post by a followed account or by the user, alone or in a collaboration. Null when `media` does not say. */
+export function isFollowedMedia(media: unknown, feed: FeedRules): boolean | null {
     const authors = [getJsonValue(media, 'user'), getJsonValue(media, 'coauthor_producers')].flat();
     const followingFlags = authors.map(author => getJsonValue(author, 'friendship_status.following'));
     if (followingFlags.includes(true)) {
         return true;
     }
-    const viewerId = /\bds_user_id=(\w+)/.exec(document.cookie)?.[1];
-    if (authors.some(author => `${getJsonValue(author, 'pk') ?? getJsonValue(author, 'id')}` === viewerId)) {
+    const viewerId = VIEWER_ID_COOKIE_PATTERN.exec(document.cookie)?.[1];
+    const authorIds = authors.map(author => getJsonString(author, 'pk') ?? getJsonString(author, 'id'));
+    if (viewerId && authorIds.includes(viewerId)) {
         return true;
     }
-    const source = `${getJsonValue(media, 'inventory_source')}`;
-    // Without `viewerId`, only its source tells the user's own post from a stranger's.
-    const canBeOwnPost = !viewerId && feed.followedSources.includes(source);
-    const isUnfollowed = followingFlags.includes(false) || feed.unfollowedSources.includes(source);
-    return isUnfollowed && !canBeOwnPost ? false : undefined;
+    // Without `viewerId`, only `inventory_source` distinguishes the user's own post from a stranger's.
+    const canBeOwnPost = !viewerId && hasJsonValue(media, 'inventory_source', feed.followedSources);
+    const isUnfollowed =
+        followingFlags.includes(false) || hasJsonValue(media, 'inventory_source', feed.unfollowedSources);
+    return isUnfollowed && !canBeOwnPost ? false : null;
 }

@@ -1,59 +1,49 @@
-import { type RuleIdentity, selectActiveRules } from '../../../src/filters/activeRules';
-import { getJsonValue, isJsonObject } from '../../../src/filters/jsonPaths';
-import { runIsolated, setFailing } from '../../shared/health';
-import { interceptJsonParsers } from '../../shared/jsonHooks';
-import type { PhotoConfig } from '../config';
-import { recordDeliveredItems } from '../feed/deliveredItems';
-import { setFeedFailing } from '../feed/feedHealth';
-import { createFeedLoader } from '../feed/feedLoader';
-import { isCursorResponse, trackCursorRequests } from './cursorRequests';
-import { pruneFeedPage } from './feedPage';
+import { interceptJson, type JsonSource } from '../../shared/responses/jsonHook';
+import { getJsonValue, isJsonObject } from '../../shared/responses/jsonPaths';
+import { type RuleIdentity, selectActiveRules } from '../../shared/rules/activeRules';
+import type { PhotoContext } from '../context';
+import { trackCursorRequests } from './cursorRequests';
+import { type FeedPageEvents, pruneFeedPage } from './feedPage';
 
-/** Returns the objects that have `key`. The inline first page is nested in `__bbox` objects at a depth that varies. */
-function findOwners(value: unknown, key: string): unknown[] {
+/** Searches every depth of `value`, because the inline first page is nested in a varying number of `__bbox` objects. */
+function findObjectsWithKey(value: unknown, key: string): unknown[] {
     if (!isJsonObject(value)) {
         return [];
     }
-    return getJsonValue(value, key) ? [value] : Object.values(value).flatMap(child => findOwners(child, key));
+    return getJsonValue(value, key) ? [value] : Object.values(value).flatMap(child => findObjectsWithKey(child, key));
 }
 
-/** Returns what each owner of the first key of `path` has at `path`. */
-function findValues(value: unknown, text: string | undefined, path: string): unknown[] {
+/** Returns the value at `path` of each object in `root` that has the first key of `path`. */
+function findValues(root: unknown, source: JsonSource, path: string): unknown[] {
     const [key = ''] = path.split('.');
-    return text?.includes(key) === false ? [] : findOwners(value, key).map(owner => getJsonValue(owner, path));
-}
-
-function emptyList(rule: RuleIdentity, list: unknown): void {
-    const isList = Array.isArray(list);
-    setFailing(rule, !isList && list !== null);
-    if (isList) {
-        list.length = 0;
+    if (typeof source === 'string' && !source.includes(key)) {
+        return [];
     }
+    return findObjectsWithKey(root, key).map(object => getJsonValue(object, path));
 }
 
-/** Drops filtered items from the site's JSON before they render. Other responses cost one substring search per key. */
-export function startResponsePruning(config: PhotoConfig): void {
-    const { rules, switches } = config;
-    const listRules = selectActiveRules(rules.listRules, switches);
-    const handleFeedPage = createFeedLoader(config);
+/** Removes filtered items from the site's JSON before they render. Other JSON text costs one substring search per key. */
+export function startResponsePruning(context: PhotoContext, feedPages: FeedPageEvents): void {
+    const { config, failures } = context;
+    const listRules = selectActiveRules(config.rules.listRules, config.switches);
+    const isCursorResponse = trackCursorRequests();
 
-    trackCursorRequests();
-    interceptJsonParsers((value, text) => {
-        for (const rule of listRules) {
-            runIsolated(rule, () => findValues(value, text, rule.path).forEach(list => emptyList(rule, list)));
+    function emptyList(rule: RuleIdentity, list: unknown): void {
+        const isList = Array.isArray(list);
+        failures.setRuleFailure(rule, 'unknownResponse', !isList && list !== null);
+        if (isList) {
+            list.length = 0;
         }
-        for (const connection of findValues(value, text, rules.feed.connectionPath)) {
-            const isFirstPage = !isCursorResponse(text);
-            const items = pruneFeedPage(connection, isFirstPage, config);
-            setFeedFailing('schema', switches, !items);
-            if (items) {
-                // Only a first page can render a filtered item.
-                recordDeliveredItems(
-                    items.filter(item => isFirstPage || !item.ruleId),
-                    switches,
-                );
-                handleFeedPage(items, getJsonValue(connection, 'page_info'), isFirstPage);
-            }
+    }
+
+    interceptJson(context, (value, source) => {
+        for (const rule of listRules) {
+            failures.runIsolated(rule, () =>
+                findValues(value, source, rule.path).forEach(list => emptyList(rule, list)),
+            );
+        }
+        for (const connection of findValues(value, source, config.rules.feed.connectionPath)) {
+            feedPages.emit(pruneFeedPage(context, connection, !isCursorResponse(source)));
         }
     });
 }

@@ -1,4 +1,4 @@
-import { findAll } from '../../shared/selectors';
+import { findAll } from '../../shared/dom/tree';
 
 // This is code and not rule data, because rule data must never cause a click.
 const CLOSE_LABEL_PATTERN = /^(close|back|fermer|retour|cerrar|atrás|schließen|zurück|chiudi|fechar|voltar|×|✕)$/i;

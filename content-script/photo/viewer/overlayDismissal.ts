@@ -1,5 +1,6 @@
-import { isMarked, setMark } from '../../shared/marks';
-import { findAll } from '../../shared/selectors';
+import { isMarked, setMark } from '../../shared/dom/marks';
+import { findMedia, pauseMedia } from '../../shared/dom/media';
+import { findAll } from '../../shared/dom/tree';
 import { findCloseControl } from './closeControl';
 import { COMPOSER_SELECTOR } from './reelDetection';
 
@@ -8,58 +9,83 @@ const CLOSE_TIMEOUT_MS = 800;
 /** The time that a message gets to be sent, after the user's last action. */
 const RELOAD_DELAY_MS = 3000;
 
-/** An overlay that we hid, and that the site still believes to be open. */
-let hiddenOverlay: Element;
-let isReopenRequested = false;
-let timerId: number | undefined;
-
-/** Looks only at whether a field is empty, never at what it says. */
+/** Tests only whether a field is empty. */
 function hasDraft(): boolean {
     return findAll(COMPOSER_SELECTOR).some(field => ('value' in field ? field.value : field.textContent.trim()));
 }
 
-function reloadIfSafe(): void {
-    if (hiddenOverlay.isConnected && isMarked(hiddenOverlay) && !hasDraft()) {
-        location.reload();
-    }
-}
+/**
+ * Returns a function that closes a reel overlay with the site's own control. If there is none, or it has no effect, the
+ * overlay is hidden and the chat reloads as soon as it has no draft.
+ */
+export function createOverlayDismissal(): (overlay: Element) => void {
+    /** An overlay that is hidden by a mark, while the site's state has it open. */
+    let hiddenOverlay: Element | undefined;
+    /** The videos of the overlay whose close control was clicked last, until `CLOSE_TIMEOUT_MS` or the next click. */
+    let closingVideos: Element[] = [];
+    let isReopenRequested = false;
+    let reloadTimerId: number | undefined;
+    let closeTimerId: number | undefined;
 
-function handleUserAction({ type, target }: Event): void {
-    isReopenRequested = type === 'click' && target instanceof Element && !target.closest(COMPOSER_SELECTOR);
-    clearTimeout(timerId);
-    timerId = setTimeout(reloadIfSafe, RELOAD_DELAY_MS);
-}
-
-/** The site plays the next reel that the user taps in the same overlay. Being hidden, it has just been paused. */
-function handlePlay({ target }: Event): void {
-    if (isReopenRequested && target instanceof HTMLMediaElement && isMarked(hiddenOverlay)) {
-        setMark(hiddenOverlay, 'hidden', null);
-        target.play().catch(() => undefined);
+    function reloadWithoutDraft(): void {
+        if (hiddenOverlay?.isConnected && isMarked(hiddenOverlay) && !hasDraft()) {
+            location.reload();
+        }
     }
-}
 
-/** Hides `overlay` at once, and reloads the chat when it has no draft. */
-function forceClose(overlay: Element): void {
-    hiddenOverlay = overlay;
-    isReopenRequested = false;
-    setMark(overlay, 'hidden', 'overlay');
-    overlay.addEventListener('play', handlePlay, true);
-    for (const type of ['click', 'beforeinput']) {
-        addEventListener(type, handleUserAction, true);
+    function handleUserAction({ type, target }: Event): void {
+        isReopenRequested = type === 'click' && target instanceof Element && !target.closest(COMPOSER_SELECTOR);
+        clearTimeout(reloadTimerId);
+        reloadTimerId = setTimeout(reloadWithoutDraft, RELOAD_DELAY_MS);
     }
-    reloadIfSafe();
-}
 
-/** Closes the overlay that plays `video`: with the site's own control if it has one that works, or else by force. */
-export function dismissOverlay(overlay: Element, video: HTMLVideoElement): void {
-    const closeControl = findCloseControl(overlay);
-    if (!closeControl) {
-        forceClose(overlay);
-        return;
+    /** The site plays the next tapped reel in `hiddenOverlay`, where the mark has just paused it. */
+    function handlePlay({ target }: Event): void {
+        if (isReopenRequested && target instanceof HTMLMediaElement && hiddenOverlay && isMarked(hiddenOverlay)) {
+            setMark(hiddenOverlay, 'hidden', null);
+            target.play().catch(() => undefined);
+        }
     }
-    video.pause();
-    closeControl.click();
-    const closeTimerId = setTimeout(() => video.checkVisibility() && forceClose(overlay), CLOSE_TIMEOUT_MS);
-    // A tap in the meantime can open the next reel in the same nodes.
-    addEventListener('click', () => clearTimeout(closeTimerId), { capture: true, once: true });
+
+    function hideOverlay(overlay: Element): void {
+        hiddenOverlay = overlay;
+        isReopenRequested = false;
+        setMark(overlay, 'hidden', 'overlay');
+        overlay.addEventListener('play', handlePlay, true);
+        addEventListener('click', handleUserAction, true);
+        addEventListener('beforeinput', handleUserAction, true);
+        reloadWithoutDraft();
+    }
+
+    function isStillClosing(): boolean {
+        return closingVideos.some(video => video.checkVisibility());
+    }
+
+    function stopWaitingForClose(): void {
+        closingVideos = [];
+        clearTimeout(closeTimerId);
+    }
+
+    function clickCloseControl(closeControl: HTMLElement, overlay: Element): void {
+        const videos = findMedia(overlay);
+        pauseMedia(overlay);
+        closeControl.click();
+        closingVideos = videos;
+        closeTimerId = setTimeout(() => isStillClosing() && hideOverlay(overlay), CLOSE_TIMEOUT_MS);
+        // A tap within the timeout can open the next reel in the same nodes.
+        addEventListener('click', stopWaitingForClose, { capture: true, once: true });
+    }
+
+    return overlay => {
+        // The control can call `history.back()`, so a second click would leave the chat.
+        if (isStillClosing()) {
+            return;
+        }
+        const closeControl = findCloseControl(overlay);
+        if (closeControl) {
+            clickCloseControl(closeControl, overlay);
+        } else {
+            hideOverlay(overlay);
+        }
+    };
 }

@@ -1,5 +1,4 @@
-import { findAll } from '../../shared/selectors';
-import { getAncestors } from '../tree';
+import { findAll, getAncestors } from '../../shared/dom/tree';
 
 /** A text field or `contenteditable` content. */
 export const COMPOSER_SELECTOR = ':read-write';
@@ -7,22 +6,32 @@ export const COMPOSER_SELECTOR = ':read-write';
 /** A reel links to its author or its audio. An enlarged video message links to nothing outside messages. */
 const REEL_LINK_SELECTOR = 'a[href^="/"]:not([href^="/direct/"])';
 
+interface SizeRatio {
+    width: number;
+    height: number;
+}
+
+// Minimum sizes, as shares of the viewport.
+const PORTRAIT_PLAYER_SIZE: SizeRatio = { width: 0.85, height: 0.5 };
+const LANDSCAPE_PLAYER_SIZE: SizeRatio = { width: 0, height: 0.85 };
+const FULL_SCREEN_LAYER_SIZE: SizeRatio = { width: 0.9, height: 0.9 };
+
 export function findSnapScroller(video: Element): HTMLElement | undefined {
     return getAncestors(video).find(ancestor => /^(y|block|both)/.test(getComputedStyle(ancestor).scrollSnapType));
 }
 
 /** Uses the layout size, which an opening animation does not change. */
-function coversViewport(element: HTMLElement, widthRatio: number, heightRatio: number): boolean {
-    return element.offsetWidth >= innerWidth * widthRatio && element.offsetHeight >= innerHeight * heightRatio;
+function coversViewport(element: HTMLElement, { width, height }: SizeRatio): boolean {
+    return element.offsetWidth >= innerWidth * width && element.offsetHeight >= innerHeight * height;
 }
 
 /** A vertical video spans the width in portrait, and the height in landscape. */
 export function fillsViewport(element: HTMLElement): boolean {
-    return coversViewport(element, 0.85, 0.5) || coversViewport(element, 0, 0.85);
+    return coversViewport(element, PORTRAIT_PLAYER_SIZE) || coversViewport(element, LANDSCAPE_PLAYER_SIZE);
 }
 
 function isFullScreenLayer(element: HTMLElement): boolean {
-    return coversViewport(element, 0.9, 0.9) && /fixed|absolute/.test(getComputedStyle(element).position);
+    return coversViewport(element, FULL_SCREEN_LAYER_SIZE) && /fixed|absolute/.test(getComputedStyle(element).position);
 }
 
 function isMessageList(element: Element): boolean {
