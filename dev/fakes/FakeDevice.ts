@@ -47,7 +47,7 @@ export class FakeDevice {
         dates: [],
         measuredDates: [],
         apps: [],
-        sections: { messages: [], photo: [], video: [] },
+        sections: { messages: [], photo: [], video: [], unclassified: [] },
     });
     blockingStatus: BlockingStatus = { apps: [], photoRestriction: null, videoRestriction: null, sharedLimits: [] };
     linkHandling: LinkHandling = { photo: false, video: false };

@@ -36,6 +36,7 @@ export function createSampleUsageReport(scale: number): UsageReport {
             messages: convertToMs([3, 5, 8, 9, 7, 12, 8]),
             photo: convertToMs([3, 4, 5, 4, 6, 5, 3]),
             video: convertToMs([0, 2, 4, 8, 6, 7, 5]),
+            unclassified: dates.map(() => 0),
         },
     };
 }

@@ -129,7 +129,10 @@ export interface Spec extends TurboModule {
     clearData(): Promise<void>;
     /** Emitted when `consumeHandoffRequest` has a new request. */
     readonly onHandoffRequested: CodegenTypes.EventEmitter<void>;
-    /** Emitted when a restriction or a timed unlock begins or ends, with or without the accessibility service. */
+    /**
+     * Emitted when a restriction or a timed unlock begins or ends, with or without the accessibility service. A change
+     * in the background is emitted when the activity resumes.
+     */
     readonly onStatusChanged: CodegenTypes.EventEmitter<void>;
 }
 

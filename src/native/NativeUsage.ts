@@ -6,8 +6,8 @@ type AppUsage = {
     foregroundMs: number[];
 };
 
-/** Plainfeed's own time. Its other screens are not counted. */
-type SectionUsage = { messages: number[]; photo: number[]; video: number[] };
+/** Plainfeed's own time. Its other screens are not counted. `unclassified` is the one total of format version 1. */
+type SectionUsage = { messages: number[]; photo: number[]; video: number[]; unclassified: number[] };
 
 /** Every list of numbers holds one total in milliseconds for each entry of `dates`. */
 export type UsageReport = {
