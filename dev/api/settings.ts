@@ -22,5 +22,6 @@ export function createServerEnvironment(databaseUrl: string, smtpPort: number, a
         AUTH_SECRET: 'development-secret-for-loopback-only',
         LISTEN_HOST: LOOPBACK_ADDRESS,
         PORT: String(apiPort),
+        TRUST_PROXY: '0',
     };
 }

@@ -24,7 +24,8 @@ export async function startSmtpServer(port: number, onMail: (mail: ReceivedMail)
         onData(stream, { envelope }, callback) {
             simpleParser(stream).then(({ subject = '', text = '' }) => {
                 const to = envelope.rcptTo.map(recipient => recipient.address).join(', ');
-                onMail({ to, subject, text, signInCode: text.match(/sign-in code is (\d+)/)?.[1] });
+                // In every language, the subject of a code mail starts with the code.
+                onMail({ to, subject, text, signInCode: subject.match(/^\d{6}\b/)?.[0] });
                 callback();
             }, callback);
         },

@@ -1,17 +1,17 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import type { Logger } from 'pino';
 import type { ServerConfig } from './config.js';
 import type { AppContext } from './context.js';
 import { ApiError } from './errors.js';
+import { createDeletionRouter } from './features/deletion/router.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { routes } from './routes.js';
 
-export function createApp(context: AppContext, logger: Logger, trustProxy: ServerConfig['TRUST_PROXY']): Express {
+export function createApp(context: AppContext, trustProxy: ServerConfig['TRUST_PROXY']): Express {
     const app = express();
-    app.set('trust proxy', trustProxy ?? false);
-    app.use(createRequestLogger(logger), helmet());
+    app.set('trust proxy', trustProxy);
+    app.use(createRequestLogger(context.logger), helmet());
 
     // Responses are personal, so neither a proxy nor the phone's HTTP cache may keep them.
     app.disable('etag');
@@ -26,8 +26,9 @@ export function createApp(context: AppContext, logger: Logger, trustProxy: Serve
             await route.handleRequest(request, response, context);
         });
     }
+    app.use(createDeletionRouter(context));
     app.use(() => {
-        throw new ApiError('not_found', 'We couldn’t find that.');
+        throw new ApiError('not_found', t => t('errors.notFound'));
     });
     app.use(handleError);
     return app;

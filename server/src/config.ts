@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const proxyHopCountSchema = z.string().regex(/^\d+$/).transform(Number);
+const proxyHopCountSchema = z.string().trim().regex(/^\d+$/).transform(Number);
 
 /** Express rejects a prefix length of 0. */
 const subnetSchema = z.union([z.cidrv4(), z.cidrv6()]).refine(subnet => !subnet.endsWith('/0'));
@@ -30,8 +30,7 @@ export const serverConfigSchema = z.object({
     LISTEN_HOST: z.union([z.ipv4(), z.ipv6()]).optional().describe('an IP address'),
     TRUST_PROXY: z
         .union([proxyHopCountSchema, proxyAddressesSchema])
-        .optional()
-        .describe('the number of proxies, or their comma-separated addresses and subnets'),
+        .describe('the number of reverse proxies (0 for none), or their comma-separated addresses and subnets'),
 });
 
 export type ServerConfig = z.output<typeof serverConfigSchema>;

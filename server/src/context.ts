@@ -1,11 +1,13 @@
+import type { Logger } from 'pino';
 import type { Database } from './database/connection.js';
 import type { Mailer } from './mailer.js';
-import type { RateLimiters } from './rateLimiters.js';
+import type { RateLimiter } from './rateLimiter.js';
 
 /** The dependencies that route handlers receive. */
 export interface AppContext {
     database: Database;
     mailer: Mailer;
-    rateLimiters: RateLimiters;
+    rateLimiter: RateLimiter;
+    logger: Logger;
     authSecret: string;
 }

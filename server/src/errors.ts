@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE, getTranslator, type Message } from './i18n.js';
 
 const errorCodeSchema = z
     .enum([
@@ -18,7 +20,7 @@ const errorCodeSchema = z
 export const errorResponseSchema = z
     .object({
         code: errorCodeSchema,
-        message: z.string().describe('A sentence that the app can show.'),
+        message: z.string().describe('A sentence that the app can show, in the language of Accept-Language.'),
         fieldErrors: z
             .record(z.string(), z.array(z.string()))
             .describe('Messages by request field name. Empty if the error concerns no field.'),
@@ -27,7 +29,7 @@ export const errorResponseSchema = z
 
 export type ErrorCode = z.output<typeof errorCodeSchema>;
 export type ErrorResponse = z.output<typeof errorResponseSchema>;
-export type FieldErrors = ErrorResponse['fieldErrors'];
+export type FieldMessages = Record<string, Message>;
 
 export const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
     validation_failed: 400,
@@ -42,28 +44,38 @@ export const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
     service_unavailable: 503,
 };
 
-/** An expected failure. The app shows its messages to the user. */
+/** An expected failure. The app shows its messages to the user, and `message` holds the English one. */
 export class ApiError extends Error {
     readonly code: ErrorCode;
-    readonly fieldErrors: FieldErrors;
+    private readonly userMessage: Message;
+    private readonly fieldMessages: FieldMessages;
 
-    constructor(code: ErrorCode, message: string, options: ErrorOptions & { fieldErrors?: FieldErrors } = {}) {
-        super(message, options);
+    constructor(code: ErrorCode, userMessage: Message, options: ErrorOptions & { fieldMessages?: FieldMessages } = {}) {
+        super(userMessage(getTranslator(DEFAULT_LANGUAGE)), options);
         this.code = code;
-        this.fieldErrors = options.fieldErrors ?? {};
+        this.userMessage = userMessage;
+        this.fieldMessages = options.fieldMessages ?? {};
+    }
+
+    createResponseBody(t: TFunction): ErrorResponse {
+        const fieldErrors: ErrorResponse['fieldErrors'] = {};
+        for (const [fieldName, fieldMessage] of Object.entries(this.fieldMessages)) {
+            fieldErrors[fieldName] = [fieldMessage(t)];
+        }
+        return { code: this.code, message: this.userMessage(t), fieldErrors };
     }
 }
 
 /** A failure that the app shows beside one field. */
 export class FieldError extends ApiError {
-    constructor(code: ErrorCode, fieldName: string, message: string, options?: ErrorOptions) {
-        super(code, message, { ...options, fieldErrors: { [fieldName]: [message] } });
+    constructor(code: ErrorCode, fieldName: string, userMessage: Message, options?: ErrorOptions) {
+        super(code, userMessage, { ...options, fieldMessages: { [fieldName]: userMessage } });
     }
 }
 
 export class UnauthorizedError extends ApiError {
     constructor() {
-        super('unauthorized', 'Sign in to continue.');
+        super('unauthorized', t => t('errors.unauthorized'));
     }
 }
 
@@ -71,16 +83,14 @@ export class RateLimitError extends ApiError {
     readonly retryAfterSeconds: number;
 
     constructor(retryAfterMs: number) {
-        super('rate_limited', `You’ve done that too many times. Try again ${formatDelay(retryAfterMs)}.`);
+        super('rate_limited', createRetryMessage(retryAfterMs));
         this.retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
     }
 }
 
-const relativeTimeFormat = new Intl.RelativeTimeFormat('en');
-
-function formatDelay(delayMs: number): string {
+function createRetryMessage(delayMs: number): Message {
     const minuteCount = Math.ceil(delayMs / 60_000);
     return minuteCount <= 60
-        ? relativeTimeFormat.format(minuteCount, 'minute')
-        : relativeTimeFormat.format(Math.ceil(minuteCount / 60), 'hour');
+        ? t => t('errors.retryInMinutes', { count: minuteCount })
+        : t => t('errors.retryInHours', { count: Math.ceil(minuteCount / 60) });
 }

@@ -1,5 +1,6 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { isConnectionError } from './database/errors.js';
+import { findEnhancedStatus } from './mailer.js';
 
 /** Diagnostic properties of Node, PostgreSQL and SMTP errors that never hold request data. */
 const LOGGED_ERROR_PROPERTIES = ['code', 'syscall', 'query', 'constraint', 'routine', 'command', 'responseCode'];
@@ -13,6 +14,7 @@ export function serializeError(error: unknown): Record<string, unknown> {
         type: error.constructor.name,
         message: isConnectionError(error) ? error.message : undefined,
         ...Object.fromEntries(Object.entries(error).filter(([name]) => LOGGED_ERROR_PROPERTIES.includes(name))),
+        smtpStatus: findEnhancedStatus(error),
         stackFrames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm),
         cause: error.cause === undefined ? undefined : serializeError(error.cause),
     };

@@ -9,7 +9,7 @@ import type { AppContext } from './context.js';
 import { startCleanupJob } from './database/cleanup.js';
 import { createDatabase } from './database/connection.js';
 import { createMailer } from './mailer.js';
-import { createRateLimiters } from './rateLimiters.js';
+import { createRateLimiter } from './rateLimiter.js';
 
 /** Exceeds the usual 60 s idle timeout of proxies, so that a proxy never reuses a connection that Node is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -26,10 +26,11 @@ export async function startServer(config: ServerConfig, logger: Logger): Promise
     const context: AppContext = {
         database,
         mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
-        rateLimiters: createRateLimiters(database, config.AUTH_SECRET),
+        rateLimiter: createRateLimiter(config.AUTH_SECRET),
+        logger,
         authSecret: config.AUTH_SECRET,
     };
-    const app = createApp(context, logger, config.TRUST_PROXY);
+    const app = createApp(context, config.TRUST_PROXY);
     const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
     const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: SHUTDOWN_TIMEOUT_MS });
 
@@ -41,7 +42,6 @@ export async function startServer(config: ServerConfig, logger: Logger): Promise
         port: (server.address() as AddressInfo).port,
         async stop() {
             await Promise.all([terminator.terminate(), stopCleanupJob()]);
-            context.mailer.close();
             await database.$client.end();
         },
     };

@@ -1,17 +1,31 @@
 import { z } from 'zod';
+import { failWith } from './validation.js';
 
 /** PostgreSQL rejects NUL in text, and UTF-8 cannot encode an unpaired surrogate. */
 function isStorable(text: string): boolean {
     return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 }
 
+/** U+2800, the blank braille pattern, is listed apart because Unicode classifies it as a symbol. */
+function hasVisibleCharacter(text: string): boolean {
+    return /[^\p{White_Space}\p{Control}\p{Format}\p{Mark}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+}
+
+function isSingleLine(text: string): boolean {
+    return !/[\n\v\f\r\u0085\u2028\u2029]/.test(text);
+}
+
 /** Text that a person typed. It is trimmed, and its length is then counted in code points. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-    const requiredMessage = 'Fill in this field.';
     return z
-        .string(requiredMessage)
+        .string(failWith('fields.required'))
         .trim()
-        .min(minLength, minLength === 1 ? requiredMessage : `Use at least ${minLength} characters.`)
-        .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`)
-        .refine(isStorable, 'This text has a character that can’t be saved. Try typing it again.');
+        .refine(isStorable, failWith('fields.unstorableCharacter'))
+        .refine(hasVisibleCharacter, failWith('fields.required'))
+        .min(minLength, failWith('fields.tooShort'))
+        .max(maxLength, failWith('fields.tooLong'));
+}
+
+export function createSingleLineSchema(minLength: number, maxLength: number): z.ZodString {
+    return createTextSchema(minLength, maxLength).refine(isSingleLine, failWith('fields.lineBreak'));
 }

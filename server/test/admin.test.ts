@@ -21,10 +21,15 @@ describe('threads', () => {
         expect(stdout).not.toContain(closedThread.id);
     });
 
-    test('list and show print the text of members without control characters', async ({ environment, member }) => {
+    test('list and show print the text of members without control characters', async ({
+        environment,
+        member,
+        database,
+    }) => {
         const text = 'One\u001b[2J\u0007\u009b\u202e\r\ntwo 😀';
-        await member.patch('/me').send({ name: text }).expect(200);
-        const { id } = await createThread(member, { subject: text, message: text });
+        const { id } = await createThread(member, { message: text });
+        await database.runQuery('update profiles set name = $1', [text]);
+        await database.runQuery('update support_threads set subject = $1', [text]);
 
         const list = await runAdmin(environment, 'threads', 'list', '--status', 'all');
         const show = await runAdmin(environment, 'threads', 'show', id);
@@ -48,6 +53,18 @@ describe('threads', () => {
         });
     });
 
+    test.for([['- try this'], ['-h is the flag'], ['--thanks'], ['--', '- try this']])(
+        'reply sends a body that starts with a hyphen: %s',
+        async (bodyArguments, { environment, member }) => {
+            const { id } = await createThread(member);
+
+            await runAdmin(environment, 'threads', 'reply', id, ...bodyArguments);
+
+            const { body } = await member.get(`/support/threads/${id}`);
+            expect(body.messages).toMatchObject([{}, { body: bodyArguments.at(-1) }]);
+        },
+    );
+
     test('reply reads the body from standard input', async ({ environment, member }) => {
         const { id } = await createThread(member);
 
@@ -59,8 +76,9 @@ describe('threads', () => {
         expect(body.messages[1].body).toBe('Hello,\n\nit is fixed.');
     });
 
-    test('a line break in the subject adds no e-mail header', async ({ environment, member, smtp }) => {
-        const { id } = await createThread(member, { subject: 'Hello\r\nBcc: ben@example.com' });
+    test('a line break in a stored subject adds no e-mail header', async ({ environment, member, smtp, database }) => {
+        const { id } = await createThread(member);
+        await database.runQuery('update support_threads set subject = $1', ['Hello\r\nBcc: ben@example.com']);
 
         await runAdmin(environment, 'threads', 'reply', id, 'Hello');
 
@@ -97,6 +115,14 @@ describe('roadmap', () => {
         ]);
     });
 
+    test('add accepts a description that starts with a hyphen, followed by an option', async ({ environment, api }) => {
+        await runAdmin(environment, 'roadmap', 'add', 'Widget', '- minutes', '--status', 'done');
+
+        expect((await api.guest.get('/roadmap')).body.items).toMatchObject([
+            { description: '- minutes', status: 'done' },
+        ]);
+    });
+
     test('set-status changes the status that list shows', async ({ environment, database }) => {
         const itemId = await insertRoadmapItem(database, 'Widget', 'planned');
 
@@ -115,10 +141,11 @@ test('accounts delete removes the account, whatever the case of the address', as
 });
 
 test.for([
-    { command: ['threads', 'show', '7'], message: 'Invalid <id>: Expected a UUID.' },
+    { command: ['threads', 'show', '7'], message: 'Invalid <id>: This isn’t a valid ID.' },
     { command: ['threads', 'close', UNKNOWN_ID], message: 'We couldn’t find that conversation.' },
     { command: ['roadmap', 'add', 'A', 'Text'], message: 'Invalid <title>: Use at least 3 characters.' },
     { command: ['roadmap', 'set-status', UNKNOWN_ID, 'done'], message: 'That item isn’t on the roadmap.' },
+    { command: ['accounts', 'delete', '-a@example.com'], message: 'No account has the e-mail address -a@example.com.' },
     { command: ['accounts', 'delete', EMAIL], message: `No account has the e-mail address ${EMAIL}.` },
 ])('a command fails with $message', async ({ command, message }, { environment }) => {
     expect(await runAdmin(environment, ...command)).toEqual({ exitCode: 1, stdout: '', stderr: `${message}\n` });

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { expectError, type Member } from './helpers/apiClient.js';
+import { countStatuses, expectError, runConcurrently, type Member } from './helpers/apiClient.js';
 import { test } from './helpers/fixtures.js';
 import { createImage } from './helpers/records.js';
 
@@ -89,11 +89,30 @@ test('a file over 5 MB is rejected', async ({ member }) => {
     expectError(await uploadAvatar(member, Buffer.concat([jpeg], MAX_BYTE_COUNT + 1)), 413, 'payload_too_large');
 });
 
-test('a small file with too many pixels is rejected', async ({ member }) => {
-    const response = await uploadAvatar(member, await createImage(8_000, 7_000).jpeg().toBuffer());
+test('a picture of 1,536 pixels a side is accepted', async ({ member }) => {
+    await uploadAvatar(member, await createImage(1_536, 1_536).jpeg({ progressive: true }).toBuffer()).expect(200);
+});
+
+test.for([
+    { width: 1_537, height: 1 },
+    { width: 1, height: 1_537 },
+])('a picture of $width x $height pixels is rejected', async ({ width, height }, { member }) => {
+    const response = await uploadAvatar(member, await createImage(width, height).jpeg().toBuffer());
 
     expectError(response, 400, 'validation_failed');
-    expect(response.body.message).toBe('Choose a picture of up to 52 megapixels.');
+    expect(response.body.message).toBe('Choose a picture of up to 1,536 × 1,536 pixels.');
+});
+
+test('a member can upload 10 pictures an hour', async ({ member }) => {
+    const responses = await runConcurrently(11, () => uploadAvatar(member, jpeg));
+
+    expect(countStatuses(responses)).toEqual({ 200: 10, 429: 1 });
+});
+
+test('rejected files count toward the upload limit', async ({ member }) => {
+    await runConcurrently(10, () => uploadAvatar(member, Buffer.from('This is not an image.')).expect(400));
+
+    expectError(await uploadAvatar(member, jpeg), 429, 'rate_limited');
 });
 
 test('a request without a file is rejected', async ({ member }) => {

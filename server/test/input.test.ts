@@ -34,6 +34,7 @@ describe('text', () => {
     test.for([
         'Family 👨‍👩‍👧‍👦 flag 🇧🇷 e\u0301',
         '\u200fمرحبا بالعالم שלום עולם',
+        'प्रिया शर्मा जी',
         `It's "quoted"; \\ $1 -- 100%`,
         '<b onclick="x()">bold</b> &amp;',
     ])('%s comes back unchanged', async (text, { member }) => {
@@ -54,6 +55,45 @@ describe('text', () => {
 
         expectError(response, 400, 'validation_failed');
         expect(response.body.fieldErrors).toEqual({ subject: [expect.stringContaining('can’t be saved')] });
+    });
+
+    test.for(['\u200b', '\u200b \u200d\u2060', '\u3164', '\u2800', '\u00ad', '\u202e', '\ufe0f', '\u0007'])(
+        'a name of only invisible characters is rejected (%#)',
+        async (name, { member }) => {
+            const { body } = await member.patch('/me').send({ name }).expect(400);
+
+            expect(body.fieldErrors).toEqual({ name: ['Fill in this field.'] });
+        },
+    );
+
+    test.for(['subject', 'message'])('a %s of only invisible characters is rejected', async (field, { member }) => {
+        const { body } = await member
+            .post('/support/threads')
+            .send({ ...NEW_THREAD, [field]: '\u200b'.repeat(10) })
+            .expect(400);
+
+        expect(body.fieldErrors).toEqual({ [field]: ['Fill in this field.'] });
+    });
+
+    test.for(['\n', '\r', '\v', '\f', '\u0085', '\u2028', '\u2029'])(
+        'a name with a line break is rejected (%#)',
+        async (lineBreak, { member }) => {
+            const { body } = await member
+                .patch('/me')
+                .send({ name: `Ana${lineBreak}Silva` })
+                .expect(400);
+
+            expect(body.fieldErrors).toEqual({ name: ['Write this on one line.'] });
+        },
+    );
+
+    test('a subject with a line break is rejected', async ({ member }) => {
+        const { body } = await member
+            .post('/support/threads')
+            .send({ ...NEW_THREAD, subject: 'Two\nlines' })
+            .expect(400);
+
+        expect(body.fieldErrors).toEqual({ subject: ['Write this on one line.'] });
     });
 });
 

@@ -47,14 +47,15 @@ test.for([
     expect(() => parseConfig(serverConfigSchema, { ...environment, [name]: value })).toThrow(`${name} is invalid`);
 });
 
+test('the server does not start without TRUST_PROXY', async ({ environment }) => {
+    const { child, result } = spawnEntryPoint('serve', { ...environment, TRUST_PROXY: undefined });
+    onTestFinished(() => void child.kill('SIGKILL'));
+
+    expect(await result).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^TRUST_PROXY is missing/) });
+});
+
 test('TRUST_PROXY accepts a list of addresses and subnets', async ({ startApi }) => {
     const api = await startApi({ TRUST_PROXY: 'loopback, 10.0.0.0/8, 2001:db8::1' });
 
     await api.guest.get('/health').expect(200);
-});
-
-test('migrating an up-to-date database succeeds with only DATABASE_URL', async ({ database }) => {
-    const { result } = spawnEntryPoint('migrate', { DATABASE_URL: database.url });
-
-    expect(await result).toEqual({ exitCode: 0, stdout: 'The database is up to date.\n', stderr: '' });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, vi } from 'vitest';
-import { createThread, expectError, NEW_THREAD } from './helpers/apiClient.js';
+import { createThread, DEFAULT_IP, expectError, NEW_THREAD } from './helpers/apiClient.js';
 import { EMAIL, test } from './helpers/fixtures.js';
 import { countRows } from './helpers/records.js';
 import { REJECTED_EMAIL } from './helpers/smtpServer.js';
@@ -13,7 +13,14 @@ describe('logs', () => {
         const log = logLines.join('');
         expect(log).toContain('{"operationId":"createSupportThread","statusCode":201}');
         expect(log).not.toMatch(new RegExp(`\\b${smtp.findLatestCode(EMAIL)}\\b`));
-        for (const privateText of [member.token, EMAIL, '127.0.0.1', NEW_THREAD.subject, NEW_THREAD.message]) {
+        for (const privateText of [
+            member.token,
+            EMAIL,
+            '127.0.0.1',
+            DEFAULT_IP,
+            NEW_THREAD.subject,
+            NEW_THREAD.message,
+        ]) {
             expect(log).not.toContain(privateText);
         }
     });
@@ -73,13 +80,21 @@ describe('retention', () => {
         await expect.poll(() => countRows(database, 'sign_in_codes')).toBe(0);
     });
 
-    test('rate limit keys hold no e-mail or IP address', async ({ api, database }) => {
-        await api.requestCode(EMAIL);
+    test.for([EMAIL, DEFAULT_IP])('rate limit keys do not hold %s', async (privateText, { api, database }) => {
+        await api.signIn(EMAIL);
 
         const rows = await database.runQuery('select key from rate_limits');
 
-        expect(rows).toHaveLength(3);
-        expect(JSON.stringify(rows)).not.toMatch(/example\.com|127\.0\.0\.1/);
+        expect(rows).not.toHaveLength(0);
+        expect(JSON.stringify(rows)).not.toContain(privateText);
+    });
+
+    test('expired results of the deletion page are deleted', async ({ database, startApi }) => {
+        await database.runQuery('insert into deletion_results values (gen_random_uuid(), true, now())');
+
+        await startApi();
+
+        await expect.poll(() => countRows(database, 'deletion_results')).toBe(0);
     });
 
     test('responses forbid caching', async ({ member }) => {

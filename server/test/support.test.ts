@@ -1,7 +1,18 @@
 import { describe, expect } from 'vitest';
-import { createThread, expectError, NEW_THREAD, runConcurrently, type Member } from './helpers/apiClient.js';
+import {
+    countStatuses,
+    createThread,
+    expectError,
+    NEW_THREAD,
+    runConcurrently,
+    type Member,
+} from './helpers/apiClient.js';
 import { test } from './helpers/fixtures.js';
 import { countRows } from './helpers/records.js';
+
+function postWithKey(member: Member, path: string, body: object) {
+    return member.post(path).set('Idempotency-Key', 'key-1').send(body);
+}
 
 describe('threads', () => {
     test('a new thread is open and holds the first message', async ({ member }) => {
@@ -54,10 +65,6 @@ describe('threads', () => {
 });
 
 describe('Idempotency-Key', () => {
-    function postWithKey(member: Member, path: string, body: object) {
-        return member.post(path).set('Idempotency-Key', 'key-1').send(body);
-    }
-
     test('concurrent retries create one thread', async ({ member, database }) => {
         const responses = await runConcurrently(10, () =>
             postWithKey(member, '/support/threads', NEW_THREAD).expect(201),
@@ -98,5 +105,56 @@ describe('Idempotency-Key', () => {
         const second = await postWithKey(otherMember, '/support/threads', NEW_THREAD).expect(201);
 
         expect(second.body.id).not.toBe(first.body.id);
+    });
+});
+
+describe('rate limits', () => {
+    test('each member can create 10 threads an hour', async ({ api, member }) => {
+        const responses = await runConcurrently(11, () => member.post('/support/threads').send(NEW_THREAD));
+        const otherMember = await api.signIn('ben@example.com');
+
+        expect(countStatuses(responses)).toEqual({ 201: 10, 429: 1 });
+        await otherMember.post('/support/threads').send(NEW_THREAD).expect(201);
+    });
+
+    test('a member can send 60 replies an hour', async ({ member }) => {
+        const { id } = await createThread(member);
+
+        const responses = await runConcurrently(61, () =>
+            member.post(`/support/threads/${id}/messages`).send({ body: 'Hi' }),
+        );
+
+        expect(countStatuses(responses)).toEqual({ 201: 60, 429: 1 });
+    });
+
+    test('a retry succeeds after the limit is reached', async ({ member }) => {
+        const postThread = (key: number) =>
+            member.post('/support/threads').set('Idempotency-Key', `${key}`).send(NEW_THREAD);
+        await runConcurrently(10, postThread);
+
+        await postThread(9).expect(201);
+    });
+
+    test('30 concurrent retries of a thread count once', async ({ member }) => {
+        await runConcurrently(30, () => postWithKey(member, '/support/threads', NEW_THREAD).expect(201));
+
+        const responses = await runConcurrently(10, () => member.post('/support/threads').send(NEW_THREAD));
+
+        expect(countStatuses(responses)).toEqual({ 201: 9, 429: 1 });
+    });
+
+    test('30 concurrent retries of the last allowed reply all succeed', async ({ member }) => {
+        const path = `/support/threads/${(await createThread(member)).id}/messages`;
+        await runConcurrently(59, () => member.post(path).send({ body: 'Hi' }).expect(201));
+
+        const responses = await runConcurrently(30, () => postWithKey(member, path, { body: 'Thanks' }));
+
+        expect(countStatuses(responses)).toEqual({ 201: 30 });
+    });
+
+    test('a refused thread is not stored', async ({ member, database }) => {
+        await runConcurrently(11, () => member.post('/support/threads').send(NEW_THREAD));
+
+        expect(await countRows(database, 'support_threads')).toBe(10);
     });
 });

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { emailSchema } from '../features/auth/schemas.js';
-import { deleteAccount, findProfileByEmail } from '../features/profile/service.js';
+import { deleteAccount } from '../features/profile/service.js';
 import { parseArgument } from './arguments.js';
 import { runWithDatabase } from './database.js';
 import { printLines } from './output.js';
@@ -10,18 +10,16 @@ export function createAccountsCommand(): Command {
     command
         .command('delete <email>')
         .description('permanently delete an account with its votes and threads')
+        .allowUnknownOption() // An address can start with a hyphen.
         .action(runDelete);
     return command;
 }
 
 async function runDelete(emailArgument: string): Promise<void> {
     const email = parseArgument('email', emailSchema, emailArgument);
-    await runWithDatabase(async database => {
-        const profile = await findProfileByEmail(database, email);
-        if (!profile) {
-            throw new Error(`No account has the e-mail address ${email}.`);
-        }
-        await deleteAccount(database, profile);
-    });
+    const hadAccount = await runWithDatabase(database => deleteAccount(database, email));
+    if (!hadAccount) {
+        throw new Error(`No account has the e-mail address ${email}.`);
+    }
     printLines([`Deleted the account of ${email}.`]);
 }

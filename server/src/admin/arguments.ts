@@ -1,13 +1,17 @@
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE, getTranslator } from '../i18n.js';
+import { failWith, getIssueMessage } from '../validation.js';
 
 export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, value: string): Value {
     const result = schema.safeParse(value);
     if (!result.success) {
-        throw new Error(`Invalid <${name}>: ${z.flattenError(result.error).formErrors.join(' ')}`);
+        const t = getTranslator(DEFAULT_LANGUAGE);
+        const [reason] = result.error.issues.map(issue => getIssueMessage(issue)(t));
+        throw new Error(`Invalid <${name}>: ${reason}`);
     }
     return result.data;
 }
 
 export function parseId(value: string): string {
-    return parseArgument('id', z.guid('Expected a UUID.'), value.trim());
+    return parseArgument('id', z.guid(failWith('fields.invalidId')), value.trim());
 }

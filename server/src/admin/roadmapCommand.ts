@@ -1,12 +1,12 @@
 import { Argument, Command, Option } from 'commander';
 import { roadmapStatusSchema, type RoadmapStatus } from '../features/roadmap/schemas.js';
 import { createItem, listItems, setItemStatus } from '../features/roadmap/service.js';
-import { createTextSchema } from '../textSchema.js';
+import { createSingleLineSchema, createTextSchema } from '../textSchema.js';
 import { parseArgument, parseId } from './arguments.js';
 import { runWithDatabase } from './database.js';
 import { printLines, printTable } from './output.js';
 
-const titleSchema = createTextSchema(3, 80);
+const titleSchema = createSingleLineSchema(3, 80);
 const descriptionSchema = createTextSchema(1, 500);
 
 export function createRoadmapCommand(): Command {
@@ -16,6 +16,7 @@ export function createRoadmapCommand(): Command {
         .command('add <title> <description>')
         .description('add an item and print its ID')
         .addOption(new Option('--status <status>').choices(roadmapStatusSchema.options).default('planned'))
+        .allowUnknownOption() // A title or description can start with a hyphen.
         .action(runAdd);
     command
         .command('set-status')

@@ -21,6 +21,7 @@ export function createThreadsCommand(): Command {
         .description('reply, set the status to answered and e-mail the member')
         .argument('<id>', 'thread ID', parseId)
         .argument('<body>', 'the reply, or - to read it from standard input')
+        .allowUnknownOption() // A body can start with a hyphen.
         .action(runReply);
     command.command('close').description('close a thread').argument('<id>', 'thread ID', parseId).action(runClose);
     return command;
@@ -59,8 +60,14 @@ async function runReply(threadId: string, bodyArgument: string): Promise<void> {
     const { SMTP_URL, MAIL_FROM } = parseConfig(mailConfigSchema, process.env);
     const text = bodyArgument === '-' ? await readText(process.stdin) : bodyArgument;
     const body = parseArgument('body', newMessageSchema.shape.body, text);
-    await runWithDatabase(database => sendStaffReply(database, createMailer(SMTP_URL, MAIL_FROM), threadId, body));
-    printLines(['Saved the reply and e-mailed the member.']);
+    const mailStatus = await runWithDatabase(database =>
+        sendStaffReply(database, createMailer(SMTP_URL, MAIL_FROM), threadId, body),
+    );
+    printLines([
+        mailStatus === 'accepted'
+            ? 'Saved the reply and e-mailed the member.'
+            : 'Saved the reply. The SMTP server received the e-mail and did not acknowledge it.',
+    ]);
 }
 
 async function runClose(threadId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { lte, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Database } from './connection.js';
-import { rateLimits, sessions, signInCodes } from './tables.js';
+import { deletionResults, rateLimits, sessions, signInCodes } from './tables.js';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
@@ -9,6 +9,7 @@ async function deleteExpiredRows(database: Database, logger: Logger): Promise<vo
     try {
         await database.delete(signInCodes).where(lte(signInCodes.expiresAt, sql`now()`));
         await database.delete(sessions).where(lte(sessions.expiresAt, sql`now()`));
+        await database.delete(deletionResults).where(lte(deletionResults.expiresAt, sql`now()`));
         await database.delete(rateLimits).where(lte(rateLimits.expire, Date.now()));
     } catch (error) {
         logger.warn({ err: error }, 'Deleting expired rows failed');

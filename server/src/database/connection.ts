@@ -1,6 +1,5 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from './errors.js';
 
@@ -11,8 +10,10 @@ const STATEMENT_TIMEOUT_MS = 2_500;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
-/** The database, or a transaction on it. */
-export type QueryRunner = PgDatabase<NodePgQueryResultHKT>;
+/** One connection with an open transaction. */
+export type Transaction = NodePgDatabase & { $client: PoolClient };
+
+export type QueryRunner = Database | Transaction;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
     const pool = new Pool({
@@ -34,12 +35,14 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
  */
 export async function runTransaction<Result>(
     database: Database,
-    runQueries: (transaction: QueryRunner) => Promise<Result>,
+    runQueries: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
     const client = await database.$client.connect();
     let isConnectionBroken = false;
     try {
-        return await drizzle(client).transaction(runQueries);
+        // Drizzle's transaction object has no `$client`, which the rate limiter needs to join the transaction.
+        const connection = drizzle(client);
+        return await connection.transaction(() => runQueries(connection));
     } catch (error) {
         isConnectionBroken = isDatabaseUnavailable(error);
         throw error;

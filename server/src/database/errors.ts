@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNDEFINED_TABLE = '42P01';
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
@@ -41,6 +42,11 @@ export function isConnectionError(error: NodeJS.ErrnoException): boolean {
 export function isDatabaseUnavailable(error: unknown): boolean {
     const cause = unwrapQueryError(error);
     return cause instanceof Error && isConnectionError(cause);
+}
+
+export function isUndefinedTable(error: unknown): boolean {
+    const cause = unwrapQueryError(error);
+    return cause instanceof DatabaseError && cause.code === UNDEFINED_TABLE;
 }
 
 /** Relies on Drizzle's constraint names: `<table>_<column>_<referenced table>_<referenced column>_fk`. */

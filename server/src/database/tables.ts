@@ -24,6 +24,8 @@ export const profiles = pgTable('profiles', {
     id,
     email: text('email').notNull().unique(),
     name: text('name').notNull(),
+    /** Of the latest sign-in or support message, for e-mails that are sent outside the member's requests. */
+    language: text('language').notNull().default('en'),
     createdAt,
 });
 
@@ -37,10 +39,23 @@ export const avatars = pgTable(
     table => [primaryKey({ columns: [table.userId] })],
 );
 
-export const signInCodes = pgTable('sign_in_codes', {
-    email: text('email').primaryKey(),
-    codeHmac: bytea('code_hmac').notNull(),
-    attemptCount: integer('attempt_count').notNull(),
+export const signInCodes = pgTable(
+    'sign_in_codes',
+    {
+        id: bigint('id', { mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+        email: text('email').notNull(),
+        codeHmac: bytea('code_hmac').notNull(),
+        /** Of the address and network that requested the code. Null for a code from before migration 0002. */
+        clientHmac: bytea('client_hmac'),
+        expiresAt,
+    },
+    table => [index().on(table.email)],
+);
+
+/** The results of the deletion page, by the random key of the submitted form. */
+export const deletionResults = pgTable('deletion_results', {
+    idempotencyKey: uuid('idempotency_key').primaryKey(),
+    hadAccount: boolean('had_account').notNull(),
     expiresAt,
 });
 

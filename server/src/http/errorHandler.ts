@@ -1,12 +1,19 @@
 import type { NextFunction, Request, Response } from 'express';
 import { isDatabaseUnavailable, isForeignKeyViolation } from '../database/errors.js';
 import { ApiError, RateLimitError, STATUS_BY_ERROR_CODE, UnauthorizedError, type ErrorResponse } from '../errors.js';
+import { getTranslator } from '../i18n.js';
+import { getLanguage } from './client.js';
 
 export function handleError(error: unknown, request: Request, response: Response, next: NextFunction): void {
     if (response.headersSent) {
         next(error);
         return;
     }
+    response.json(prepareErrorResponse(error, request, response));
+}
+
+/** Logs the cause of `error`, sets the status and headers of `response`, and returns the translated body. */
+export function prepareErrorResponse(error: unknown, request: Request, response: Response): ErrorResponse {
     const apiError = convertToApiError(error);
     if (apiError.cause !== undefined) {
         request.log.error({ err: apiError.cause }, 'Request failed');
@@ -17,8 +24,9 @@ export function handleError(error: unknown, request: Request, response: Response
     if (apiError instanceof UnauthorizedError) {
         response.set('WWW-Authenticate', 'Bearer');
     }
-    const body: ErrorResponse = { code: apiError.code, message: apiError.message, fieldErrors: apiError.fieldErrors };
-    response.status(STATUS_BY_ERROR_CODE[apiError.code]).json(body);
+    const language = getLanguage(request);
+    response.status(STATUS_BY_ERROR_CODE[apiError.code]).set('Content-Language', language);
+    return apiError.createResponseBody(getTranslator(language));
 }
 
 function convertToApiError(error: unknown): ApiError {
@@ -28,17 +36,17 @@ function convertToApiError(error: unknown): ApiError {
     // Express and its body parser mark a client's mistake with a 4xx `status`.
     const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
     if (status === 413) {
-        return new ApiError('payload_too_large', 'That’s too long to send. Shorten it and try again.');
+        return new ApiError('payload_too_large', t => t('errors.payloadTooLarge'));
     }
     if (status < 500) {
-        return new ApiError('malformed_request', 'We couldn’t read that request. Try again.');
+        return new ApiError('malformed_request', t => t('errors.malformedRequest'));
     }
     // The account was deleted after this request was authenticated.
     if (isForeignKeyViolation(error, 'profiles')) {
         return new UnauthorizedError();
     }
     if (isDatabaseUnavailable(error)) {
-        return new ApiError('service_unavailable', 'We can’t do that right now. Try again soon.', { cause: error });
+        return new ApiError('service_unavailable', t => t('errors.unavailable'), { cause: error });
     }
-    return new ApiError('internal_error', 'Something went wrong on our side. Try again.', { cause: error });
+    return new ApiError('internal_error', t => t('errors.internal'), { cause: error });
 }

@@ -1,3 +1,4 @@
 import { z } from 'zod';
+import { failWith } from '../validation.js';
 
-export const idParamsSchema = z.object({ id: z.guid('This isn’t a valid ID.') });
+export const idParamsSchema = z.object({ id: z.guid(failWith('fields.invalidId')) });

@@ -15,8 +15,10 @@ export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
         openapi: '3.1.0',
         info: {
             title: 'Plainfeed API',
-            version: '1.0.0',
-            description: 'Account, roadmap and support. Text lengths are counted in code points after trimming.',
+            version: '1.1.0',
+            description:
+                'Account, roadmap and support. Text lengths are counted in code points after trimming. ' +
+                'Error messages and e-mails follow the Accept-Language header.',
         },
     });
 }

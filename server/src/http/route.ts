@@ -3,7 +3,8 @@ import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import express, { type Request, type Response } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../context.js';
-import { ApiError, type ErrorCode, type FieldErrors } from '../errors.js';
+import type { ErrorCode } from '../errors.js';
+import { parseInput } from '../validation.js';
 
 export const JSON_MEDIA_TYPE = 'application/json';
 
@@ -42,7 +43,7 @@ export interface Route extends RouteContract<unknown, RequestSchemas, unknown> {
 }
 
 type RouteHandler<Session, Schemas extends RequestSchemas, Result> = (
-    input: z.output<z.ZodObject<Schemas>> & { session: Session; clientIp: string },
+    input: z.output<z.ZodObject<Schemas>> & { session: Session; request: Request },
     context: AppContext,
 ) => Promise<Result>;
 
@@ -73,22 +74,10 @@ export function defineRoute<Session, Schemas extends RequestSchemas, Result = vo
             // Authentication comes first, so that an anonymous upload is never buffered.
             const session = await contract.access.resolveSession(request, context);
             const body = contract.request.body && (await bodyFormat.readBody(request, response));
-            const input = inputSchema.safeParse({ params: request.params, headers: request.headers, body });
-            if (!input.success) {
-                throw createValidationError(input.error);
-            }
-            const result = await handler({ ...input.data, session, clientIp: request.ip ?? '' }, context);
+            const input = parseInput(inputSchema, { params: request.params, headers: request.headers, body });
+            const result = await handler({ ...input, session, request }, context);
             // Parsing removes the fields that the contract does not declare.
             response.status(status).type(mediaType).send(responseSchema?.parse(result));
         },
     };
-}
-
-function createValidationError(error: z.ZodError): ApiError {
-    const fieldErrors: FieldErrors = {};
-    for (const issue of error.issues) {
-        const fieldName = String(issue.path.at(-1));
-        (fieldErrors[fieldName] ??= []).push(issue.message);
-    }
-    return new ApiError('validation_failed', 'Check what you entered and try again.', { fieldErrors });
 }

@@ -3,7 +3,11 @@ import { expect } from 'vitest';
 import { errorResponseSchema, type ErrorCode } from '../../src/errors.js';
 import type { startSmtpServer } from './smtpServer.js';
 
+/** Sent as X-Forwarded-For. */
+export const DEFAULT_IP = '192.0.2.1';
 export const NEW_THREAD = { subject: 'Reels are back', message: 'Reels show up on profile pages again.' };
+/** The app gives up after this time, so every response must arrive sooner. */
+export const APP_TIMEOUT_MS = 10_000;
 export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 export function createApiClient(port: number, smtp: Awaited<ReturnType<typeof startSmtpServer>>) {
@@ -14,13 +18,17 @@ export function createApiClient(port: number, smtp: Awaited<ReturnType<typeof st
         return supertest.agent(url).auth(token, { type: 'bearer' });
     }
 
-    async function requestCode(email: string) {
-        await guest.post('/auth/code').send({ email }).expect(204);
+    function postCode(email: string, clientIp = DEFAULT_IP) {
+        return guest.post('/auth/code').set('X-Forwarded-For', clientIp).send({ email });
+    }
+
+    async function requestCode(email: string, clientIp = DEFAULT_IP) {
+        await postCode(email, clientIp).expect(204);
         return smtp.findLatestCode(email.trim().toLowerCase()) ?? expect.unreachable(`No code was sent to ${email}.`);
     }
 
-    function verifyCode(email: string, code: string) {
-        return guest.post('/auth/verify').send({ email, code });
+    function verifyCode(email: string, code: string, clientIp = DEFAULT_IP) {
+        return guest.post('/auth/verify').set('X-Forwarded-For', clientIp).send({ email, code });
     }
 
     /** Returns an agent that sends the member's token. */
@@ -29,7 +37,7 @@ export function createApiClient(port: number, smtp: Awaited<ReturnType<typeof st
         return Object.assign(createAgent(body.token), { token: body.token, profile: body.profile });
     }
 
-    return { guest, createAgent, requestCode, verifyCode, signIn };
+    return { guest, createAgent, postCode, requestCode, verifyCode, signIn };
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
@@ -41,6 +49,10 @@ export async function createThread(member: Member, fields = {}) {
         .send({ ...NEW_THREAD, ...fields })
         .expect(201);
     return body;
+}
+
+export function getWrongCode(code: string) {
+    return code === '000000' ? '000001' : '000000';
 }
 
 export function expectError(response: Response, status: number, code: ErrorCode) {

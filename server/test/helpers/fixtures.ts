@@ -4,7 +4,7 @@ import { createLogger } from '../../src/logger.js';
 import { startServer, type RunningServer } from '../../src/server.js';
 import { createApiClient, type ApiClient, type Member } from './apiClient.js';
 import { startSmtpServer } from './smtpServer.js';
-import { createTemporaryDatabase, type TemporaryDatabase } from './temporaryDatabase.js';
+import { createEmptyDatabase, createTemporaryDatabase, type TemporaryDatabase } from './temporaryDatabase.js';
 
 export const EMAIL = 'ana@example.com';
 
@@ -12,6 +12,8 @@ interface Fixtures {
     fileDatabase: TemporaryDatabase;
     /** Empty at the start of each test. */
     database: TemporaryDatabase;
+    /** Has no tables. */
+    emptyDatabase: TemporaryDatabase;
     smtp: Awaited<ReturnType<typeof startSmtpServer>>;
     environment: NodeJS.ProcessEnv;
     /** What every instance of this test has logged. */
@@ -33,8 +35,15 @@ export const test = baseTest.extend<Fixtures>({
         { scope: 'file' },
     ],
     database: async ({ fileDatabase }, use) => {
-        await fileDatabase.runQuery('truncate profiles, sign_in_codes, roadmap_items, rate_limits cascade');
+        await fileDatabase.runQuery(
+            'truncate profiles, sign_in_codes, deletion_results, roadmap_items, rate_limits cascade',
+        );
         await use(fileDatabase);
+    },
+    emptyDatabase: async ({}, use) => {
+        const database = await createEmptyDatabase();
+        await use(database);
+        await database.drop();
     },
     smtp: async ({}, use) => {
         const smtp = await startSmtpServer();
@@ -49,6 +58,7 @@ export const test = baseTest.extend<Fixtures>({
             AUTH_SECRET: 'test-secret-of-at-least-32-characters',
             LISTEN_HOST: '127.0.0.1',
             PORT: '0',
+            TRUST_PROXY: '1',
         }),
     logLines: ({}, use) => use([]),
     startApi: async ({ environment, smtp, logLines }, use) => {

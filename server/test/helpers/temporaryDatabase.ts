@@ -9,8 +9,14 @@ export interface TemporaryDatabase {
     drop(): Promise<void>;
 }
 
-/** Creates a migrated database on the server of DATABASE_URL. The database that the URL names is never opened. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+    const database = await createEmptyDatabase();
+    await migrateDatabase(database.url);
+    return database;
+}
+
+/** Creates a database on the server of DATABASE_URL. The database that the URL names is never opened. */
+export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
     const name = `plainfeed_test_${randomUUID().slice(0, 8)}`;
     const url = new URL(process.env.DATABASE_URL || 'postgres://localhost:5432/plainfeed');
     url.username ||= process.env.PGUSER || userInfo().username;
@@ -21,7 +27,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     await maintenancePool.query(`create database ${name}`);
 
     url.pathname = name;
-    await migrateDatabase(url.href);
     const pool = new Pool({ connectionString: url.href, maxUses: 1 });
 
     return {

@@ -1,18 +1,16 @@
 import type { Request } from 'express';
 import type { AppContext } from '../../context.js';
 import { UnauthorizedError } from '../../errors.js';
-import { computeSha256 } from '../../hashing.js';
 import type { AccessPolicy } from '../../http/route.js';
 import { findSession, type Session } from './sessions.js';
 
-function readTokenHash(request: Request): Buffer | null {
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    return token ? computeSha256(token) : null;
+function readToken(request: Request): string | undefined {
+    return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }
 
 async function requireSession(request: Request, { database }: AppContext): Promise<Session> {
-    const tokenHash = readTokenHash(request);
-    const session = tokenHash && (await findSession(database, tokenHash));
+    const token = readToken(request);
+    const session = token && (await findSession(database, token));
     if (!session) {
         throw new UnauthorizedError();
     }
@@ -31,9 +29,9 @@ export const memberAccess: AccessPolicy<Session> = {
     resolveSession: requireSession,
 };
 
-/** Leaves verification of the token to the handler, which can do it within its own query. */
-export const optionalTokenAccess: AccessPolicy<{ unverifiedTokenHash: Buffer | null }> = {
+/** Admits a request without a token. An invalid token is refused, so that the app learns that its session ended. */
+export const optionalMemberAccess: AccessPolicy<Session | undefined> = {
     security: [{}, { bearerToken: [] }],
     errorCodes: ['unauthorized'],
-    resolveSession: request => Promise.resolve({ unverifiedTokenHash: readTokenHash(request) }),
+    resolveSession: async (request, context) => (readToken(request) ? requireSession(request, context) : undefined),
 };

@@ -1,12 +1,17 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Database, QueryRunner } from '../../database/connection.js';
+import { randomInt } from 'node:crypto';
+import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { getFirstRow, type QueryRunner, type Transaction } from '../../database/connection.js';
 import { signInCodes } from '../../database/tables.js';
 import { computeHmac } from '../../hashing.js';
 import { CODE_LENGTH } from './schemas.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
+
+interface NewCode {
+    email: string;
+    codeHmac: Buffer;
+    clientHmac: Buffer;
+}
 
 export function generateCode(): string {
     return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -16,39 +21,45 @@ export function computeCodeHmac(authSecret: string, email: string, code: string)
     return computeHmac(authSecret, `${email}:${code}`);
 }
 
-/** Replaces the previous code of `email`. */
-export async function storeCode(database: Database, email: string, codeHmac: Buffer): Promise<void> {
-    const values = {
-        codeHmac,
-        attemptCount: 0,
-        expiresAt: sql`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})`,
-    };
-    await database
+/** Identifies one e-mail address on one network. */
+export function getClientKey(email: string, network: string): string {
+    return `${email} ${network}`;
+}
+
+/** Returns the id of the new row. */
+export async function insertCode(runner: QueryRunner, newCode: NewCode): Promise<number> {
+    const expiresAt = sql`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})`;
+    const rows = await runner
         .insert(signInCodes)
-        .values({ email, ...values })
-        .onConflictDoUpdate({ target: signInCodes.email, set: values });
-}
-
-/** Counts an attempt, and deletes the code if it matches. The update's row lock serialises concurrent attempts. */
-export async function redeemCode(transaction: QueryRunner, email: string, codeHmac: Buffer): Promise<boolean> {
-    const [storedCode] = await transaction
-        .update(signInCodes)
-        .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-        .where(
-            and(
-                eq(signInCodes.email, email),
-                lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
-                gt(signInCodes.expiresAt, sql`now()`),
-            ),
-        )
+        .values({ ...newCode, expiresAt })
         .returning();
-    if (!storedCode || !timingSafeEqual(storedCode.codeHmac, codeHmac)) {
-        return false;
-    }
-    await deleteCode(transaction, email);
-    return true;
+    return getFirstRow(rows).id;
 }
 
-export async function deleteCode(runner: QueryRunner, email: string): Promise<void> {
-    await runner.delete(signInCodes).where(eq(signInCodes.email, email));
+/** Returns the unexpired codes of `email`, newest first. The row locks serialise concurrent guesses. */
+export function lockPendingCodes(transaction: Transaction, email: string): Promise<{ id: number; codeHmac: Buffer }[]> {
+    return transaction
+        .select()
+        .from(signInCodes)
+        .where(and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, sql`now()`)))
+        .orderBy(desc(signInCodes.id))
+        .for('update');
+}
+
+export async function deleteCode(runner: QueryRunner, codeId: number): Promise<void> {
+    await runner.delete(signInCodes).where(eq(signInCodes.id, codeId));
+}
+
+/** Deletes the codes that the client of `newCode` requested before the one with `codeId`. */
+export async function deleteReplacedCodes(runner: QueryRunner, newCode: NewCode, codeId: number): Promise<void> {
+    const { email, clientHmac } = newCode;
+    await runner
+        .delete(signInCodes)
+        .where(and(eq(signInCodes.email, email), eq(signInCodes.clientHmac, clientHmac), lt(signInCodes.id, codeId)));
+}
+
+export async function deleteAllCodes(transaction: Transaction, email: string): Promise<void> {
+    // DELETE locks rows in no defined order, which could deadlock with a guess.
+    await lockPendingCodes(transaction, email);
+    await transaction.delete(signInCodes).where(eq(signInCodes.email, email));
 }

@@ -1,14 +1,16 @@
+import { getLanguage, getNetwork } from '../../http/client.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { memberAccess, publicAccess } from './access.js';
 import { codeRequestSchema, signInResultSchema, verifyRequestSchema } from './schemas.js';
-import { requestCode, verifyCode } from './service.js';
+import { sendCode } from './sendCode.js';
 import { deleteSession } from './sessions.js';
+import { signIn } from './signIn.js';
 
 export const authRoutes: Route[] = [
     defineRoute(
         {
             operationId: 'requestCode',
-            summary: 'Send a sign-in code by e-mail, replacing the previous one',
+            summary: 'Send a sign-in code by e-mail, replacing the previous one from the same network',
             method: 'post',
             path: '/auth/code',
             access: publicAccess,
@@ -16,7 +18,13 @@ export const authRoutes: Route[] = [
             response: { status: 204 },
             errorCodes: ['rate_limited'],
         },
-        ({ body, clientIp }, context) => requestCode(context, body.email, clientIp),
+        ({ body, request }, context) =>
+            sendCode(context, {
+                email: body.email,
+                network: getNetwork(request),
+                language: getLanguage(request),
+                mailTemplate: 'signIn',
+            }),
     ),
     defineRoute(
         {
@@ -27,9 +35,10 @@ export const authRoutes: Route[] = [
             access: publicAccess,
             request: { body: verifyRequestSchema },
             response: { status: 200, schema: signInResultSchema },
-            errorCodes: ['invalid_code'],
+            errorCodes: ['invalid_code', 'rate_limited'],
         },
-        ({ body }, context) => verifyCode(context, body.email, body.code),
+        ({ body, request }, context) =>
+            signIn(context, { ...body, network: getNetwork(request) }, getLanguage(request)),
     ),
     defineRoute(
         {

@@ -1,26 +1,27 @@
 import { z } from 'zod';
+import { failWith } from '../../validation.js';
 import { profileSchema } from '../profile/schemas.js';
 
 export const CODE_LENGTH = 6;
 
 const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z\d-]+$/;
-const EMAIL_MESSAGE = 'Enter a valid e-mail address.';
-const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the e-mail.`;
+const INVALID_EMAIL = failWith('fields.invalidEmail');
+const INVALID_CODE = failWith('fields.invalidCode');
 
 export const emailSchema = z
-    .string(EMAIL_MESSAGE)
+    .string(INVALID_EMAIL)
     .trim()
     .toLowerCase()
-    .max(254, { error: EMAIL_MESSAGE, abort: true })
+    .max(254, INVALID_EMAIL)
     // Zod's default pattern rejects valid addresses, such as r&d@example.com.
-    .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
-    .refine(email => TOP_LEVEL_DOMAIN_PATTERN.test(email), EMAIL_MESSAGE)
+    .check(z.email({ pattern: z.regexes.html5Email, ...INVALID_EMAIL }))
+    .refine(email => TOP_LEVEL_DOMAIN_PATTERN.test(email), INVALID_EMAIL)
     .describe('Case and surrounding whitespace are ignored.');
 
 const codeSchema = z
-    .string(CODE_MESSAGE)
+    .string(INVALID_CODE)
     .overwrite(code => code.replaceAll(/[\s-]/g, ''))
-    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE)
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), INVALID_CODE)
     .meta({ description: 'Whitespace and hyphens are ignored.', minLength: CODE_LENGTH, maxLength: CODE_LENGTH });
 
 export const codeRequestSchema = z.object({ email: emailSchema }).meta({ id: 'CodeRequest' });

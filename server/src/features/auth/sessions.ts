@@ -24,21 +24,16 @@ export async function createSession(runner: QueryRunner, userId: string): Promis
     return token;
 }
 
-const sessionCondition = and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`));
-
-/** A subquery for the member whose session matches the `tokenHash` placeholder. It is null if none does. */
-export const sessionUserId = sql`(select ${sessions.userId} from ${sessions} where ${sessionCondition})`;
-
 const getSessionQuery = definePreparedQuery(database =>
     database
         .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
         .from(sessions)
-        .where(sessionCondition)
+        .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
         .prepare('find_session'),
 );
 
-export async function findSession(database: Database, tokenHash: Buffer): Promise<Session | undefined> {
-    const [session] = await getSessionQuery(database).execute({ tokenHash });
+export async function findSession(database: Database, token: string): Promise<Session | undefined> {
+    const [session] = await getSessionQuery(database).execute({ tokenHash: computeSha256(token) });
     return session;
 }
 

@@ -1,27 +1,26 @@
 import sharp from 'sharp';
 import { FieldError } from '../../errors.js';
 
-/** Admits the full resolution of a "50 MP" phone camera, which is slightly above 50 million pixels. */
-export const MAX_MEGAPIXELS = 52;
+/** Twice the 768 px that the app sends. Progressive and interlaced files are decoded whole, at up to 8 bytes a pixel. */
+export const MAX_SIDE_PIXELS = 1_536;
 const AVATAR_SIZE_PIXELS = 256;
 
 // Only these three decoders ever see an upload. libvips would otherwise also parse SVG, TIFF, GIF and AVIF.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
+// No upload is decoded twice, and the operation cache would retain each decoder's memory.
+sharp.cache(false);
 
 function rejectUnreadableImage(): never {
-    throw new FieldError(
-        'validation_failed',
-        'avatar',
-        'We couldn’t open that file. Choose a JPEG, PNG or WebP picture.',
-    );
+    throw new FieldError('validation_failed', 'avatar', t => t('avatar.unreadableImage'));
 }
 
 /** Returns an upright, square WebP image without metadata such as the location. */
 export async function encodeAvatar(upload: Buffer): Promise<Buffer> {
-    const pixelCount = await readPixelCount(upload).catch(rejectUnreadableImage);
-    if (pixelCount > MAX_MEGAPIXELS * 1_000_000) {
-        throw new FieldError('validation_failed', 'avatar', `Choose a picture of up to ${MAX_MEGAPIXELS} megapixels.`);
+    if ((await readLongestSide(upload).catch(rejectUnreadableImage)) > MAX_SIDE_PIXELS) {
+        throw new FieldError('validation_failed', 'avatar', t =>
+            t('avatar.dimensionsTooLarge', { width: MAX_SIDE_PIXELS, height: MAX_SIDE_PIXELS }),
+        );
     }
     // Some phone cameras write JPEG files that decode with warnings, which sharp rejects by default.
     return sharp(upload, { autoOrient: true, failOn: 'error' })
@@ -32,7 +31,7 @@ export async function encodeAvatar(upload: Buffer): Promise<Buffer> {
 }
 
 /** Reads only the header, so that an oversized image is refused before it is decoded. */
-async function readPixelCount(upload: Buffer): Promise<number> {
+async function readLongestSide(upload: Buffer): Promise<number> {
     const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
-    return width * height;
+    return Math.max(width, height);
 }

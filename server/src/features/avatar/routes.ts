@@ -4,7 +4,7 @@ import { memberAccess } from '../auth/access.js';
 import { profileSchema } from '../profile/schemas.js';
 import { getProfile } from '../profile/service.js';
 import { deleteAvatar, getAvatarImage, setAvatar } from './service.js';
-import { avatarUploadFormat, avatarUploadSchema } from './upload.js';
+import { avatarUploadAccess, avatarUploadFormat, avatarUploadSchema } from './upload.js';
 
 const imageSchema = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
 
@@ -15,7 +15,7 @@ export const avatarRoutes: Route[] = [
             summary: 'Replace the profile picture',
             method: 'put',
             path: '/me/avatar',
-            access: memberAccess,
+            access: avatarUploadAccess,
             request: { body: avatarUploadSchema },
             bodyFormat: avatarUploadFormat,
             response: { status: 200, schema: profileSchema },

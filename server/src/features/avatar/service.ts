@@ -16,7 +16,7 @@ export async function setAvatar(database: Database, userId: string, upload: Buff
 export async function getAvatarImage(database: Database, userId: string): Promise<Buffer> {
     const [avatar] = await database.select({ image: avatars.image }).from(avatars).where(eq(avatars.userId, userId));
     if (!avatar) {
-        throw new ApiError('not_found', 'You haven’t added a picture.');
+        throw new ApiError('not_found', t => t('avatar.notFound'));
     }
     return avatar.image;
 }

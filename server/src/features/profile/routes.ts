@@ -38,6 +38,9 @@ export const profileRoutes: Route[] = [
             request: {},
             response: { status: 204 },
         },
-        async ({ session }, { database }) => deleteAccount(database, await getProfile(database, session.userId)),
+        async ({ session }, { database }) => {
+            const { email } = await getProfile(database, session.userId);
+            await deleteAccount(database, email);
+        },
     ),
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../textSchema.js';
+import { createSingleLineSchema } from '../../textSchema.js';
 
 export const MAX_NAME_LENGTH = 50;
 
@@ -17,7 +17,7 @@ export const profileSchema = z
     .meta({ id: 'Profile' });
 
 export const profileUpdateSchema = z
-    .object({ name: createTextSchema(1, MAX_NAME_LENGTH) })
+    .object({ name: createSingleLineSchema(1, MAX_NAME_LENGTH) })
     .meta({ id: 'ProfileUpdate' });
 
 export type Profile = z.output<typeof profileSchema>;

@@ -1,8 +1,8 @@
-import { eq, type SQL } from 'drizzle-orm';
-import { runTransaction, type Database, type QueryRunner } from '../../database/connection.js';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { runTransaction, type Database, type QueryRunner, type Transaction } from '../../database/connection.js';
 import { avatars, profiles } from '../../database/tables.js';
 import { UnauthorizedError } from '../../errors.js';
-import { deleteCode } from '../auth/codes.js';
+import { deleteAllCodes } from '../auth/codes.js';
 import { MAX_NAME_LENGTH, type Profile } from './schemas.js';
 
 async function findProfile(runner: QueryRunner, condition: SQL): Promise<Profile | undefined> {
@@ -25,10 +25,6 @@ function requireProfile(profile: Profile | undefined): Profile {
     return profile;
 }
 
-export function findProfileByEmail(runner: QueryRunner, email: string): Promise<Profile | undefined> {
-    return findProfile(runner, eq(profiles.email, email));
-}
-
 export async function getProfile(database: Database, userId: string): Promise<Profile> {
     return requireProfile(await findProfile(database, eq(profiles.id, userId)));
 }
@@ -36,7 +32,7 @@ export async function getProfile(database: Database, userId: string): Promise<Pr
 export async function getOrCreateProfile(runner: QueryRunner, email: string): Promise<Profile> {
     const name = email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_LENGTH));
     await runner.insert(profiles).values({ email, name }).onConflictDoNothing();
-    return requireProfile(await findProfileByEmail(runner, email));
+    return requireProfile(await findProfile(runner, eq(profiles.email, email)));
 }
 
 export async function updateName(database: Database, userId: string, name: string): Promise<Profile> {
@@ -44,11 +40,22 @@ export async function updateName(database: Database, userId: string, name: strin
     return getProfile(database, userId);
 }
 
+export async function updateLanguage(runner: QueryRunner, userId: string, language: string): Promise<void> {
+    await runner
+        .update(profiles)
+        .set({ language })
+        .where(and(eq(profiles.id, userId), ne(profiles.language, language)));
+}
+
+/** Returns false if `email` has no account. */
+export function deleteAccount(database: Database, email: string): Promise<boolean> {
+    return runTransaction(database, transaction => deleteAccountRows(transaction, email));
+}
+
 /** Foreign keys cascade to the avatar, sessions, votes and threads, and a trigger corrects the vote counts. */
-export async function deleteAccount(database: Database, profile: Profile): Promise<void> {
-    await runTransaction(database, async transaction => {
-        // Sign-in also locks the code before the profile. The reverse order could deadlock with it.
-        await deleteCode(transaction, profile.email);
-        await transaction.delete(profiles).where(eq(profiles.id, profile.id));
-    });
+export async function deleteAccountRows(transaction: Transaction, email: string): Promise<boolean> {
+    // Sign-in also locks the codes before the profile. The reverse order could deadlock with it.
+    await deleteAllCodes(transaction, email);
+    const { rowCount } = await transaction.delete(profiles).where(eq(profiles.email, email));
+    return rowCount === 1;
 }

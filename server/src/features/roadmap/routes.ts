@@ -1,6 +1,6 @@
 import { idParamsSchema } from '../../http/idParams.js';
 import { defineRoute, type Route } from '../../http/route.js';
-import { memberAccess, optionalTokenAccess } from '../auth/access.js';
+import { memberAccess, optionalMemberAccess } from '../auth/access.js';
 import { roadmapItemSchema, roadmapSchema } from './schemas.js';
 import { addVote, listItems, removeVote } from './service.js';
 
@@ -11,11 +11,11 @@ export const roadmapRoutes: Route[] = [
             summary: 'List the roadmap items',
             method: 'get',
             path: '/roadmap',
-            access: optionalTokenAccess,
+            access: optionalMemberAccess,
             request: {},
             response: { status: 200, schema: roadmapSchema },
         },
-        async ({ session }, { database }) => ({ items: await listItems(database, session.unverifiedTokenHash) }),
+        async ({ session }, { database }) => ({ items: await listItems(database, session?.userId ?? null) }),
     ),
     defineRoute(
         {

@@ -1,66 +1,55 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../database/connection.js';
 import { isForeignKeyViolation } from '../../database/errors.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { roadmapItems, votes } from '../../database/tables.js';
-import { ApiError, UnauthorizedError } from '../../errors.js';
-import { sessionUserId } from '../auth/sessions.js';
+import { ApiError } from '../../errors.js';
 import type { RoadmapItem, RoadmapStatus } from './schemas.js';
 
 type NewRoadmapItem = Pick<RoadmapItem, 'title' | 'description' | 'status'>;
 
 class ItemNotFoundError extends ApiError {
     constructor() {
-        super('not_found', 'That item isn’t on the roadmap.');
+        super('not_found', t => t('roadmap.itemNotFound'));
     }
 }
 
-/** PostgreSQL builds the object, because parsing one JSON value is faster in Node than decoding each column. */
-function createItemJson(userId: string | SQL): SQL<RoadmapItem> {
-    return sql`json_build_object(
-        'id', ${roadmapItems.id},
-        'title', ${roadmapItems.title},
-        'description', ${roadmapItems.description},
-        'status', ${roadmapItems.status},
-        'voteCount', ${roadmapItems.voteCount},
-        'hasVoted', ${roadmapItems.id} in (select ${votes.itemId} from ${votes} where ${eq(votes.userId, userId)})
-    )`;
-}
+/** For a query that joins the member's votes. */
+const itemColumns = {
+    id: roadmapItems.id,
+    title: roadmapItems.title,
+    description: roadmapItems.description,
+    status: roadmapItems.status,
+    voteCount: roadmapItems.voteCount,
+    hasVoted: isNotNull(votes.userId).mapWith(Boolean),
+};
 
 const statusOrder = sql`case ${roadmapItems.status} when 'in_progress' then 0 when 'planned' then 1 else 2 end`;
-const itemOrder = sql`${statusOrder}, ${roadmapItems.voteCount} desc, ${roadmapItems.createdAt}`;
 
-const getRoadmapQuery = definePreparedQuery(database =>
+const getItemsQuery = definePreparedQuery(database =>
     database
-        .select({
-            items: sql<RoadmapItem[]>`coalesce(json_agg(${createItemJson(sessionUserId)} order by ${itemOrder}), '[]')`,
-            hasSession: sql<boolean>`${sessionUserId} is not null`,
-        })
+        .select(itemColumns)
         .from(roadmapItems)
-        .prepare('get_roadmap'),
+        .leftJoin(votes, and(eq(votes.itemId, roadmapItems.id), eq(votes.userId, sql.placeholder('userId'))))
+        .orderBy(statusOrder, desc(roadmapItems.voteCount), roadmapItems.createdAt)
+        .prepare('list_roadmap_items'),
 );
 
-/**
- * `tokenHash` is null for a signed-out visitor. It is verified within the query, which saves a round trip, and an
- * invalid one is refused, so that the app learns that its session has ended.
- */
-export async function listItems(database: Database, tokenHash: Buffer | null): Promise<RoadmapItem[]> {
-    const { items, hasSession } = getFirstRow(await getRoadmapQuery(database).execute({ tokenHash }));
-    if (tokenHash && !hasSession) {
-        throw new UnauthorizedError();
-    }
-    return items;
+/** `userId` is null for a signed-out visitor. */
+export function listItems(database: Database, userId: string | null): Promise<RoadmapItem[]> {
+    return getItemsQuery(database).execute({ userId });
 }
 
 async function getItem(database: Database, userId: string, itemId: string): Promise<RoadmapItem> {
-    const [row] = await database
-        .select({ item: createItemJson(userId) })
+    const [item] = await database
+        .select(itemColumns)
         .from(roadmapItems)
+        .leftJoin(votes, and(eq(votes.itemId, roadmapItems.id), eq(votes.userId, userId)))
         .where(eq(roadmapItems.id, itemId));
-    if (!row) {
+    if (!item) {
         throw new ItemNotFoundError();
     }
-    return row.item;
+    return item;
 }
 
 export async function addVote(database: Database, userId: string, itemId: string): Promise<RoadmapItem> {

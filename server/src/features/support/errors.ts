@@ -2,15 +2,12 @@ import { ApiError } from '../../errors.js';
 
 export class ThreadNotFoundError extends ApiError {
     constructor() {
-        super('not_found', 'We couldn’t find that conversation.');
+        super('not_found', t => t('support.threadNotFound'));
     }
 }
 
 export class IdempotencyConflictError extends ApiError {
     constructor() {
-        super(
-            'idempotency_conflict',
-            'We already have an earlier version of this message. Send your changes as a new one.',
-        );
+        super('idempotency_conflict', t => t('support.idempotencyConflict'));
     }
 }

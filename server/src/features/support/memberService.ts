@@ -1,14 +1,16 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
-import { runTransaction, type Database } from '../../database/connection.js';
+import { runTransaction, type Database, type Transaction } from '../../database/connection.js';
 import { supportMessages, supportThreads } from '../../database/tables.js';
+import { UnauthorizedError } from '../../errors.js';
+import { updateLanguage } from '../profile/service.js';
 import { IdempotencyConflictError, ThreadNotFoundError } from './errors.js';
-import { insertRecordOnce } from './idempotency.js';
 import { appendMessage, listMessages } from './messages.js';
 import type { SupportMessage, SupportThread, SupportThreadDetail } from './schemas.js';
 
 interface NewThread {
     userId: string;
+    language: string;
     subject: string;
     message: string;
     idempotencyKey?: string;
@@ -16,6 +18,7 @@ interface NewThread {
 
 interface NewReply {
     userId: string;
+    language: string;
     threadId: string;
     body: string;
     idempotencyKey?: string;
@@ -38,24 +41,35 @@ export async function getThreadDetail(
     return { ...thread, messages: await listMessages(database, threadId) };
 }
 
-export function createThread({ database, rateLimiters }: AppContext, thread: NewThread): Promise<SupportThreadDetail> {
-    return insertRecordOnce({
-        userId: thread.userId,
-        rateLimiter: rateLimiters.hourlyThreadsPerUser,
-        findOriginal: () => findOriginalThread(database, thread),
-        insertRecord: () => insertThread(database, thread),
+/** Only the request that inserts the thread counts toward the rate limit, so a retry is never refused. */
+export async function createThread(
+    { database, rateLimiter }: AppContext,
+    newThread: NewThread,
+): Promise<SupportThreadDetail> {
+    await updateLanguage(database, newThread.userId, newThread.language);
+    const insertedThread = await runTransaction(database, async transaction => {
+        const thread = await insertThread(transaction, newThread);
+        if (thread) {
+            await rateLimiter.consumePoints(transaction, { hourlyThreadsPerUser: newThread.userId });
+        }
+        return thread;
     });
+    return insertedThread ?? getOriginalThread(database, newThread);
 }
 
-export async function createReply({ database, rateLimiters }: AppContext, reply: NewReply): Promise<SupportMessage> {
-    const { userId, ...message } = reply;
+/** Only the request that inserts the reply counts toward the rate limit, so a retry is never refused. */
+export async function createReply({ database, rateLimiter }: AppContext, reply: NewReply): Promise<SupportMessage> {
+    const { userId, language, ...values } = reply;
     await getOwnThread(database, userId, reply.threadId);
-    return insertRecordOnce({
-        userId,
-        rateLimiter: rateLimiters.hourlyRepliesPerUser,
-        findOriginal: () => findOriginalReply(database, reply),
-        insertRecord: () => appendMessage(database, { ...message, fromStaff: false }),
+    await updateLanguage(database, userId, language);
+    const insertedMessage = await runTransaction(database, async transaction => {
+        const message = await appendMessage(transaction, { ...values, fromStaff: false });
+        if (message) {
+            await rateLimiter.consumePoints(transaction, { hourlyRepliesPerUser: userId });
+        }
+        return message;
     });
+    return insertedMessage ?? getOriginalReply(database, reply);
 }
 
 async function getOwnThread(database: Database, userId: string, threadId: string): Promise<SupportThread> {
@@ -69,32 +83,40 @@ async function getOwnThread(database: Database, userId: string, threadId: string
     return thread;
 }
 
-function insertThread(database: Database, newThread: NewThread): Promise<SupportThreadDetail | undefined> {
-    const { message, ...values } = newThread;
-    return runTransaction(database, async transaction => {
-        const [thread] = await transaction.insert(supportThreads).values(values).onConflictDoNothing().returning();
-        if (!thread) {
-            return undefined;
-        }
-        const messages = await transaction
-            .insert(supportMessages)
-            .values({ threadId: thread.id, fromStaff: false, body: message })
-            .returning();
-        return { ...thread, messages };
-    });
-}
-
-async function findOriginalThread(database: Database, retry: NewThread): Promise<SupportThreadDetail | undefined> {
-    if (!retry.idempotencyKey) {
-        return undefined;
-    }
-    const [thread] = await database
-        .select()
-        .from(supportThreads)
-        .where(and(eq(supportThreads.userId, retry.userId), eq(supportThreads.idempotencyKey, retry.idempotencyKey)));
+/** Returns undefined if the member already has a thread with the idempotency key. */
+async function insertThread(transaction: Transaction, newThread: NewThread): Promise<SupportThreadDetail | undefined> {
+    const { userId, subject, message, idempotencyKey } = newThread;
+    const [thread] = await transaction
+        .insert(supportThreads)
+        .values({ userId, subject, idempotencyKey })
+        .onConflictDoNothing()
+        .returning();
     if (!thread) {
         return undefined;
     }
+    const messages = await transaction
+        .insert(supportMessages)
+        .values({ threadId: thread.id, fromStaff: false, body: message })
+        .returning();
+    return { ...thread, messages };
+}
+
+/** The row that an insert conflicted with is missing only if the account was deleted during the request. */
+function requireOriginal<Row>([original]: Row[]): Row {
+    if (!original) {
+        throw new UnauthorizedError();
+    }
+    return original;
+}
+
+async function getOriginalThread(database: Database, retry: NewThread): Promise<SupportThreadDetail> {
+    const { userId, idempotencyKey = '' } = retry;
+    const thread = requireOriginal(
+        await database
+            .select()
+            .from(supportThreads)
+            .where(and(eq(supportThreads.userId, userId), eq(supportThreads.idempotencyKey, idempotencyKey))),
+    );
     const messages = await listMessages(database, thread.id);
     if (thread.subject !== retry.subject || messages[0]?.body !== retry.message) {
         throw new IdempotencyConflictError();
@@ -102,17 +124,15 @@ async function findOriginalThread(database: Database, retry: NewThread): Promise
     return { ...thread, messages };
 }
 
-async function findOriginalReply(database: Database, retry: NewReply): Promise<SupportMessage | undefined> {
-    if (!retry.idempotencyKey) {
-        return undefined;
-    }
-    const [message] = await database
-        .select()
-        .from(supportMessages)
-        .where(
-            and(eq(supportMessages.threadId, retry.threadId), eq(supportMessages.idempotencyKey, retry.idempotencyKey)),
-        );
-    if (message && message.body !== retry.body) {
+async function getOriginalReply(database: Database, retry: NewReply): Promise<SupportMessage> {
+    const { threadId, idempotencyKey = '' } = retry;
+    const message = requireOriginal(
+        await database
+            .select()
+            .from(supportMessages)
+            .where(and(eq(supportMessages.threadId, threadId), eq(supportMessages.idempotencyKey, idempotencyKey))),
+    );
+    if (message.body !== retry.body) {
         throw new IdempotencyConflictError();
     }
     return message;

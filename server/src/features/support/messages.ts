@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { runTransaction, type Database } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import { supportMessages, supportThreads } from '../../database/tables.js';
 import { ThreadNotFoundError } from './errors.js';
 import type { SupportMessage } from './schemas.js';
@@ -20,25 +20,26 @@ export function listMessages(database: Database, threadId: string): Promise<Supp
 }
 
 /** Adds a message and updates its thread's status. Returns undefined if the thread already has `idempotencyKey`. */
-export function appendMessage(database: Database, newMessage: NewMessage): Promise<SupportMessage | undefined> {
+export async function appendMessage(
+    transaction: Transaction,
+    newMessage: NewMessage,
+): Promise<SupportMessage | undefined> {
     const threadCondition = eq(supportThreads.id, newMessage.threadId);
-    return runTransaction(database, async transaction => {
-        // The lock orders concurrent replies, so that the status always follows from the latest message.
-        const [thread] = await transaction.select().from(supportThreads).where(threadCondition).for('update');
-        if (!thread) {
-            throw new ThreadNotFoundError();
-        }
-        const [message] = await transaction
-            .insert(supportMessages)
-            .values({ ...newMessage, createdAt: sql`clock_timestamp()` })
-            .onConflictDoNothing()
-            .returning();
-        if (message) {
-            await transaction
-                .update(supportThreads)
-                .set({ status: message.fromStaff ? 'answered' : 'open', lastMessageAt: message.createdAt })
-                .where(threadCondition);
-        }
-        return message;
-    });
+    // The lock orders concurrent replies, so that the status always follows from the latest message.
+    const [thread] = await transaction.select().from(supportThreads).where(threadCondition).for('update');
+    if (!thread) {
+        throw new ThreadNotFoundError();
+    }
+    const [message] = await transaction
+        .insert(supportMessages)
+        .values({ ...newMessage, createdAt: sql`clock_timestamp()` })
+        .onConflictDoNothing()
+        .returning();
+    if (message) {
+        await transaction
+            .update(supportThreads)
+            .set({ status: message.fromStaff ? 'answered' : 'open', lastMessageAt: message.createdAt })
+            .where(threadCondition);
+    }
+    return message;
 }

@@ -1,3 +1,4 @@
+import { getLanguage } from '../../http/client.js';
 import { idParamsSchema } from '../../http/idParams.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { memberAccess } from '../auth/access.js';
@@ -35,8 +36,13 @@ export const supportRoutes: Route[] = [
             response: { status: 201, schema: threadDetailSchema },
             errorCodes: ['idempotency_conflict', 'rate_limited'],
         },
-        ({ session, headers, body }, context) =>
-            createThread(context, { ...body, userId: session.userId, idempotencyKey: headers['idempotency-key'] }),
+        ({ session, headers, body, request }, context) =>
+            createThread(context, {
+                ...body,
+                userId: session.userId,
+                language: getLanguage(request),
+                idempotencyKey: headers['idempotency-key'],
+            }),
     ),
     defineRoute(
         {
@@ -62,10 +68,11 @@ export const supportRoutes: Route[] = [
             response: { status: 201, schema: messageSchema },
             errorCodes: ['not_found', 'idempotency_conflict', 'rate_limited'],
         },
-        ({ session, params, headers, body }, context) =>
+        ({ session, params, headers, body, request }, context) =>
             createReply(context, {
                 ...body,
                 userId: session.userId,
+                language: getLanguage(request),
                 threadId: params.id,
                 idempotencyKey: headers['idempotency-key'],
             }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { supportStatus } from '../../database/tables.js';
-import { createTextSchema } from '../../textSchema.js';
+import { createSingleLineSchema, createTextSchema } from '../../textSchema.js';
 
 const MAX_MESSAGE_LENGTH = 2_000;
 
@@ -29,7 +29,7 @@ export const threadListSchema = z
     .meta({ id: 'SupportThreadList' });
 
 export const newThreadSchema = z
-    .object({ subject: createTextSchema(3, 80), message: createTextSchema(10, MAX_MESSAGE_LENGTH) })
+    .object({ subject: createSingleLineSchema(3, 80), message: createTextSchema(10, MAX_MESSAGE_LENGTH) })
     .meta({ id: 'NewSupportThread' });
 
 export const newMessageSchema = z

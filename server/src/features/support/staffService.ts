@@ -1,19 +1,28 @@
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { Database } from '../../database/connection.js';
+import { runTransaction, type Database } from '../../database/connection.js';
 import { profiles, supportThreads } from '../../database/tables.js';
-import type { Mailer } from '../../mailer.js';
+import { getTranslator } from '../../i18n.js';
+import type { Mailer, MailStatus } from '../../mailer.js';
 import { ThreadNotFoundError } from './errors.js';
 import { appendMessage, listMessages } from './messages.js';
 import type { SupportStatus, SupportThread, SupportThreadDetail } from './schemas.js';
 
+const MAIL_TIMEOUT_MS = 30_000;
+
 interface StaffThread extends SupportThread {
     memberName: string;
     memberEmail: string;
+    memberLanguage: string;
 }
 
 function selectThreads(database: Database, condition: SQL | undefined): Promise<StaffThread[]> {
     return database
-        .select({ ...getTableColumns(supportThreads), memberName: profiles.name, memberEmail: profiles.email })
+        .select({
+            ...getTableColumns(supportThreads),
+            memberName: profiles.name,
+            memberEmail: profiles.email,
+            memberLanguage: profiles.language,
+        })
         .from(supportThreads)
         .innerJoin(profiles, eq(profiles.id, supportThreads.userId))
         .where(condition)
@@ -37,15 +46,17 @@ export async function sendStaffReply(
     mailer: Mailer,
     threadId: string,
     body: string,
-): Promise<void> {
+): Promise<MailStatus> {
     const thread = await getStaffThread(database, threadId);
-    await appendMessage(database, { threadId, fromStaff: true, body });
+    await runTransaction(database, transaction => appendMessage(transaction, { threadId, fromStaff: true, body }));
+    const t = getTranslator(thread.memberLanguage);
+    const mail = {
+        to: thread.memberEmail,
+        subject: `Re: ${thread.subject}`,
+        text: `${body}\n\n${t('mail.supportFooter')}`,
+    };
     try {
-        await mailer.sendMail({
-            to: thread.memberEmail,
-            subject: `Re: ${thread.subject}`,
-            text: `${body}\n\nTo answer, open Settings > Support in Plainfeed.`,
-        });
+        return await mailer.sendMail(mail, AbortSignal.timeout(MAIL_TIMEOUT_MS));
     } catch (cause) {
         throw new Error(`The reply is saved and shows in the app, but the e-mail failed. ${String(cause)}`, { cause });
     }

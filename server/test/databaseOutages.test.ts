@@ -1,11 +1,8 @@
 import { describe, expect } from 'vitest';
-import { countStatuses, expectError, runConcurrently } from './helpers/apiClient.js';
+import { APP_TIMEOUT_MS, countStatuses, expectError, runConcurrently } from './helpers/apiClient.js';
 import { EMAIL, test } from './helpers/fixtures.js';
 import { lockTable } from './helpers/tableLock.js';
 import { startTcpProxy } from './helpers/tcpProxy.js';
-
-/** The app gives up after this time, so a 503 must arrive sooner. */
-const APP_TIMEOUT_MS = 10_000;
 
 describe('PostgreSQL', () => {
     test('requests get a 503 while it is down, and succeed when it is back', async ({ startApi, database }) => {
@@ -67,42 +64,5 @@ describe('PostgreSQL', () => {
         expectError(await deletion, 503, 'service_unavailable');
         const { body } = await api.verifyCode(EMAIL, code).expect(200);
         expect(body.profile).toEqual(member.profile);
-    });
-});
-
-describe('SMTP', () => {
-    test('requesting a code gets a 503 while it is down, without using up the limit', async ({ startApi, smtp }) => {
-        const proxy = await startTcpProxy(smtp.url);
-        const api = await startApi({ SMTP_URL: proxy.url });
-
-        proxy.stop();
-        for (let attempt = 0; attempt < 11; attempt++) {
-            expectError(await api.guest.post('/auth/code').send({ email: EMAIL }), 503, 'service_unavailable');
-        }
-
-        await proxy.restart();
-        await api.verifyCode(EMAIL, await api.requestCode(EMAIL)).expect(200);
-    });
-
-    test('requesting a code gets a 503 while it is unresponsive', async ({ startApi, smtp }) => {
-        const proxy = await startTcpProxy(smtp.url);
-        const api = await startApi({ SMTP_URL: proxy.url });
-
-        proxy.pause();
-        const response = await api.guest.post('/auth/code').send({ email: EMAIL }).timeout(APP_TIMEOUT_MS);
-        proxy.stop();
-
-        expectError(response, 503, 'service_unavailable');
-    });
-
-    test('a failed delivery leaves the previous code valid', async ({ startApi, smtp }) => {
-        const proxy = await startTcpProxy(smtp.url);
-        const api = await startApi({ SMTP_URL: proxy.url });
-        const code = await api.requestCode(EMAIL);
-
-        proxy.stop();
-        await api.guest.post('/auth/code').send({ email: EMAIL }).expect(503);
-
-        await api.verifyCode(EMAIL, code).expect(200);
     });
 });

@@ -1,0 +1,57 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { AppContext } from '../../context.js';
+import { runTransaction, type Transaction } from '../../database/connection.js';
+import { FieldError, RateLimitError } from '../../errors.js';
+import { computeCodeHmac, deleteCode, getClientKey, lockPendingCodes } from './codes.js';
+
+export interface CodeGuess {
+    email: string;
+    code: string;
+    network: string;
+}
+
+/** Uses up the code and calls `runQueries` in one transaction, so that a failure leaves the code valid. */
+export async function redeemCode<Result>(
+    context: AppContext,
+    guess: CodeGuess,
+    runQueries: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+    const redemption = await runTransaction(context.database, async transaction =>
+        (await deleteMatchingCode(context, transaction, guess)) ? { result: await runQueries(transaction) } : undefined,
+    );
+    // Throwing within the transaction would roll back the count of wrong guesses.
+    if (!redemption) {
+        throw new FieldError('invalid_code', 'code', t => t('code.wrong'));
+    }
+    return redemption.result;
+}
+
+/** Returns false if no code matches. That counts as a wrong guess only while the address has a code to guess. */
+async function deleteMatchingCode(context: AppContext, transaction: Transaction, guess: CodeGuess): Promise<boolean> {
+    const { rateLimiter, authSecret } = context;
+    const pendingCodes = await lockPendingCodes(transaction, guess.email);
+    const [newestCode] = pendingCodes;
+    if (!newestCode) {
+        return false;
+    }
+
+    const clientKey = getClientKey(guess.email, guess.network);
+    const dailyKeys = { dailyGuessesPerClient: clientKey, dailyGuessesPerEmail: guess.email };
+    const codeKeys = { guessesPerClientAndCode: `${clientKey} ${newestCode.id}` };
+    await rateLimiter.consumePoints(transaction, dailyKeys);
+    await rateLimiter.consumePoints(transaction, codeKeys).catch((error: unknown) => {
+        // A new code lifts this limit, so the user is not told to wait.
+        throw error instanceof RateLimitError
+            ? new FieldError('invalid_code', 'code', t => t('code.tooManyGuesses'))
+            : error;
+    });
+
+    const guessHmac = computeCodeHmac(authSecret, guess.email, guess.code);
+    const matchingCode = pendingCodes.find(({ codeHmac }) => timingSafeEqual(codeHmac, guessHmac));
+    if (!matchingCode) {
+        return false;
+    }
+    await rateLimiter.refundPoints(transaction, { ...dailyKeys, ...codeKeys });
+    await deleteCode(transaction, matchingCode.id);
+    return true;
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { failWith } from '../../validation.js';
+import { verifyRequestSchema } from '../auth/schemas.js';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+const typedTextSchema = z.string().catch('');
+
+/** The form as it was submitted, to show it again. `action` is the value of the button that was pressed. */
+export const formValuesSchema = z.object({
+    action: z.enum(['sendCode', 'resendCode', 'delete']).catch('sendCode'),
+    email: typedTextSchema,
+    code: typedTextSchema,
+    confirmation: typedTextSchema,
+    idempotencyKey: z.guid().catch(() => randomUUID()),
+});
+
+export const deletionRequestSchema = verifyRequestSchema.extend({
+    confirmation: z
+        .string()
+        .refine(word => word.trim().toUpperCase() === CONFIRMATION_WORD, failWith('fields.missingConfirmation')),
+});
+
+export type FormValues = z.output<typeof formValuesSchema>;
