@@ -14,7 +14,7 @@ module.exports = {
     // With a cold cache, the first test of a file also transforms React Native's lazily required modules.
     testTimeout: 120_000,
     transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|@reduxjs|immer|react-redux))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|@reduxjs|immer|react-redux|color))',
         '/node_modules/@react-native/babel-preset/',
     ],
 };
