@@ -1,0 +1,5 @@
+import { useSession } from './SessionContext';
+
+export function useIsSignedIn(): boolean {
+    return useSession().isSignedIn;
+}
