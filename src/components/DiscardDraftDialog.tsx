@@ -6,15 +6,29 @@ import { AppDialog } from './AppDialog';
 
 interface DiscardDraftDialogProps {
     hasDraft: boolean;
+    onDiscard?: () => void;
 }
 
-/** Asks before the screen closes with unsaved text. */
-export function DiscardDraftDialog({ hasDraft }: DiscardDraftDialogProps): ReactElement {
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** Asks before Back closes the screen with unsaved text. A handoff or an incoming link closes it without asking. */
+export function DiscardDraftDialog({ hasDraft, onDiscard }: DiscardDraftDialogProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
 
-    usePreventRemove(hasDraft, event => setPreventedAction(event.data.action));
+    usePreventRemove(hasDraft, ({ data: { action } }) => {
+        if (BACK_ACTION_TYPES.includes(action.type)) {
+            setPreventedAction(action);
+        } else {
+            navigation.dispatch(action);
+        }
+    });
+
+    function discardDraft(action: NavigationAction): void {
+        onDiscard?.();
+        navigation.dispatch(action);
+    }
 
     return (
         <AppDialog
@@ -26,7 +40,7 @@ export function DiscardDraftDialog({ hasDraft }: DiscardDraftDialogProps): React
             <ActionButton
                 label={t('common.discardDraft.confirm')}
                 emphasis="danger"
-                onPress={() => preventedAction && navigation.dispatch(preventedAction)}
+                onPress={() => preventedAction && discardDraft(preventedAction)}
             />
         </AppDialog>
     );

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     },
     text: { flex: 1, gap: 2 },
     titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { HeaderTitle } from './HeaderTitle';
 import { ToolbarButton } from './ToolbarButton';
+import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenLayoutProps {
     title: string;
@@ -16,21 +17,26 @@ interface ScreenLayoutProps {
     footer?: ReactNode;
     /** Enables pull to refresh. */
     onRefresh?: () => Promise<unknown>;
+    /** False for children that scroll themselves, such as a `FlatList`. */
+    isScrollable?: boolean;
+    scrollViewRef?: Ref<ScrollView>;
     children: ReactNode;
 }
 
 /** A header over scrolling content. Outside the tab navigator, the header has a back button. */
-export function ScreenLayout({ title, subtitle, footer, onRefresh, children }: ScreenLayoutProps): ReactElement {
+export function ScreenLayout({
+    title,
+    subtitle,
+    footer,
+    onRefresh,
+    isScrollable = true,
+    scrollViewRef,
+    children,
+}: ScreenLayoutProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-    const [isRefreshing, setIsRefreshing] = useState(false);
-
-    async function refreshContent(): Promise<void> {
-        setIsRefreshing(true);
-        await onRefresh?.();
-        setIsRefreshing(false);
-    }
+    const refreshControl = useRefreshControl(onRefresh);
 
     return (
         <SafeAreaView edges={isTab ? ['top'] : ['top', 'bottom']} style={styles.fill}>
@@ -38,13 +44,18 @@ export function ScreenLayout({ title, subtitle, footer, onRefresh, children }: S
                 {!isTab && <ToolbarButton icon={ArrowLeftIcon} label={t('common.back')} onPress={navigation.goBack} />}
                 <HeaderTitle title={title} subtitle={subtitle} />
             </View>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />}
-                contentContainerStyle={styles.content}
-            >
-                {children}
-            </ScrollView>
+            {isScrollable ? (
+                <ScrollView
+                    ref={scrollViewRef}
+                    keyboardShouldPersistTaps="handled"
+                    refreshControl={refreshControl}
+                    contentContainerStyle={[styles.content, styles.scrollingContent]}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[styles.fill, styles.content]}>{children}</View>
+            )}
             {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </SafeAreaView>
     );
@@ -60,6 +71,7 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.md,
     },
     headerWithButton: { paddingLeft: SPACING.xs },
-    content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+    content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+    scrollingContent: { paddingBottom: SPACING.xl },
     footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
