@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildPhoneScript } from '../../scripts/buildPhoneScript';
 import { buildCommandScript } from '../../src/filters/pageCommands';
-import { pressControl, pressSystemBack, setAppState, startApp, triggerDeviceEvent } from '../support/app';
+import { pressControl, pressSystemBack, setAppState, startApp } from '../support/app';
 import {
-    emitWebViewEvent,
+    getSentCommands,
     getWebView,
     postPageMessage,
     reportNavigation,
@@ -12,11 +13,7 @@ import {
 
 const PROFILE_URL = 'https://www.instagram.com/ana/';
 
-let phone;
-
-beforeEach(async () => {
-    phone = await startApp();
-});
+beforeEach(() => startApp());
 
 describe('mounting', () => {
     test('the Video tab has no WebView before its first visit', () => {
@@ -49,6 +46,15 @@ describe('blocked content', () => {
         await reportPageState('photo', { blockedBy: 'hideShortVideo' });
 
         expect(screen.getByText('Hidden by your filters')).toBeOnTheScreen();
+    });
+
+    test('TalkBack announces the notice', async () => {
+        AccessibilityInfo.announceForAccessibility.mockClear();
+        await reportPageState('photo', { blockedBy: 'hideShortVideo' });
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+            expect.stringContaining('Hidden by your filters'),
+        );
     });
 
     test('the notice offers a way back', async () => {
@@ -131,72 +137,24 @@ describe('media', () => {
         expect(getWebView('photo').injectJavaScript).toHaveBeenLastCalledWith(buildCommandScript('resumeMedia'));
     });
 
+    test('does not restart on a return to its tab', async () => {
+        await pressControl('Settings', 'tab');
+        await pressControl('Photo', 'tab');
+
+        expect(getSentCommands('photo').at(-1)).toBe('resumeMedia');
+    });
+
+    test('restarts when the Filters sheet closes', async () => {
+        await pressControl('Open filters');
+        await pressControl('Close');
+
+        expect(getSentCommands('photo').at(-1)).toBe('resumePlayback');
+    });
+
     test('leaves fullscreen when the app is left', async () => {
         await reportPageState('photo', { isFullscreen: true });
         await setAppState('background');
 
         expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(buildCommandScript('exitFullscreen'));
-    });
-});
-
-describe('connection failures', () => {
-    test('a failed page reloads when the connection returns', async () => {
-        await triggerDeviceEvent(() => phone.device.setConnected(false));
-        await emitWebViewEvent('photo', 'onError');
-        await triggerDeviceEvent(() => phone.device.setConnected(true));
-
-        expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
-    });
-
-    test('"No connection" outlasts the load-end events that surround an error', async () => {
-        await emitWebViewEvent('photo', 'onLoadEnd', { url: PROFILE_URL });
-        await emitWebViewEvent('photo', 'onError');
-        await emitWebViewEvent('photo', 'onLoadEnd', { url: PROFILE_URL });
-
-        expect(screen.getByText('No connection')).toBeOnTheScreen();
-    });
-
-    test('Retry reloads the page', async () => {
-        await emitWebViewEvent('photo', 'onError');
-        await pressControl('Retry');
-
-        expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
-        expect(screen.queryByText('No connection')).toBeNull();
-    });
-
-    test('a loaded page stays readable below "No connection" when the phone goes offline', async () => {
-        await reportPageState('photo');
-        await triggerDeviceEvent(() => phone.device.setConnected(false));
-
-        expect(screen.getByText('No connection')).toBeOnTheScreen();
-        expect(screen.getByTestId('photo-webview')).toBeOnTheScreen();
-    });
-});
-
-describe('a dead renderer', () => {
-    test('remounts at the last allowed URL', async () => {
-        await reportNavigation('photo', PROFILE_URL);
-        await reportNavigation('photo', 'https://example.com/');
-        await emitWebViewEvent('photo', 'onRenderProcessGone');
-
-        expect(getWebView('photo').source).toEqual({ uri: PROFILE_URL });
-    });
-
-    test('waits for Retry when it dies twice in a row', async () => {
-        await emitWebViewEvent('photo', 'onRenderProcessGone');
-        await emitWebViewEvent('photo', 'onRenderProcessGone');
-        expect(getWebView('photo')).toBeUndefined();
-
-        await pressControl('Retry');
-
-        expect(getWebView('photo')).toBeDefined();
-    });
-
-    test('remounts again when it dies an hour later', async () => {
-        await emitWebViewEvent('photo', 'onRenderProcessGone');
-        jest.setSystemTime(Date.now() + 3_600_000);
-        await emitWebViewEvent('photo', 'onRenderProcessGone');
-
-        expect(getWebView('photo')).toBeDefined();
     });
 });

@@ -149,6 +149,14 @@ describe('the check that the script runs', () => {
         expect(screen.queryByText(BANNER_TEXT)).toBeNull();
     });
 
+    test('does not run in a tab that is hidden', async () => {
+        await openSetting('Filters');
+        await emitWebViewEvent('photo', 'onLoadEnd', HOME);
+        await advanceTime(6000);
+
+        expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+    });
+
     test('does not start on a login host, where the script does not run', async () => {
         await emitWebViewEvent('photo', 'onLoadEnd', { url: 'https://m.facebook.com/login/' });
         await advanceTime(6000);

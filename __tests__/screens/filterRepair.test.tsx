@@ -3,7 +3,7 @@ import { APP_VERSION } from '../../src/constants/app';
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { enterText, importRuleFile, openSetting, pressControl, restartApp, signIn, startApp } from '../support/app';
 import { TOKEN } from '../support/fakeApi';
-import { getWebView, reportCheck } from '../support/FakeWebView';
+import { getWebView, reportCheck, reportPageState } from '../support/FakeWebView';
 
 const NEWER_RULES = JSON.stringify({ ...BUILT_IN_RULES.photo, version: 900 });
 
@@ -132,4 +132,13 @@ describe('"Report this"', () => {
 
         expect(screen.getByLabelText('Message')).toHaveDisplayValue(expectedReport);
     });
+});
+
+test('YouTube’s ad-blocker dialog brings an offer that turns off Hide ads', async () => {
+    await startApp();
+    await pressControl('Video', 'tab');
+    await reportPageState('video', { isAdBlockerDialogOpen: true });
+    await pressControl('Turn off Hide ads');
+
+    expect(getWebView('video').injectedJavaScript).toContain('"hideAds":false');
 });

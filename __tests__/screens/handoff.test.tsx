@@ -71,3 +71,18 @@ test('after a handoff, Back still closes a screen above the root', async () => {
     expect(screen.queryByText('Instagram filters')).toBeNull();
     expect(phone.device.onSystemCall).not.toHaveBeenCalled();
 });
+
+test('without a handoff, Back at the root leaves the app too', async () => {
+    await pressSystemBack();
+
+    expect(phone.device.onSystemCall).toHaveBeenCalledWith('leaveApp');
+});
+
+test('a YouTube handoff does not outlast Clear local data', async () => {
+    await requestHandoff(VIDEO_REQUEST);
+    await openSetting('Clear local data');
+    await pressControl('Clear data');
+    await pressControl('Start');
+
+    expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
+});

@@ -1,127 +1,149 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { buildCommandScript } from '../../src/filters/pageCommands';
 import { flushEffects, pressControl, pressSystemBack, startApp } from '../support/app';
 import {
     emitWebViewEvent,
+    getLoadedUrls,
+    getSentCommands,
     getWebView,
-    postPageMessage,
     reportNavigation,
-    reportPageState,
     requestLoad,
 } from '../support/FakeWebView';
+import { CHAT_URL, PROFILE_URL, SHORT_URL, showChat, showPage, tapPhotoLink, WATCH_URL } from '../support/pages';
 
-const CHAT_URL = 'https://www.instagram.com/direct/t/1/';
-const SHORT_URL = 'https://m.youtube.com/shorts/abcdefghijk';
-const WATCH_URL = 'https://m.youtube.com/watch?v=abcdefghijk';
+let phone;
 
-async function openLinkInChat(url) {
-    await reportPageState('photo', { url: CHAT_URL, isChatOpen: true });
-    await emitWebViewEvent('photo', 'onOpenWindow', {
-        targetUrl: `https://l.instagram.com/?u=${encodeURIComponent(url)}`,
-    });
-    await flushEffects();
+function getSelectedTabName() {
+    return screen.getByRole('tab', { selected: true }).props.accessibilityLabel;
 }
 
 beforeEach(async () => {
-    Linking.openURL.mockReset().mockResolvedValue();
-    await startApp();
+    phone = await startApp();
+    await showPage('photo', PROFILE_URL);
 });
 
 describe('link policy', () => {
     test('another site opens in the browser instead of the tab', async () => {
         expect(await requestLoad('photo', 'https://example.com/article')).toBe(false);
-        expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/article');
+        expect(phone.device.onSystemCall).toHaveBeenCalledWith('openExternalUrl https://example.com/article');
+    });
+
+    test('the WebView gets its answer before the browser opens', () => {
+        getWebView('photo').onShouldStartLoadWithRequest({ url: 'https://example.com/' });
+
+        expect(phone.device.onSystemCall).not.toHaveBeenCalled();
     });
 
     test('an app-launch link is dropped', async () => {
         expect(await requestLoad('photo', 'instagram://user?username=ana')).toBe(false);
-        expect(Linking.openURL).not.toHaveBeenCalled();
+        expect(phone.device.onSystemCall).not.toHaveBeenCalled();
     });
 
     test('a new window on the same site loads in the tab', async () => {
         await emitWebViewEvent('photo', 'onOpenWindow', { targetUrl: CHAT_URL });
+        await flushEffects();
 
-        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(`location.assign("${CHAT_URL}");`);
+        expect(getLoadedUrls('photo')).toEqual([CHAT_URL]);
+    });
+
+    test('a redirect to the current URL loads it again', async () => {
+        await tapPhotoLink(PROFILE_URL);
+
+        expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
+    });
+
+    test('a redirect loop ends in an error', async () => {
+        for (let redirectIndex = 0; redirectIndex < 6; redirectIndex++) {
+            await requestLoad('photo', 'https://instagram.com/');
+            await flushEffects();
+        }
+
+        expect(screen.getByText('The page didn’t load')).toBeOnTheScreen();
     });
 
     test('another site that loads anyway is covered and replaced with the last allowed URL', async () => {
-        await reportPageState('photo');
-        await reportNavigation('photo', CHAT_URL);
         await reportNavigation('photo', 'https://example.com/');
 
         expect(screen.queryByTestId('photo-webview')).toBeNull();
-        expect(getWebView('photo').injectJavaScript).toHaveBeenCalledWith(`location.replace("${CHAT_URL}");`);
+        expect(getLoadedUrls('photo')).toEqual([PROFILE_URL]);
+    });
+
+    test('Facebook’s login shows a hint to use the password', async () => {
+        await reportNavigation('photo', 'https://m.facebook.com/login.php');
+
+        expect(screen.getByText(/use your Instagram password/)).toBeOnTheScreen();
     });
 });
 
 describe('an ordinary video link in a chat', () => {
-    test('opens in the Video tab', async () => {
-        await openLinkInChat('https://youtu.be/abcdefghijk');
-
-        expect(screen.getByRole('heading', { name: 'YouTube' })).toBeOnTheScreen();
-        expect(getWebView('video').source).toEqual({ uri: WATCH_URL });
+    beforeEach(async () => {
+        await showChat();
+        await tapPhotoLink('https://youtu.be/abcdefghijk?si=x');
     });
 
-    test('loads in a Video tab that is already mounted', async () => {
-        await pressControl('Video', 'tab');
+    test('opens in the Video tab', () => {
+        expect(getSelectedTabName()).toBe('Video');
+        expect(getWebView('video').source).toEqual({ uri: `${WATCH_URL}&si=x` });
+    });
+
+    test('loads again when it is tapped again', async () => {
+        await showPage('video', `${WATCH_URL}&si=x`);
+        await pressSystemBack();
+        await tapPhotoLink('https://youtu.be/abcdefghijk?si=x');
+
+        expect(getWebView('video').reload).toHaveBeenCalledTimes(1);
+    });
+
+    test('loads in a Video tab that shows an error', async () => {
+        await emitWebViewEvent('video', 'onHttpError', { statusCode: 500, url: WATCH_URL });
         await pressControl('Photo', 'tab');
-        await openLinkInChat(WATCH_URL);
+        await tapPhotoLink('https://youtu.be/zyxwvutsrqp');
 
-        expect(getWebView('video').injectJavaScript).toHaveBeenCalledWith(`location.assign("${WATCH_URL}");`);
+        expect(getWebView('video').source).toEqual({ uri: 'https://m.youtube.com/watch?v=zyxwvutsrqp' });
     });
 
-    test('Back returns to the chat, even when the Video tab has earlier pages', async () => {
-        await openLinkInChat(WATCH_URL);
-        await reportNavigation('video', WATCH_URL, true);
+    test.each([
+        ['at once', async () => undefined],
+        ['after the site has dropped a parameter', () => showPage('video', WATCH_URL)],
+        ['after a visit to Settings', () => pressControl('Settings', 'tab').then(() => pressControl('Video', 'tab'))],
+    ])('Back returns to the chat %s', async (_moment, beforeBack) => {
+        await showPage('video', `${WATCH_URL}&si=x`);
+        await beforeBack();
         await pressSystemBack();
 
-        expect(screen.getByRole('heading', { name: 'Instagram' })).toBeOnTheScreen();
+        expect(getSelectedTabName()).toBe('Photo');
+    });
+
+    test.each([
+        ['has moved on', 'https://m.youtube.com/@maya'],
+        ['has opened a menu', `${WATCH_URL}#menu`],
+    ])('Back stays in YouTube once the user %s', async (_action, url) => {
+        await showPage('video', WATCH_URL);
+        await showPage('video', url);
+        await pressSystemBack();
+
+        expect(getWebView('video').goBack).toHaveBeenCalledTimes(1);
+    });
+
+    test('"Go back" from a blocked link on that video stays on the video', async () => {
+        await showPage('video', WATCH_URL, { blockedBy: 'hideShortVideo' });
+        await pressControl('Go back');
+
+        expect(getSelectedTabName()).toBe('Video');
     });
 });
 
-describe('a Shorts link in a chat', () => {
-    test('plays in a viewer that allows only that video', async () => {
-        await openLinkInChat(SHORT_URL);
-
-        expect(screen.getByRole('button', { name: 'Back to chat' })).toBeOnTheScreen();
-        expect(getWebView('video').injectedJavaScriptBeforeContentLoaded).toContain('"allowedVideoId":"abcdefghijk"');
+describe('"Go back" from a blocked Shorts link on a profile', () => {
+    beforeEach(async () => {
+        await tapPhotoLink(SHORT_URL);
+        await showPage('video', SHORT_URL, { blockedBy: 'hideShortVideo', isRouteBlocked: true });
+        await pressControl('Go back');
     });
 
-    test('returns to the chat without reloading it', async () => {
-        await openLinkInChat(SHORT_URL);
-        await postPageMessage('video', { type: 'returnToChat' });
-        await flushEffects();
-
-        expect(getWebView('video')).toBeUndefined();
-        expect(getWebView('photo').reload).not.toHaveBeenCalled();
+    test('returns to that profile', () => {
+        expect(getSelectedTabName()).toBe('Photo');
     });
 
-    test('opens in the Video tab when Shorts are not hidden', async () => {
-        await pressControl('Video', 'tab');
-        await pressControl('Open filters');
-        await pressControl('Hide Shorts', 'switch');
-        await pressControl('Close');
-        await pressControl('Photo', 'tab');
-        await openLinkInChat(SHORT_URL);
-
-        expect(screen.getByRole('heading', { name: 'YouTube' })).toBeOnTheScreen();
-    });
-});
-
-describe('a reel from a chat', () => {
-    test('hides the tab bar while it is open', async () => {
-        await reportPageState('photo', { isViewerOpen: true });
-        expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
-
-        await reportPageState('photo', { isViewerOpen: false });
-        expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
-    });
-
-    test('closes with "Back to chat"', async () => {
-        await reportPageState('photo', { isViewerOpen: true });
-        await pressControl('Back to chat');
-
-        expect(getWebView('photo').injectJavaScript).toHaveBeenLastCalledWith(buildCommandScript('closeViewer'));
+    test('takes the Video tab off the blocked page', () => {
+        expect(getSentCommands('video')).toContain('leaveBlockedContent');
     });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone, launchApp, openSetting, pressControl, restartApp, setAppState } from '../support/app';
+import { getWebView } from '../support/FakeWebView';
 import { serializeSlice } from '../support/storedState';
 
 const RULE = {
@@ -111,4 +112,18 @@ test('Clear local data reports a slice that it could not delete', async () => {
     await pressControl('Clear data');
 
     expect(screen.getByText(/Some data couldn’t be cleared/)).toBeOnTheScreen();
+});
+
+test.each([
+    ['blocking', 'consumeHandoffRequest'],
+    ['blocking', 'getStatus'],
+    ['links', 'consumeIncomingIntent'],
+    ['tokenStore', 'getToken'],
+])('the app opens although %s.%s rejects', async (moduleName, methodName) => {
+    const errorLog = jest.spyOn(console, 'error').mockImplementation();
+    phone.device.dependencies[moduleName][methodName] = () => Promise.reject(new Error('DeadObjectException'));
+    await launchApp(phone);
+    errorLog.mockRestore();
+
+    expect(getWebView('photo')).toBeDefined();
 });

@@ -11,8 +11,22 @@ export function FakeWebView({ ref, ...props }) {
     return <View {...props} {...handle} />;
 }
 
+/** `service` is 'photo' or 'video' for a tab, and 'viewer' for the single-video viewer. */
 export function getWebView(service) {
     return screen.queryByTestId(`${service}-webview`, { includeHiddenElements: true })?.props;
+}
+
+function getInjectedValues(service, pattern) {
+    return getWebView(service).injectJavaScript.mock.calls.flatMap(([script]) => pattern.exec(script)?.[1] ?? []);
+}
+
+export function getSentCommands(service) {
+    return getInjectedValues(service, /detail: '(\w+)'/);
+}
+
+/** Returns the URLs that the app has had the mounted WebView load. */
+export function getLoadedUrls(service) {
+    return getInjectedValues(service, /^location\.(?:assign|replace)\("(.*)"\)/);
 }
 
 export function emitWebViewEvent(service, callbackName, nativeEvent = {}) {
@@ -36,6 +50,7 @@ export function reportPageState(service, overrides = {}, senderUrl = SERVICE_ORI
     const state = {
         url: `${SERVICE_ORIGINS[service]}/`,
         blockedBy: null,
+        isRouteBlocked: false,
         isChatOpen: false,
         isViewerOpen: false,
         isFullscreen: false,

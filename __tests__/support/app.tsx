@@ -126,3 +126,11 @@ export async function importRuleFile(phone, content) {
     );
     await pressControl('Import filter update');
 }
+
+/** Sets the date and time as the user would, which does not move the monotonic clock. */
+export function setWallClock({ device }, time) {
+    const monotonicMs = device.getMonotonicMs();
+    jest.setSystemTime(time);
+    const offsetMs = monotonicMs - Date.now();
+    device.getMonotonicMs = () => Date.now() + offsetMs;
+}

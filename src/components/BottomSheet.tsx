@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
         paddingLeft: SPACING.lg,
         paddingRight: SPACING.xs,
     },
-    content: { paddingHorizontal: SPACING.lg },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

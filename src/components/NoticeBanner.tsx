@@ -17,6 +17,8 @@ interface NoticeBannerProps {
     onPress?: () => void;
     /** A button at the end of the banner. */
     trailing?: ReactNode;
+    /** Buttons below the text. */
+    children?: ReactNode;
 }
 
 export function NoticeBanner({
@@ -26,6 +28,7 @@ export function NoticeBanner({
     tone,
     onPress,
     trailing,
+    children,
 }: NoticeBannerProps): ReactElement {
     const { color, tint } = getToneColors(useAppTheme().palette, tone);
     useAnnouncement(message);
@@ -42,26 +45,31 @@ export function NoticeBanner({
 
     return (
         <View style={[styles.banner, { backgroundColor: tint }]}>
-            {onPress ? (
-                <TouchableRipple
-                    role="button"
-                    aria-label={message}
-                    accessibilityHint={detail}
-                    onPress={() => onPress()}
-                    style={styles.fill}
-                >
-                    {content}
-                </TouchableRipple>
-            ) : (
-                <View style={styles.fill}>{content}</View>
-            )}
-            {trailing}
+            <View style={styles.row}>
+                {onPress ? (
+                    <TouchableRipple
+                        role="button"
+                        aria-label={message}
+                        accessibilityHint={detail}
+                        onPress={() => onPress()}
+                        style={styles.fill}
+                    >
+                        {content}
+                    </TouchableRipple>
+                ) : (
+                    <View style={styles.fill}>{content}</View>
+                )}
+                {trailing}
+            </View>
+            {children !== undefined && <View style={styles.buttons}>{children}</View>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    banner: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, overflow: 'hidden' },
+    banner: { borderRadius: RADIUS.md, overflow: 'hidden' },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginTop: -SPACING.sm },
     content: {
         flexDirection: 'row',
         alignItems: 'center',

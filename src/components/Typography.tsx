@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 import { useAppTheme } from '../context/AppThemeContext';
 import type { Palette } from '../theme/palette';
 import { FONT_FAMILY, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
@@ -19,8 +19,11 @@ export function Typography({
     ...textProps
 }: TypographyProps): ReactElement {
     const { palette } = useAppTheme();
+    const { scale } = useWindowDimensions();
     return (
         <Text
+            // After a change of the display size, a mounted text would keep its size in pixels.
+            key={scale}
             {...textProps}
             style={[styles.text, TEXT_VARIANTS[variant], { color: palette[color] }, isNumeric && styles.numeric, style]}
         />

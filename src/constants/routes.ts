@@ -1,19 +1,25 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { CommonActions, type NavigationAction, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SingleVideo } from '../filters/links/singleVideo';
 import type { Service } from '../filters/settings';
 import type { BlockRule } from '../native/NativeBlocking';
+import type { StartPage } from './startPages';
 
-interface TabLink {
-    /** A URL that the tab has yet to load. */
-    url?: string;
-    /** The last URL that was opened from the other tab. */
-    crossTabUrl?: string;
-}
+/** Where a link was opened, if not in the WebView that shows it. */
+export type LinkSource = 'chat' | 'otherTab' | 'otherApp' | 'clipboard';
+
+export type TabRequest =
+    | { type: 'link'; url: string; source: LinkSource }
+    | { type: 'shortcut'; startPage: StartPage }
+    | { type: 'handoff' };
+
+/** The tab removes `request` once it has handled it. */
+type ServiceTabParams = { request?: TabRequest } | undefined;
 
 export type TabParamList = {
-    Photo: TabLink | undefined;
-    Video: TabLink | undefined;
+    Photo: ServiceTabParams;
+    Video: ServiceTabParams;
     Insights: undefined;
     Settings: undefined;
 };
@@ -21,9 +27,11 @@ export type TabParamList = {
 export type StackParamList = {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
-    MessageVideo: { url: string; videoId: string };
+    SingleVideo: SingleVideo & { source: LinkSource };
     FiltersSheet: { service: Service };
     Filters: { service: Service };
+    Links: undefined;
+    SettingsLock: undefined;
     Blocking: undefined;
     /** `requestedRule` applies once the user has agreed and the service is on. */
     Disclosure: { requestedRule: BlockRule | null };
@@ -42,8 +50,3 @@ export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScr
 export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
 
 export const SERVICE_TABS = { photo: 'Photo', video: 'Video' } as const;
-
-/** Closes every screen above the tabs and selects the tab of `service`. Without `link`, its page stays as it is. */
-export function createOpenTabAction(service: Service, link: TabLink = {}): NavigationAction {
-    return CommonActions.navigate('Tabs', { screen: SERVICE_TABS[service], params: link }, { pop: true });
-}

@@ -10,10 +10,11 @@ export type PageCommand =
     /** Lets media play again, and restarts the media that `suspendMedia` paused. */
     | 'resumePlayback'
     /**
-     * Lets the playing video of a `/watch` page finish and no other start, until `resumeMedia`. The page posts
+     * Lets the playing video of a `/watch` page finish and no other start, until `allowNextVideo`. The page posts
      * `playbackFinished` when that video ends or is left, and at once when none is playing.
      */
     | 'stopAfterCurrentVideo'
+    | 'allowNextVideo'
     /** Reloads the document without adding a history entry. A `/watch` page continues at its playback time. */
     | 'reloadPage'
     /** Posts a `share` message with the page's URL. On a `/watch` page, its `t` parameter is the playback time. */

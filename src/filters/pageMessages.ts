@@ -22,6 +22,8 @@ const pageStateSchema = v.object({
     pageKind: v.picklist(PAGE_KINDS),
     /** The switch that blocks the current route, or the link that was just tapped. */
     blockedBy: v.nullable(v.picklist(SETTING_KEYS)),
+    /** True when `blockedBy` is about the current route. */
+    isRouteBlocked: v.optional(v.boolean()),
     isChatOpen: v.boolean(),
     /** True while a video that was opened from a chat is on screen. */
     isViewerOpen: v.boolean(),
@@ -68,12 +70,20 @@ function hasOrigin(url: string, origin: string): boolean {
     return url === origin || url.startsWith(`${origin}/`);
 }
 
-/** Returns null for an invalid message: the WebView exposes the bridge to every origin and frame. */
+/** Returns the URL in `message` that the app would load or treat as the current page. */
+function getPageUrl(message: PageMessage): string | null {
+    if (message.type === 'state') {
+        return message.state.url;
+    }
+    return message.type === 'openSingleVideo' ? message.url : null;
+}
+
+/** Returns null for an invalid message: the site's own scripts can use the bridge too. */
 export function parsePageMessage(data: string, senderUrl: string, serviceOrigin: string): PageMessage | null {
     const result = v.safeParse(serializedMessageSchema, data);
     if (!result.success || !hasOrigin(senderUrl, serviceOrigin)) {
         return null;
     }
     const message = result.output;
-    return message.type === 'state' && !hasOrigin(message.state.url, serviceOrigin) ? null : message;
+    return hasOrigin(getPageUrl(message) ?? senderUrl, serviceOrigin) ? message : null;
 }

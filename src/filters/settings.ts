@@ -31,3 +31,7 @@ export const DEFAULT_SWITCHES: FilterSwitches = {
 export function isFilterActive(switches: FilterSwitches, settingKey: SettingKey): boolean {
     return switches.messagesOnly || switches[settingKey];
 }
+
+export function areDefaultFiltersActive(switches: FilterSwitches): boolean {
+    return SETTING_KEYS.every(settingKey => !DEFAULT_SWITCHES[settingKey] || isFilterActive(switches, settingKey));
+}

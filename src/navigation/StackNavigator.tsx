@@ -1,7 +1,8 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useSession } from '../api/SessionContext';
+import { HeldChangeDialog } from '../components/lock/HeldChangeDialog';
 import { StorageAlerts } from '../components/StorageAlerts';
+import type { StackParamList } from '../constants/routes';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
@@ -9,14 +10,15 @@ import { BlockingScreen } from '../screens/BlockingScreen';
 import { DisclosureScreen } from '../screens/DisclosureScreen';
 import { FiltersScreen } from '../screens/FiltersScreen';
 import { FiltersSheetScreen } from '../screens/FiltersSheetScreen';
-import { MessageVideoScreen } from '../screens/MessageVideoScreen';
+import { LinksScreen } from '../screens/LinksScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PermissionsScreen } from '../screens/PermissionsScreen';
 import { RoadmapScreen } from '../screens/RoadmapScreen';
+import { SettingsLockScreen } from '../screens/SettingsLockScreen';
+import { SingleVideoScreen } from '../screens/SingleVideoScreen';
 import { SupportScreen } from '../screens/SupportScreen';
 import { SupportThreadScreen } from '../screens/SupportThreadScreen';
 import { useAppSelector } from '../storage/hooks';
-import type { StackParamList } from '../constants/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -26,7 +28,6 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparent
 /** With Metro's inline requires, `getComponent` loads a screen's module when that screen first opens. */
 export function StackNavigator(): ReactElement {
     const isOnboardingComplete = useAppSelector(state => state.onboarding.isComplete);
-    const { isSignedIn } = useSession();
 
     return (
         <>
@@ -35,8 +36,8 @@ export function StackNavigator(): ReactElement {
                     <>
                         <Stack.Screen name="Tabs" component={TabNavigator} />
                         <Stack.Screen
-                            name="MessageVideo"
-                            getComponent={() => MessageVideoScreen}
+                            name="SingleVideo"
+                            getComponent={() => SingleVideoScreen}
                             options={{ animation: 'fade' }}
                         />
                         <Stack.Screen
@@ -45,13 +46,15 @@ export function StackNavigator(): ReactElement {
                             options={SHEET_OPTIONS}
                         />
                         <Stack.Screen name="Filters" getComponent={() => FiltersScreen} />
+                        <Stack.Screen name="Links" getComponent={() => LinksScreen} />
+                        <Stack.Screen name="SettingsLock" getComponent={() => SettingsLockScreen} />
                         <Stack.Screen name="Blocking" getComponent={() => BlockingScreen} />
                         <Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
                         <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
                         <Stack.Screen name="Account" getComponent={() => AccountScreen} />
                         <Stack.Screen name="Roadmap" getComponent={() => RoadmapScreen} />
                         <Stack.Screen name="Support" getComponent={() => SupportScreen} />
-                        {isSignedIn && <Stack.Screen name="SupportThread" getComponent={() => SupportThreadScreen} />}
+                        <Stack.Screen name="SupportThread" getComponent={() => SupportThreadScreen} />
                         <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
                         <Stack.Screen name="About" getComponent={() => AboutScreen} />
                     </>
@@ -60,6 +63,7 @@ export function StackNavigator(): ReactElement {
                 )}
             </Stack.Navigator>
             <StorageAlerts />
+            <HeldChangeDialog />
         </>
     );
 }

@@ -7,13 +7,15 @@ import SquarePlayIcon from 'lucide-react-native/icons/square-play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Typography } from '../components/Typography';
+import type { TabParamList } from '../constants/routes';
 import { useAppTheme } from '../context/AppThemeContext';
-import { useHandoff } from '../context/HandoffContext';
+import { useEntryRequests } from '../hooks/useEntryRequests';
+import { useFilterRestoration } from '../hooks/useFilterRestoration';
+import { useLeaveAppOnBack } from '../hooks/useLeaveAppOnBack';
 import { useNativeSync } from '../hooks/useNativeSync';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { ServiceScreen } from '../screens/ServiceScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { SERVICE_TABS, type TabParamList } from '../constants/routes';
 import { MAX_TAB_FONT_SCALE, useTabBarStyle } from '../theme/useTabBarStyle';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -25,18 +27,21 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
     Settings: SettingsIcon,
 };
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator(): ReactElement | null {
     const { t } = useTranslation();
     const { palette } = useAppTheme();
-    const { lastRequest } = useHandoff();
+    const isEntryHandled = useEntryRequests();
     const tabBarStyle = useTabBarStyle();
 
     useNativeSync();
+    useFilterRestoration();
+    useLeaveAppOnBack();
 
+    if (!isEntryHandled) {
+        return null;
+    }
     return (
         <Tab.Navigator
-            initialRouteName={SERVICE_TABS[lastRequest?.service ?? 'photo']}
-            // Back from a video that was linked in a chat returns to that chat.
             backBehavior="history"
             screenOptions={({ route }) => {
                 const Icon = TAB_ICONS[route.name];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterStatusGroup } from '../components/filters/FilterStatusGroup';
 import { FilterSwitchGroup } from '../components/filters/FilterSwitchGroup';
 import { RuleUpdateSection } from '../components/filters/RuleUpdateSection';
+import { StartPageSection } from '../components/filters/StartPageSection';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SERVICES, type Service } from '../filters/settings';
@@ -27,6 +28,7 @@ export function FiltersScreen({ route, navigation }: StackScreenProps<'Filters'>
             />
             <FilterStatusGroup service={service} />
             <FilterSwitchGroup service={service} />
+            <StartPageSection service={service} />
             <RuleUpdateSection service={service} onSelectService={selectService} />
         </ScreenLayout>
     );

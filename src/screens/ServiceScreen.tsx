@@ -1,49 +1,42 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { BrowserToolbar, ViewerToolbar } from '../components/browser/BrowserToolbar';
+import { BrowserToolbar } from '../components/browser/BrowserToolbar';
 import { FilteredWebView } from '../components/browser/FilteredWebView';
-import { useDependencies } from '../context/DependenciesContext';
-import { useHandoff } from '../context/HandoffContext';
-import { useBrowser, type Browser } from '../hooks/browser/useBrowser';
-import { useTabLink } from '../hooks/browser/useTabLink';
-import { useSystemBack } from '../hooks/useSystemBack';
+import { TabBanner } from '../components/browser/TabBanner';
+import { ViewerToolbar } from '../components/browser/ViewerToolbar';
 import type { TabScreenProps } from '../constants/routes';
+import { useDependencies } from '../context/DependenciesContext';
+import { getTabSection } from '../hooks/browser/pageStatus';
+import { useCopiedLinkOffer } from '../hooks/browser/useCopiedLinkOffer';
+import { useLinkedShortRedirect } from '../hooks/browser/useLinkedShortRedirect';
+import { useReloadOnFilterChange } from '../hooks/browser/useReloadOnFilterChange';
+import { useTabBack } from '../hooks/browser/useTabBack';
+import { useTabBrowser } from '../hooks/browser/useTabBrowser';
+import { useVideoTabClosing } from '../hooks/browser/useVideoTabClosing';
+import { useVisibleSection } from '../hooks/browser/useVisibleSection';
+import { useBlockingStatus } from '../hooks/useBlockingStatus';
 import { useTabBarStyle } from '../theme/useTabBarStyle';
 
-type BackAction = (() => void) | null;
+type ServiceScreenProps = TabScreenProps<'Photo' | 'Video'>;
 
-/** Returns null when the page has nothing to go back from. */
-function getBackAction({ state, sendCommand, goBack }: Browser, returnToOtherTab: BackAction): BackAction {
-    if (state.page?.isFullscreen) {
-        return () => sendCommand('exitFullscreen');
-    }
-    if (state.page?.blockedBy) {
-        return () => sendCommand('leaveBlockedContent');
-    }
-    if (state.page?.isViewerOpen) {
-        return () => sendCommand('closeViewer');
-    }
-    return returnToOtherTab ?? (state.canGoBack ? goBack : null);
-}
-
-/** The Photo tab and the Video tab. */
-export function ServiceScreen({ route, navigation }: TabScreenProps<'Photo' | 'Video'>): ReactElement {
-    const { blocking, serviceOrigins } = useDependencies();
-    const { lastRequest } = useHandoff();
-    const isFocused = useIsFocused();
+function ServiceTab({ route, navigation }: ServiceScreenProps): ReactElement {
+    const { t } = useTranslation();
+    const { serviceOrigins } = useDependencies();
     const tabBarStyle = useTabBarStyle();
 
     const service = route.name === 'Photo' ? 'photo' : 'video';
-    const browser = useBrowser(route.params?.url ?? `${serviceOrigins[service]}/`);
-    const returnToOtherTab = useTabLink(browser, { route, navigation });
-    const backAction = getBackAction(browser, returnToOtherTab);
+    const { browser, startUrl, lastRequest } = useTabBrowser(service, { route, navigation });
+    const { closedBy, finishPlayback } = useVideoTabClosing(browser);
+    const isClosed = closedBy !== null;
     const isViewerOpen = browser.state.page?.isViewerOpen ?? false;
+    const isCopiedLinkOffered = useCopiedLinkOffer(lastRequest);
+    const goBack = useTabBack(browser, lastRequest, isClosed);
+    const redirectLinkedShort = useLinkedShortRedirect(browser, startUrl);
 
-    // After a handoff, the installed app lies below ours and would hand off again.
-    const exitAction = lastRequest?.service === service ? (): void => blocking.leaveApp() : null;
-    useSystemBack(isFocused ? (backAction ?? exitAction) : null);
+    useReloadOnFilterChange(browser);
+    useVisibleSection(isClosed ? 'none' : getTabSection(browser.state, service, serviceOrigins[service]));
 
     useEffect(() => {
         navigation.setOptions({ tabBarStyle: isViewerOpen ? { display: 'none' } : tabBarStyle });
@@ -52,13 +45,34 @@ export function ServiceScreen({ route, navigation }: TabScreenProps<'Photo' | 'V
     return (
         <SafeAreaView edges={isViewerOpen ? ['bottom'] : []} style={styles.screen}>
             {isViewerOpen ? (
-                <ViewerToolbar onBackToChat={() => browser.sendCommand('closeViewer')} />
+                <ViewerToolbar
+                    browser={browser}
+                    closeLabel={t('browser.backToChat')}
+                    onClose={() => browser.sendCommand('closeViewer')}
+                />
             ) : (
-                <BrowserToolbar service={service} onBack={backAction} onReload={browser.reload} />
+                <BrowserToolbar
+                    browser={browser}
+                    isCopiedLinkOffered={isCopiedLinkOffered}
+                    isClosed={isClosed}
+                    onBack={goBack}
+                />
             )}
-            <FilteredWebView service={service} browser={browser} />
+            <TabBanner browser={browser} isClosed={isClosed} />
+            <FilteredWebView
+                browser={browser}
+                closedBy={closedBy}
+                onBack={() => goBack?.()}
+                onShortVideoDetected={redirectLinkedShort}
+                onPlaybackFinished={finishPlayback}
+            />
         </SafeAreaView>
     );
+}
+
+/** The Photo tab and the Video tab. No page loads until it is known whether a restriction applies to it. */
+export function ServiceScreen(props: ServiceScreenProps): ReactElement | null {
+    return useBlockingStatus().isFetched ? <ServiceTab {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

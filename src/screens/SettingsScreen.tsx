@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import InfoIcon from 'lucide-react-native/icons/info';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
+import LinkIcon from 'lucide-react-native/icons/link';
 import MapIcon from 'lucide-react-native/icons/map';
 import PaletteIcon from 'lucide-react-native/icons/palette';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
@@ -11,11 +12,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClearLocalDataRow } from '../components/ClearLocalDataRow';
 import { LinkRow } from '../components/LinkRow';
+import { LockSettingsRow } from '../components/lock/LockSettingsRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
 import { useSession } from '../api/SessionContext';
 import { SERVICES } from '../filters/settings';
+import { useLinkHandling } from '../hooks/useLinkHandling';
 import { selectFilterFailures } from '../storage/filterSelectors';
 import { useAppSelector } from '../storage/hooks';
 import { selectBlockingStatus } from '../storage/selectors';
@@ -31,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         SERVICES.find(service => selectFilterFailures(state, service).length > 0),
     );
     const { accessibilityEnabled, usageAccess } = useAppSelector(state => state.permissionState);
+    const handledLinks = useLinkHandling().data;
 
     return (
         <ScreenLayout title={t('common.tabs.Settings')} subtitle={t('settings.subtitle')}>
@@ -49,6 +53,14 @@ export function SettingsScreen(): ReactElement {
                         title={t('blocking.title')}
                         description={t(`blocking.status.${blockingStatus}`)}
                         onPress={() => navigate('Blocking')}
+                    />
+                    <LockSettingsRow />
+                    <LinkRow
+                        icon={LinkIcon}
+                        tone={handledLinks === 'both' ? 'accent' : 'neutral'}
+                        title={t('links.title')}
+                        description={t(handledLinks ? `links.status.${handledLinks}` : 'links.subtitle')}
+                        onPress={() => navigate('Links')}
                     />
                     <LinkRow
                         icon={KeyRoundIcon}

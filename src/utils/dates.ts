@@ -46,3 +46,12 @@ export function getMsUntilHour(hour: number, epochMs: number): number {
 export function convertToEpochMs(monotonicMs: number, monotonicNow: number): number {
     return Math.round((Date.now() + monotonicMs - monotonicNow) / SECOND_MS) * SECOND_MS;
 }
+
+/** Returns M:SS, or H:MM:SS from one hour on. It rounds up, so that it shows 0:00 only at the end. */
+export function formatCountdown(remainingMs: number): string {
+    const totalSeconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+    const hours = Math.floor(totalSeconds / 3600);
+    const minutes = String(Math.floor(totalSeconds / 60) % 60);
+    const seconds = String(totalSeconds % 60).padStart(2, '0');
+    return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

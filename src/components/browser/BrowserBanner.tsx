@@ -1,46 +1,70 @@
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
+import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Service } from '../../filters/settings';
+import { isUnreliableSignInPage } from '../../filters/links/accountPages';
+import { isFilterActive } from '../../filters/settings';
+import { isLoadError } from '../../hooks/browser/browserState';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { selectFilterFailures } from '../../storage/filterSelectors';
+import { selectFilterFailures, selectFilterSwitches } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
-import { FilterFailureBanner } from '../filters/FilterFailureBanner';
 import { SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
+import { AdBlockerBanner } from '../filters/AdBlockerBanner';
+import { FilterFailureBanner } from '../filters/FilterFailureBanner';
 import { NoticeBanner } from '../NoticeBanner';
 
 interface BrowserBannerProps {
-    service: Service;
     browser: Browser;
+    /** Shown when there is nothing to say about the page itself. */
+    fallback?: ReactElement | null;
 }
 
-/** Reports a problem above a loaded page, which stays readable. */
-export function BrowserBanner({ service, browser }: BrowserBannerProps): ReactElement {
+/** Shows at most one banner or card above a site: the first that applies. */
+export function BrowserBanner({ browser, fallback = null }: BrowserBannerProps): ReactElement | null {
     const { t } = useTranslation();
+    const { service, state } = browser;
     const isOnline = useIsOnline();
-    const { status } = browser.state;
-    const failures = useAppSelector(state => selectFilterFailures(state, service));
+    const failures = useAppSelector(appState => selectFilterFailures(appState, service));
+    const switches = useAppSelector(appState => selectFilterSwitches(appState, service));
 
-    return (
-        <>
-            {!isOnline && status === 'loaded' && (
-                <View style={styles.banner}>
-                    <NoticeBanner
-                        icon={WifiOffIcon}
-                        tone="neutral"
-                        message={t('browser.offline.title')}
-                        trailing={<ActionButton label={t('common.retry')} emphasis="text" onPress={browser.reload} />}
-                    />
-                </View>
-            )}
-            {isOnline && failures.some(failure => !failure.isDismissed) && (
-                <FilterFailureBanner service={service} failures={failures} />
-            )}
-        </>
-    );
+    function selectBanner(): ReactElement | null {
+        if (isLoadError(state.status)) {
+            return fallback;
+        }
+        if (!isOnline && state.status === 'loaded') {
+            const reloadPage = (): void => browser.requestLoad({ type: 'reload' });
+            return (
+                <NoticeBanner
+                    icon={WifiOffIcon}
+                    tone="neutral"
+                    message={t('browser.offline.title')}
+                    detail={state.queuedRequest ? t('browser.queued.untilOnline') : undefined}
+                    trailing={<ActionButton label={t('common.retry')} emphasis="text" onPress={reloadPage} />}
+                />
+            );
+        }
+        if (state.queuedRequest && state.page?.hasDraft) {
+            const message = t(`browser.queued.${state.queuedRequest.type}`);
+            return <NoticeBanner icon={PencilLineIcon} tone="neutral" message={message} />;
+        }
+        if (isUnreliableSignInPage(new URL(state.url))) {
+            return <NoticeBanner icon={KeyRoundIcon} tone="neutral" message={t(`browser.signInHint.${service}`)} />;
+        }
+        if (state.page?.isAdBlockerDialogOpen && isFilterActive(switches, 'hideAds')) {
+            return <AdBlockerBanner />;
+        }
+        if (failures.some(failure => !failure.isDismissed)) {
+            return <FilterFailureBanner service={service} failures={failures} />;
+        }
+        return fallback;
+    }
+
+    const banner = selectBanner();
+    return banner && <View style={styles.banner}>{banner}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,83 +1,68 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
-import type { ReactElement, ReactNode } from 'react';
+import ShieldOffIcon from 'lucide-react-native/icons/shield-off';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../context/AppThemeContext';
-import type { Service } from '../../filters/settings';
-import { SPACING } from '../../theme/metrics';
-import { ActionButton } from '../ActionButton';
+import { useDependencies } from '../../context/DependenciesContext';
+import { areDefaultFiltersActive } from '../../filters/settings';
+import type { Browser } from '../../hooks/browser/useBrowser';
+import { usePageSwitches } from '../../hooks/browser/usePageSwitches';
 import { ToolbarButton } from '../ToolbarButton';
-import { Typography } from '../Typography';
+import { ShareButton } from './ShareButton';
+import { ToolbarFrame } from './ToolbarFrame';
+import { ToolbarTitle } from './ToolbarTitle';
 
 interface BrowserToolbarProps {
-    service: Service;
+    browser: Browser;
+    isCopiedLinkOffered: boolean;
+    /** True while a restriction covers the page. */
+    isClosed: boolean;
     /** Null disables the back button. */
     onBack: (() => void) | null;
-    onReload: () => void;
 }
 
-interface ViewerToolbarProps {
-    onBackToChat: () => void;
-}
+/** The back button appears where "Back to chat" was, and ignores the second half of a double tap for this long. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
-function ToolbarFrame({ children }: { children: ReactNode }): ReactElement {
-    const { palette } = useAppTheme();
-    return (
-        <SafeAreaView
-            edges={['top']}
-            style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}
-        >
-            {children}
-        </SafeAreaView>
-    );
-}
-
-export function BrowserToolbar({ service, onBack, onReload }: BrowserToolbarProps): ReactElement {
+export function BrowserToolbar({ browser, isCopiedLinkOffered, isClosed, onBack }: BrowserToolbarProps): ReactElement {
     const { t } = useTranslation();
+    const { clock } = useDependencies();
     const navigation = useNavigation();
+    const { service } = browser;
+    const isFullyFiltered = areDefaultFiltersActive(usePageSwitches(service));
+    const shownAt = useRef(0);
+
+    useFocusEffect(
+        useCallback(() => {
+            shownAt.current = clock.getMonotonicMs();
+        }, [clock]),
+    );
+
+    function handleBackPress(): void {
+        if (clock.getMonotonicMs() - shownAt.current >= DOUBLE_TAP_TIMEOUT_MS) {
+            onBack?.();
+        }
+    }
 
     return (
         <ToolbarFrame>
+            <ToolbarButton icon={ArrowLeftIcon} label={t('common.back')} disabled={!onBack} onPress={handleBackPress} />
+            <ToolbarTitle service={service} isCopiedLinkOffered={isCopiedLinkOffered} />
+            {!isClosed && <ShareButton browser={browser} />}
             <ToolbarButton
-                icon={ArrowLeftIcon}
-                label={t('common.back')}
-                disabled={!onBack}
-                onPress={() => onBack?.()}
+                icon={RotateCwIcon}
+                label={t('browser.reload')}
+                disabled={isClosed}
+                onPress={() => browser.requestLoad({ type: 'reload' })}
             />
-            <Typography role="heading" variant="heading" style={styles.title}>
-                {t(`common.sites.${service}`)}
-            </Typography>
-            <ToolbarButton icon={RotateCwIcon} label={t('browser.reload')} onPress={onReload} />
             <ToolbarButton
-                icon={ShieldCheckIcon}
-                label={t('browser.openFilters')}
-                color="accent"
+                icon={isFullyFiltered ? ShieldCheckIcon : ShieldOffIcon}
+                label={t(isFullyFiltered ? 'browser.openFilters' : 'browser.openFiltersSomeOff')}
+                color={isFullyFiltered ? 'accent' : 'warning'}
                 onPress={() => navigation.navigate('FiltersSheet', { service })}
             />
         </ToolbarFrame>
     );
 }
-
-/** Replaces `BrowserToolbar` while a video from a chat plays. */
-export function ViewerToolbar({ onBackToChat }: ViewerToolbarProps): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <ToolbarFrame>
-            <ActionButton icon={ArrowLeftIcon} label={t('browser.backToChat')} emphasis="text" onPress={onBackToChat} />
-        </ToolbarFrame>
-    );
-}
-
-const styles = StyleSheet.create({
-    frame: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingHorizontal: SPACING.xs,
-        borderBottomWidth: StyleSheet.hairlineWidth,
-    },
-    title: { flex: 1 },
-});

@@ -1,28 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useDependencies } from '../../context/DependenciesContext';
-import type { Service } from '../../filters/settings';
+import type { SingleVideo } from '../../filters/links/singleVideo';
+import { isPageUsable } from '../../hooks/browser/pageStatus';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useInjectedScript } from '../../hooks/browser/useInjectedScript';
-import {
-    useMediaSuspension,
-    useReloadOnReconnect,
-    useReloadOnScriptChange,
-} from '../../hooks/browser/usePageLifecycle';
+import { useLoadRecovery } from '../../hooks/browser/useLoadRecovery';
+import { useMediaSuspension } from '../../hooks/browser/useMediaSuspension';
+import type { ScreenMessageHandlers } from '../../hooks/browser/usePageMessageHandler';
 import { useScriptCheck } from '../../hooks/browser/useScriptCheck';
 import { useWebViewCallbacks } from '../../hooks/browser/useWebViewCallbacks';
-import { BrowserBanner } from './BrowserBanner';
-import { BrowserOverlay } from './BrowserOverlay';
+import type { Restriction } from '../../native/NativeBlocking';
+import { CoveringView } from '../CoveringView';
+import { PageStatusPanel } from './PageStatusPanel';
+import { ClosedTabPanel } from './TabRestrictionNotices';
 
-interface FilteredWebViewProps {
-    service: Service;
+interface FilteredWebViewProps extends ScreenMessageHandlers {
     browser: Browser;
-    /** The one short video that may play. */
-    allowedVideoId?: string;
-    onReturnToChat?: () => void;
+    /** The one item that the single-video viewer shows. */
+    singleVideo?: SingleVideo;
+    /** Covers and silences the page. */
+    closedBy?: Restriction | null;
+    onBack: () => void;
 }
 
 /** The library passes a URL outside this list straight to `Linking`, which would skip the link policy. */
@@ -34,34 +36,34 @@ function renderNothing(): ReactElement {
 }
 
 export function FilteredWebView({
-    service,
     browser,
-    allowedVideoId,
-    onReturnToChat,
+    singleVideo,
+    closedBy = null,
+    onBack,
+    ...messageHandlers
 }: FilteredWebViewProps): ReactElement {
     const { t } = useTranslation();
     const { WebView } = useDependencies();
     const { palette } = useAppTheme();
-    const script = useInjectedScript(service, allowedVideoId ?? null);
-    const callbacks = useWebViewCallbacks(service, browser, onReturnToChat);
+    const { fontScale } = useWindowDimensions();
+    const { service, state, setWebView } = browser;
+    const script = useInjectedScript(service, singleVideo);
+    const callbacks = useWebViewCallbacks(browser, messageHandlers);
     const [progress, setProgress] = useState(0);
-    const { state, setWebView } = browser;
-    const isOverlayVisible = state.status !== 'loaded' || state.isForeignPage || Boolean(state.page?.blockedBy);
+    const isCovered = closedBy !== null || !isPageUsable(state);
 
-    useReloadOnScriptChange(browser, script);
-    useReloadOnReconnect(browser);
-    useScriptCheck(service, browser);
-    useMediaSuspension(browser);
+    useLoadRecovery(browser);
+    useScriptCheck(browser);
+    useMediaSuspension(browser, !browser.isVisible || closedBy !== null || state.status === 'timedOut');
 
     return (
         <View style={styles.fill}>
-            <BrowserBanner service={service} browser={browser} />
-            <View aria-hidden={isOverlayVisible} collapsable={false} style={styles.fill}>
-                {state.status !== 'crashed' && (
+            <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+                {state.status !== 'crashed' && state.status !== 'unloaded' && (
                     <WebView
                         key={state.mountIndex}
                         ref={setWebView}
-                        testID={`${service}-webview`}
+                        testID={singleVideo ? 'viewer-webview' : `${service}-webview`}
                         source={{ uri: state.sourceUrl }}
                         originWhitelist={ALL_ORIGINS}
                         injectedJavaScriptBeforeContentLoaded={script}
@@ -69,6 +71,8 @@ export function FilteredWebView({
                         allowsFullscreenVideo
                         mediaPlaybackRequiresUserAction={false}
                         thirdPartyCookiesEnabled={false}
+                        // The WebView reads the system's font size only when it is created.
+                        textZoom={Math.round(fontScale * 100)}
                         webviewDebuggingEnabled={__DEV__}
                         renderLoading={renderNothing}
                         renderError={renderNothing}
@@ -78,8 +82,16 @@ export function FilteredWebView({
                     />
                 )}
             </View>
-            {isOverlayVisible && <BrowserOverlay service={service} browser={browser} />}
-            {progress < 1 && (
+            {isCovered && (
+                <CoveringView>
+                    {closedBy ? (
+                        <ClosedTabPanel service={service} restriction={closedBy} />
+                    ) : (
+                        <PageStatusPanel browser={browser} onBack={onBack} />
+                    )}
+                </CoveringView>
+            )}
+            {progress < 1 && (state.status === 'loading' || state.status === 'loaded') && (
                 <View style={styles.progress}>
                     <ProgressBar
                         aria-label={t('browser.loadProgress')}

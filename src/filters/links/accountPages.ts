@@ -10,12 +10,29 @@ const FACEBOOK_LOGIN_PATHS = [
     /^\/(privacy|cookie)\/consent/,
 ];
 
+const FACEBOOK_LOGIN_PAGES = FACEBOOK_LOGIN_PATHS.map(path => ({
+    domains: ['facebook.com'],
+    subdomains: ['', 'www', 'm', 'web'],
+    path,
+}));
+
+/** Facebook can refuse a WebView, which also has no passkeys and sends single sign-on to the browser. */
+const UNRELIABLE_SIGN_IN_PAGES: PagePattern[] = [
+    ...FACEBOOK_LOGIN_PAGES,
+    { domains: GOOGLE_DOMAINS, subdomains: ['accounts'] },
+    { domains: ['meta.com'], subdomains: ['auth'] },
+    { domains: ['instagram.com'], subdomains: ['www'], path: /^\/(accounts|auth_platform)\/.*passkey/ },
+];
+
 const ACCOUNT_PAGES: Record<Service, PagePattern[]> = {
     photo: [
-        { domains: ['instagram.com'], subdomains: ['accountscenter', 'privacycenter', 'help', 'about'] },
+        {
+            domains: ['instagram.com'],
+            subdomains: ['accountscenter', 'privacycenter', 'familycenter', 'help', 'about'],
+        },
         { domains: ['meta.com'], subdomains: ['auth', 'accounts', 'accountscenter'] },
         { domains: ['facebook.com'], subdomains: ['accountscenter'] },
-        ...FACEBOOK_LOGIN_PATHS.map(path => ({ domains: ['facebook.com'], subdomains: ['', 'www', 'm', 'web'], path })),
+        ...FACEBOOK_LOGIN_PAGES,
     ],
     video: [
         { domains: GOOGLE_DOMAINS, subdomains: ['accounts', 'consent', 'myaccount', 'gds'] },
@@ -33,4 +50,8 @@ export function isAccountPage(url: URL, service: Service): boolean {
         url.port === '' &&
         ACCOUNT_PAGES[service].some(pattern => matchesPagePattern(url, pattern))
     );
+}
+
+export function isUnreliableSignInPage(url: URL): boolean {
+    return UNRELIABLE_SIGN_IN_PAGES.some(pattern => matchesPagePattern(url, pattern));
 }

@@ -1,40 +1,35 @@
 import type { ServiceOrigins } from '../origins';
-import type { Service } from '../settings';
+import { SERVICES, type Service } from '../settings';
 import { isAccountPage } from './accountPages';
 import { unwrapRedirectors } from './redirectors';
-import { findService, rewriteOntoOrigin } from './serviceUrls';
+import { findService, isOnServiceDomain, rewriteOntoOrigin } from './serviceUrls';
+import { findSingleVideo, type SingleVideo } from './singleVideo';
 import { getHostname, isWebUrl, parseUrl } from './urlParts';
 
 interface LinkContext {
-    /** The service whose WebView asks to load the link. */
-    service: Service;
+    /** The service whose WebView asks to load the link. Null for a link from another app. */
+    service: Service | null;
     origins: ServiceOrigins;
-    isChatOpen: boolean;
+    /** True for a link in a chat, and for one that the user brings from another app. */
+    isFromMessage: boolean;
 }
+
+export type ServiceLinkAction =
+    /** `service` can be the current one. */
+    { type: 'openTab'; service: Service; url: string } | ({ type: 'openSingleVideo' } & SingleVideo);
 
 export type LinkAction =
     /** Load the URL unchanged in this WebView. */
     | { type: 'allow' }
-    /** `url` is on the origin of `service`, which can be the current one. */
-    | { type: 'openTab'; service: Service; url: string }
-    | { type: 'openMessageVideo'; url: string; videoId: string }
+    | ServiceLinkAction
     /** Pass `url` to the system: another site, an e-mail address or a phone number. */
     | { type: 'openBrowser'; url: string }
     | { type: 'drop' };
 
 const CONTACT_PROTOCOLS = ['mailto:', 'tel:', 'sms:'];
 const APP_LAUNCH_HOSTNAME = 'applink.instagram.com';
-const SHORT_VIDEO_PATH = /^\/shorts\/([\w-]{11})\/?$/i;
 
-function resolveServiceLink(tabUrl: URL, service: Service, context: LinkContext): LinkAction {
-    const isFromChat = context.service === 'photo' && context.isChatOpen;
-    const videoId = service === 'video' ? SHORT_VIDEO_PATH.exec(tabUrl.pathname)?.[1] : undefined;
-    return isFromChat && videoId
-        ? { type: 'openMessageVideo', url: `${tabUrl.origin}/shorts/${videoId}`, videoId }
-        : { type: 'openTab', service, url: tabUrl.href };
-}
-
-/** Decides by scheme and host where a link opens. Routes within a service are the content script's decision. */
+/** Decides where a link opens. Whether its route is allowed there is the content script's decision. */
 export function resolveLink(url: string, context: LinkContext): LinkAction {
     const linkUrl = parseUrl(url);
     const targetUrl = linkUrl && unwrapRedirectors(linkUrl);
@@ -45,18 +40,22 @@ export function resolveLink(url: string, context: LinkContext): LinkAction {
         const isContactLink = CONTACT_PROTOCOLS.includes(targetUrl.protocol);
         return isContactLink ? { type: 'openBrowser', url: targetUrl.href } : { type: 'drop' };
     }
-    if (isAccountPage(targetUrl, context.service)) {
+    const accountService = SERVICES.find(service => isAccountPage(targetUrl, service));
+    if (accountService === context.service) {
         return { type: 'allow' };
+    }
+    if (accountService && isOnServiceDomain(targetUrl, accountService)) {
+        return { type: 'openTab', service: accountService, url: targetUrl.href };
     }
     const service = findService(targetUrl, context.origins);
     if (!service) {
         return { type: 'openBrowser', url: targetUrl.href };
     }
-    if (isAccountPage(targetUrl, service)) {
-        // The path of the other service's account page does not exist on that service's origin.
-        return { type: 'openTab', service, url: `${context.origins[service]}/` };
-    }
     const tabUrl = rewriteOntoOrigin(targetUrl, service, context.origins);
+    const singleVideo = context.isFromMessage && findSingleVideo(tabUrl, service);
+    if (singleVideo) {
+        return { type: 'openSingleVideo', ...singleVideo };
+    }
     const isUnchanged = service === context.service && tabUrl.href === linkUrl.href;
-    return isUnchanged ? { type: 'allow' } : resolveServiceLink(tabUrl, service, context);
+    return isUnchanged ? { type: 'allow' } : { type: 'openTab', service, url: tabUrl.href };
 }

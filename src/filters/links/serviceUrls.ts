@@ -1,7 +1,7 @@
 import type { ServiceOrigins } from '../origins';
 import { SERVICES, type Service } from '../settings';
 import { YOUTUBE_DOMAINS } from './googleDomains';
-import { getSubdomain } from './urlParts';
+import { getSubdomain, matchesPagePattern } from './urlParts';
 
 const VIDEO_SHORT_DOMAIN = 'youtu.be';
 
@@ -10,10 +10,33 @@ const SERVICE_DOMAINS: Record<Service, string[]> = {
     video: [...YOUTUBE_DOMAINS, VIDEO_SHORT_DOMAIN, 'youtube-nocookie.com'],
 };
 
+/** The subdomains that serve the site itself. Any other has pages of its own, which the site's origin lacks. */
+const SITE_SUBDOMAINS = ['', 'www', 'm', 'web', 'secure', 'music', 'gaming'];
+
+const PUBLIC_ORIGINS: ServiceOrigins = { photo: 'https://www.instagram.com', video: 'https://www.youtube.com' };
+
+/** The query parameters that select content. The sites rename their tracking parameters, so those are not listed. */
+const CONTENT_PARAMETERS: Record<Service, string[]> = {
+    photo: ['img_index', 'q', 'story_media_id'],
+    video: ['v', 'list', 'index', 't', 'search_query'],
+};
+
+export function isOnServiceDomain(url: URL, service: Service): boolean {
+    return getSubdomain(url, SERVICE_DOMAINS[service]) !== null;
+}
+
 export function findService(url: URL, origins: ServiceOrigins): Service | undefined {
     return SERVICES.find(
-        service => url.origin === origins[service] || getSubdomain(url, SERVICE_DOMAINS[service]) !== null,
+        service =>
+            url.origin === origins[service] ||
+            matchesPagePattern(url, { domains: SERVICE_DOMAINS[service], subdomains: SITE_SUBDOMAINS }),
     );
+}
+
+/** Returns the path of `url` with only its content parameters. */
+export function getUntrackedPath(url: URL, service: Service): string {
+    const parameters = [...url.searchParams].filter(([name]) => CONTENT_PARAMETERS[service].includes(name));
+    return parameters.length === 0 ? url.pathname : `${url.pathname}?${new URLSearchParams(parameters)}`;
 }
 
 /** Returns the id in `youtu.be/<id>` or in an embedded player's path; the filters cover neither page. */
@@ -40,4 +63,12 @@ export function rewriteOntoOrigin(url: URL, service: Service, origins: ServiceOr
         tabUrl.searchParams.set('app', 'm');
     }
     return tabUrl;
+}
+
+/** Returns the public address of a service's page, without tracking parameters. Any other URL is unchanged. */
+export function buildShareUrl(url: URL, origins: ServiceOrigins): string {
+    const service = findService(url, origins);
+    return service
+        ? PUBLIC_ORIGINS[service] + getUntrackedPath(rewriteOntoOrigin(url, service, origins), service)
+        : url.href;
 }

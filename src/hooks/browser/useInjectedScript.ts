@@ -2,19 +2,23 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { buildInjectedScript } from '../../filters/injectedScript';
+import type { SingleVideo } from '../../filters/links/singleVideo';
 import type { Service } from '../../filters/settings';
+import { selectFilterRules } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
-import { selectFilterRules, selectFilterSwitches } from '../../storage/filterSelectors';
+import { usePageSwitches } from './usePageSwitches';
 
-export function useInjectedScript(service: Service, allowedVideoId: string | null): string {
+/** `singleVideo` is absent in a tab. */
+export function useInjectedScript(service: Service, singleVideo: SingleVideo | undefined): string {
     const { t } = useTranslation();
     const origin = useDependencies().serviceOrigins[service];
-    const switches = useAppSelector(state => selectFilterSwitches(state, service));
+    const switches = usePageSwitches(service);
     const rules = useAppSelector(state => selectFilterRules(state, service));
+    const isSingleVideoViewer = singleVideo !== undefined;
+    const allowedVideoId = singleVideo?.videoId ?? null;
 
     return useMemo(() => {
         const text = t('page', { returnObjects: true });
-        const isSingleVideoViewer = allowedVideoId !== null;
         return buildInjectedScript({ service, origin, switches, rules, text, isSingleVideoViewer, allowedVideoId });
-    }, [service, origin, switches, rules, t, allowedVideoId]);
+    }, [service, origin, switches, rules, t, isSingleVideoViewer, allowedVideoId]);
 }

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { RuleCheck } from '../../filters/ruleChecks';
-import type { Service } from '../../filters/settings';
 import type { Browser } from './useBrowser';
 import { useCheckRecorder } from './useCheckRecorder';
 
@@ -8,9 +7,10 @@ const SCRIPT_CHECK: RuleCheck = { ruleId: 'script-injection', settingKey: null, 
 const REPLY_TIMEOUT_MS = 5000;
 
 /** Asks each loaded page of the site for its state, and records a failure when no reply arrives. */
-export function useScriptCheck(service: Service, browser: Browser): void {
-    const recordChecks = useCheckRecorder(service);
-    const isPending = browser.state.scriptCheck === 'pending';
+export function useScriptCheck(browser: Browser): void {
+    const recordChecks = useCheckRecorder(browser.service);
+    // A hidden page can be throttled, so the check waits until it is visible.
+    const isPending = browser.state.isScriptCheckPending && browser.isVisible;
     const hasReplied = browser.state.page !== null;
 
     const requestState = useEffectEvent(() => browser.sendCommand('reportState'));

@@ -6,6 +6,8 @@ import common from './common.json';
 import disclosure from './disclosure.json';
 import filters from './filters.json';
 import insights from './insights.json';
+import links from './links.json';
+import lock from './lock.json';
 import onboarding from './onboarding.json';
 import page from './page.json';
 import permissions from './permissions.json';
@@ -23,6 +25,8 @@ export const en = {
     disclosure,
     filters,
     insights,
+    links,
+    lock,
     onboarding,
     page,
     permissions,
