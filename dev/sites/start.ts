@@ -11,8 +11,12 @@ import { handleVideoRequest } from './video/handleRequest';
 
 const SITE_HANDLERS: Record<Service, SiteHandler> = { photo: handlePhotoRequest, video: handleVideoRequest };
 
-/** A page runs the script that its parent frame passes in, so only local pages may embed it. */
-const CONTENT_SECURITY_POLICY = 'frame-ancestors http://localhost:* http://127.0.0.1:*';
+const RESPONSE_HEADERS = {
+    // A page runs the script that its parent frame passes in, so only local pages may embed it.
+    'Content-Security-Policy': 'frame-ancestors http://localhost:* http://127.0.0.1:*',
+    // The preview's WebView reads the status of a HEAD request from another origin.
+    'Access-Control-Allow-Origin': '*',
+};
 
 function createSiteApp(service: Service): Express {
     const findAsset = createAssetHandler({
@@ -22,7 +26,7 @@ function createSiteApp(service: Service): Express {
     return express().use(express.text({ type: '*/*' }), (request, response) => {
         const url = new URL(request.url, FIXTURE_ORIGINS[service]);
         const { contentType, body } = findAsset(url) ?? SITE_HANDLERS[service]({ url, body: request.body ?? '' });
-        response.set('Content-Security-Policy', CONTENT_SECURITY_POLICY).type(contentType).send(body);
+        response.set(RESPONSE_HEADERS).type(contentType).send(body);
     });
 }
 
