@@ -85,16 +85,48 @@
                     </select></label
                 >
                 <label
+                    >Notifications
+                    <select name="notifications">
+                        <option value="denied">Off</option>
+                        <option value="granted">On</option>
+                    </select></label
+                >
+                <label
                     >Installed apps
                     <select name="apps">
-                        <option value="sample">Instagram and YouTube</option>
+                        <option value="sample">Instagram, YouTube and a few more</option>
+                        <option value="50">50 apps</option>
+                        <option value="500">500 apps</option>
                         <option value="none">None</option>
+                        <option value="loading">The app list never loads</option>
+                        <option value="error">The app list fails to load</option>
+                    </select></label
+                >
+                <label
+                    >Reported restriction on apps
+                    <select name="appRestriction">
+                        <option value="none">None</option>
+                        <option value="always">Always</option>
+                        <option value="schedule">Schedule</option>
+                        <option value="limit">Daily limit</option>
+                        <option value="sharedLimit">Shared limit</option>
+                        <option value="handoff">Handoff</option>
+                        <option value="unlocked">Timed unlock</option>
+                    </select></label
+                >
+                <label
+                    >Reported restriction on tabs
+                    <select name="tabRestriction">
+                        <option value="none">None</option>
+                        <option value="schedule">Schedule</option>
+                        <option value="sharedLimit">Shared limit</option>
                     </select></label
                 >
                 <label
                     >Usage times
                     <select name="usage">
-                        <option value="sample">A sample week</option>
+                        <option value="sample">Two sample weeks</option>
+                        <option value="today">Only today</option>
                         <option value="none">None</option>
                         <option value="loading">Never load</option>
                         <option value="error">Fail to load</option>

@@ -40,8 +40,10 @@ export class FakeDevice {
         notificationsEnabled: false,
     };
     permissionRequestResult: 'granted' | 'denied' | 'never_ask_again' = 'granted';
+    /** `getInstalledApps` returns these, and the entries of `launchableApps` that a rule names. */
     installedApps: InstalledApp[] = [];
-    loadLaunchableApps: () => Promise<LaunchableApp[]> = async () => [];
+    launchableApps: LaunchableApp[] = [];
+    loadLaunchableApps: () => Promise<LaunchableApp[]> = async () => this.launchableApps;
     loadAppIcon: (packageName: string) => Promise<string | null> = async () => null;
     loadUsageReport: (dayCount: number) => Promise<UsageReport> = async () => ({
         dates: [],
@@ -50,6 +52,7 @@ export class FakeDevice {
         sections: { messages: [], photo: [], video: [], unclassified: [] },
     });
     blockingStatus: BlockingStatus = { apps: [], photoRestriction: null, videoRestriction: null, sharedLimits: [] };
+    loadBlockingStatus: () => Promise<BlockingStatus> = async () => this.blockingStatus;
     linkHandling: LinkHandling = { photo: false, video: false };
     rules: BlockRule[] = [];
     groupRules: GroupRule[] = [];
@@ -69,7 +72,7 @@ export class FakeDevice {
         androidVersion: '15',
         appearance: { setColorScheme: () => undefined },
         blocking: {
-            getInstalledApps: async () => this.installedApps,
+            getInstalledApps: async () => [...this.installedApps, ...this.listAddedApps()],
             getLaunchableApps: () => this.loadLaunchableApps(),
             getAppIcon: packageName => this.loadAppIcon(packageName),
             launchApp: packageName => this.onSystemCall(`launchApp ${packageName}`),
@@ -78,7 +81,7 @@ export class FakeDevice {
                 this.groupRules = groupRules;
             },
             setOverlayTheme: async () => undefined,
-            getStatus: async () => this.blockingStatus,
+            getStatus: () => this.loadBlockingStatus(),
             setVisibleSection: section => {
                 this.visibleSection = section;
             },
@@ -188,6 +191,16 @@ export class FakeDevice {
     sendIntent(intent: IncomingIntent): void {
         this.incomingIntent = intent;
         this.emitEvent('incomingIntent');
+    }
+
+    private listAddedApps(): InstalledApp[] {
+        const packageNames = [
+            ...this.rules.map(rule => rule.packageName),
+            ...this.groupRules.flatMap(rule => rule.packageNames),
+        ].filter(packageName => !this.installedApps.some(app => app.packageName === packageName));
+        return this.launchableApps
+            .filter(app => packageNames.includes(app.packageName))
+            .map(({ packageName, label }) => ({ packageName, label, service: null }));
     }
 
     private addListener(event: DeviceEvent, listener: () => unknown): EventSubscription {

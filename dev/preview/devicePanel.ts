@@ -1,16 +1,39 @@
-import type { UsageReport } from '../../src/native/NativeUsage';
 import type { FakeDevice } from '../fakes/FakeDevice';
-import { createSampleIcon, createSampleUsageReport, SAMPLE_APPS } from './sampleApps';
+import { createLaunchableApps, createSampleIcon, SAMPLE_APPS } from './sampleApps';
+import { createSampleStatus, createSampleUsageReport } from './sampleReports';
 
-function loadUsageReport(variant: string | null): Promise<UsageReport> {
+/** Resolves to `result`, unless `variant` is `loading` or `error`. */
+function loadResult<Result>(variant: string | null, result: Result): Promise<Result> {
     switch (variant) {
         case 'loading':
             return new Promise(() => undefined);
         case 'error':
-            return Promise.reject(new Error('The fake device is set to usage=error.'));
+            return Promise.reject(new Error('The fake device is set to fail this call.'));
         default:
-            return Promise.resolve(createSampleUsageReport(variant === 'none' ? 0 : 1));
+            return Promise.resolve(result);
     }
+}
+
+function applyAppSettings(device: FakeDevice, settings: URLSearchParams): void {
+    const { getInstalledApps } = device.dependencies.blocking;
+    const apps = settings.get('apps');
+    const usage = settings.get('usage');
+    device.installedApps = apps === 'none' ? [] : Object.values(SAMPLE_APPS);
+    device.launchableApps = apps === 'none' ? [] : createLaunchableApps(Number(apps) || 0);
+    device.loadLaunchableApps = () => loadResult(apps, device.launchableApps);
+    device.loadAppIcon = async packageName => {
+        const app = device.launchableApps.find(candidate => candidate.packageName === packageName);
+        return app ? createSampleIcon(app.label) : null;
+    };
+    device.loadUsageReport = async () => loadResult(usage, createSampleUsageReport(await getInstalledApps(), usage));
+    device.loadBlockingStatus = async () =>
+        createSampleStatus({
+            apps: await getInstalledApps(),
+            groupRules: device.groupRules,
+            isMeasured: device.permissionStatus.accessibilityEnabled || device.permissionStatus.usageAccess,
+            appRestriction: settings.get('appRestriction'),
+            tabRestriction: settings.get('tabRestriction'),
+        });
 }
 
 function applySettings(device: FakeDevice, settings: URLSearchParams): void {
@@ -19,16 +42,14 @@ function applySettings(device: FakeDevice, settings: URLSearchParams): void {
         accessibilityEnabled: service === 'running' || service === 'stopped',
         serviceRunning: service === 'running',
         usageAccess: settings.get('usageAccess') === 'granted',
-        notificationsEnabled: false,
+        notificationsEnabled: settings.get('notifications') === 'granted',
     };
-    device.installedApps = settings.get('apps') === 'none' ? [] : [SAMPLE_APPS.photo, SAMPLE_APPS.video];
-    device.loadAppIcon = async packageName => createSampleIcon(packageName);
+    applyAppSettings(device, settings);
     device.linkHandling = {
         photo: settings.get('links') === 'plainfeed',
         video: settings.get('links') === 'plainfeed',
     };
     device.clipboardText = settings.get('text') ?? '';
-    device.loadUsageReport = () => loadUsageReport(settings.get('usage'));
     device.setConnected(settings.get('network') !== 'offline');
 }
 

@@ -7,10 +7,12 @@ interface LauncherIconProps {
     source: ImageSourcePropType | undefined;
 }
 
+export const LAUNCHER_ICON_SIZE = 38;
+
 export function LauncherIcon({ source }: LauncherIconProps): ReactElement {
     return <Image source={source} style={styles.icon} />;
 }
 
 const styles = StyleSheet.create({
-    icon: { width: 38, height: 38, borderRadius: RADIUS.md },
+    icon: { width: LAUNCHER_ICON_SIZE, height: LAUNCHER_ICON_SIZE, borderRadius: RADIUS.md },
 });

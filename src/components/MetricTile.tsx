@@ -9,7 +9,7 @@ interface MetricTileProps {
     value: string;
 }
 
-/** Takes an equal share of the row that holds it. */
+/** Two tiles share a row. In a wrapping row, a tile whose text needs more space takes a line of its own. */
 export function MetricTile({ label, value }: MetricTileProps): ReactElement {
     return (
         <Panel accessible style={styles.tile}>
@@ -24,5 +24,5 @@ export function MetricTile({ label, value }: MetricTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    tile: { flex: 1, gap: SPACING.xs },
+    tile: { flexGrow: 1, minWidth: '45%', gap: SPACING.xs },
 });

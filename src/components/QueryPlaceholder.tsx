@@ -11,7 +11,7 @@ interface QueryPlaceholderProps {
     errorDescription: string;
 }
 
-/** The loading or error state of a query that has no data. */
+/** The loading or error state of a query that has no data to show. */
 export function QueryPlaceholder({ query, errorDescription }: QueryPlaceholderProps): ReactElement {
     const { t } = useTranslation();
     if (!query.isError) {

@@ -11,7 +11,16 @@ interface SwitchRowProps extends Omit<InfoRowProps, 'trailing'> {
     disabled?: boolean;
 }
 
-/** The whole row is the control, so the switch inside it takes no touches and no screen reader focus. */
+/** A switch inside a larger control. It takes no touches and no screen reader focus. */
+export function SwitchIndicator({ value, disabled }: Pick<SwitchRowProps, 'value' | 'disabled'>): ReactElement {
+    return (
+        <View aria-hidden style={styles.indicator}>
+            <Switch value={value} disabled={disabled} />
+        </View>
+    );
+}
+
+/** The whole row is the control. */
 export function SwitchRow({ value, onValueChange, disabled = false, ...rowProps }: SwitchRowProps): ReactElement {
     function toggleValue(): void {
         playHapticTick();
@@ -28,14 +37,7 @@ export function SwitchRow({ value, onValueChange, disabled = false, ...rowProps 
             onPress={toggleValue}
             style={disabled && styles.disabled}
         >
-            <InfoRow
-                {...rowProps}
-                trailing={
-                    <View aria-hidden style={styles.indicator}>
-                        <Switch value={value} disabled={disabled} />
-                    </View>
-                }
-            />
+            <InfoRow {...rowProps} trailing={<SwitchIndicator value={value} disabled={disabled} />} />
         </TouchableRipple>
     );
 }

@@ -1,9 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { CommonActions, StackActions, type NavigationAction, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Action } from '@reduxjs/toolkit';
 import type { SingleVideo } from '../filters/links/singleVideo';
 import type { Service } from '../filters/settings';
-import type { BlockRule } from '../native/NativeBlocking';
+import type { GroupRule, InstalledApp } from '../native/NativeBlocking';
 import type { StartPage } from './startPages';
 
 /** Where a link was opened, if not in the WebView that shows it. */
@@ -24,6 +25,20 @@ export type TabParamList = {
     Settings: undefined;
 };
 
+/** The action that stores a rule, and the one that restores what was stored before. */
+export interface RuleChange {
+    applyAction: Action;
+    revertAction: Action;
+}
+
+interface GroupRuleParams {
+    /** The form adds a rule unless one with this id is stored. */
+    ruleId: string;
+    conditionType: GroupRule['condition']['type'];
+    /** The selection that ChooseApps starts with, and then returns to the form. */
+    chosenPackageNames?: string[];
+}
+
 export type StackParamList = {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -33,8 +48,14 @@ export type StackParamList = {
     Links: undefined;
     SettingsLock: undefined;
     Blocking: undefined;
-    /** `requestedRule` applies once the user has agreed and the service is on. */
-    Disclosure: { requestedRule: BlockRule | null };
+    AddApp: undefined;
+    AppRule: { app: Pick<InstalledApp, 'packageName' | 'label'> };
+    GroupRule: GroupRuleParams;
+    ChooseApps: Required<GroupRuleParams>;
+    /** `ruleChange` applies at "I agree". With `handoffApp`, the setup ends on HandoffReady. */
+    Disclosure: { ruleChange?: RuleChange; handoffApp?: InstalledApp };
+    UsageAccess: { handoffApp?: InstalledApp };
+    HandoffReady: { handoffApp: InstalledApp };
     Permissions: undefined;
     /** With `isSignInRequest`, the screen closes after sign-in. */
     Account: { isSignInRequest: true } | undefined;
@@ -50,3 +71,8 @@ export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScr
 export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
 
 export const SERVICE_TABS = { photo: 'Photo', video: 'Video' } as const;
+
+/** Closes the last permission step of the blocking setup. */
+export function createFinishSetupAction(handoffApp: InstalledApp | undefined): NavigationAction {
+    return handoffApp ? StackActions.replace('HandoffReady', { handoffApp }) : CommonActions.goBack();
+}

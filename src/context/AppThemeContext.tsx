@@ -5,6 +5,7 @@ import { useRequiredContext } from './useRequiredContext';
 import type { Appearance } from '../storage/appearance';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { createPalette, type ColorScheme, type Palette } from '../theme/palette';
+import { PAPER_SETTINGS } from '../theme/paperSettings';
 import { useDependencies } from './DependenciesContext';
 
 interface AppTheme {
@@ -37,7 +38,9 @@ export function AppThemeProvider({ themeMode, accentId, children }: AppThemeProv
     return (
         <AppThemeContext value={theme}>
             <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                {children}
+            </PaperProvider>
         </AppThemeContext>
     );
 }

@@ -1,32 +1,45 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
-import { useShowSnackbar } from '../context/SnackbarContext';
 import { useAppSelector } from '../storage/hooks';
 import { createPalette } from '../theme/palette';
 import { logError } from '../utils/logger';
+import { useSyncRules } from './blocking/useSyncRules';
 import { useAppStateEffect } from './useAppStateEffect';
 import { BLOCKING_QUERY_KEY } from './useBlockingStatus';
 import { useRefreshPermissions } from './useRefreshPermissions';
 
-/** Copies the rules and the theme to the accessibility service, and the permission status to the store. */
-export function useNativeSync(): void {
-    const { t } = useTranslation();
-    const { blocking, permissions } = useDependencies();
-    const showSnackbar = useShowSnackbar();
-    const refreshPermissions = useRefreshPermissions();
+/** Copies the rules after each change. A failed copy is repeated when the app returns to the foreground. */
+function useRuleSync(): void {
+    const syncRules = useSyncRules();
     const rules = useAppSelector(state => state.blockRules.byPackageName);
     const groupRules = useAppSelector(state => state.groupRules.byId);
+    const isSyncedRef = useRef(true);
+
+    async function attemptSync(): Promise<void> {
+        isSyncedRef.current = await syncRules();
+    }
+
+    const handleRuleChange = useEffectEvent(attemptSync);
+    useEffect(() => {
+        void handleRuleChange();
+    }, [rules, groupRules]);
+
+    useAppStateEffect('active', () => {
+        if (!isSyncedRef.current) {
+            void attemptSync();
+        }
+    });
+}
+
+/** Copies the rules and the theme to the accessibility service, and the permission status to the store. */
+export function useNativeSync(): void {
+    const { blocking, permissions } = useDependencies();
+    const refreshPermissions = useRefreshPermissions();
     const queryClient = useQueryClient();
     const { themeMode, accentId } = useAppSelector(state => state.appearance);
 
-    useEffect(() => {
-        blocking
-            .setRules(Object.values(rules), Object.values(groupRules))
-            .catch(() => showSnackbar(t('blocking.saveFailed')));
-        void queryClient.invalidateQueries({ queryKey: BLOCKING_QUERY_KEY });
-    }, [blocking, rules, groupRules, queryClient, showSnackbar, t]);
+    useRuleSync();
 
     useEffect(() => {
         const subscription = blocking.onStatusChanged(() =>

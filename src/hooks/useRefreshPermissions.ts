@@ -3,14 +3,21 @@ import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
 import type { PermissionStatus } from '../native/NativePermissions';
 import { setPermissionStatus } from '../storage/permissionState';
+import { logError } from '../utils/logger';
 
-export function useRefreshPermissions(): () => Promise<PermissionStatus> {
+/** Returns a function that stores the current status. After a failed read it keeps the last one and resolves to null. */
+export function useRefreshPermissions(): () => Promise<PermissionStatus | null> {
     const { permissions } = useDependencies();
     const dispatch = useDispatch();
 
     return useCallback(async () => {
-        const status = await permissions.getStatus();
-        dispatch(setPermissionStatus(status));
-        return status;
+        try {
+            const status = await permissions.getStatus();
+            dispatch(setPermissionStatus(status));
+            return status;
+        } catch (error) {
+            logError('Permissions.getStatus failed.', error);
+            return null;
+        }
     }, [permissions, dispatch]);
 }

@@ -5,11 +5,16 @@ import { StorageAlerts } from '../components/StorageAlerts';
 import type { StackParamList } from '../constants/routes';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AccountScreen } from '../screens/AccountScreen';
+import { AddAppScreen } from '../screens/AddAppScreen';
+import { AppRuleScreen } from '../screens/AppRuleScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
 import { BlockingScreen } from '../screens/BlockingScreen';
+import { ChooseAppsScreen } from '../screens/ChooseAppsScreen';
 import { DisclosureScreen } from '../screens/DisclosureScreen';
 import { FiltersScreen } from '../screens/FiltersScreen';
 import { FiltersSheetScreen } from '../screens/FiltersSheetScreen';
+import { GroupRuleScreen } from '../screens/GroupRuleScreen';
+import { HandoffReadyScreen } from '../screens/HandoffReadyScreen';
 import { LinksScreen } from '../screens/LinksScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PermissionsScreen } from '../screens/PermissionsScreen';
@@ -18,6 +23,7 @@ import { SettingsLockScreen } from '../screens/SettingsLockScreen';
 import { SingleVideoScreen } from '../screens/SingleVideoScreen';
 import { SupportScreen } from '../screens/SupportScreen';
 import { SupportThreadScreen } from '../screens/SupportThreadScreen';
+import { UsageAccessScreen } from '../screens/UsageAccessScreen';
 import { useAppSelector } from '../storage/hooks';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,7 +55,13 @@ export function StackNavigator(): ReactElement {
                         <Stack.Screen name="Links" getComponent={() => LinksScreen} />
                         <Stack.Screen name="SettingsLock" getComponent={() => SettingsLockScreen} />
                         <Stack.Screen name="Blocking" getComponent={() => BlockingScreen} />
-                        <Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
+                        <Stack.Screen name="AddApp" getComponent={() => AddAppScreen} />
+<Stack.Screen name="AppRule" getComponent={() => AppRuleScreen} />
+<Stack.Screen name="GroupRule" getComponent={() => GroupRuleScreen} />
+<Stack.Screen name="ChooseApps" getComponent={() => ChooseAppsScreen} />
+<Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
+<Stack.Screen name="UsageAccess" getComponent={() => UsageAccessScreen} />
+<Stack.Screen name="HandoffReady" getComponent={() => HandoffReadyScreen} />
                         <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
                         <Stack.Screen name="Account" getComponent={() => AccountScreen} />
                         <Stack.Screen name="Roadmap" getComponent={() => RoadmapScreen} />

@@ -2,9 +2,9 @@ import AppWindowIcon from 'lucide-react-native/icons/app-window';
 import CirclePauseIcon from 'lucide-react-native/icons/circle-pause';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import type { ScrollView } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { RestrictedSettingsHelp } from '../components/blocking/RestrictedSettingsHelp';
 import { InfoRow } from '../components/InfoRow';
@@ -12,13 +12,9 @@ import { NoticeBanner } from '../components/NoticeBanner';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Typography } from '../components/Typography';
-import { useDependencies } from '../context/DependenciesContext';
-import { useAppStateEffect } from '../hooks/useAppStateEffect';
-import { useRefreshPermissions } from '../hooks/useRefreshPermissions';
 import type { StackScreenProps } from '../constants/routes';
-import { setBlockRule } from '../storage/blockRules';
+import { useDisclosure } from '../hooks/blocking/useDisclosure';
 import { useAppSelector } from '../storage/hooks';
-import { setDisclosureAcceptedAt } from '../storage/permissionState';
 
 const TOPICS = [
     { id: 'received', icon: AppWindowIcon },
@@ -28,45 +24,19 @@ const TOPICS = [
 
 export function DisclosureScreen({ route, navigation }: StackScreenProps<'Disclosure'>): ReactElement {
     const { t } = useTranslation();
-    const { permissions } = useDependencies();
-    const dispatch = useDispatch();
-    const refreshPermissions = useRefreshPermissions();
-    const isServiceEnabled = useAppSelector(state => state.permissionState.accessibilityEnabled);
-    const [step, setStep] = useState<'reading' | 'inSystemSettings' | 'stillDisabled'>('reading');
+    const { accessibilityEnabled, usageAccess } = useAppSelector(state => state.permissionState);
+    const { acceptDisclosure, failedReturnCount } = useDisclosure({ route, navigation });
+    const scrollViewRef = useRef<ScrollView>(null);
 
-    function applyRequestedRule(): void {
-        if (route.params.requestedRule) {
-            dispatch(setBlockRule(route.params.requestedRule));
-        }
-        navigation.goBack();
-    }
-
-    function acceptDisclosure(): void {
-        dispatch(setDisclosureAcceptedAt(new Date().toISOString()));
-        if (isServiceEnabled) {
-            applyRequestedRule();
-        } else {
-            setStep('inSystemSettings');
-            permissions.openAccessibilitySettings();
-        }
-    }
-
-    useAppStateEffect('active', async () => {
-        if (step === 'reading') {
-            return;
-        }
-        const { accessibilityEnabled } = await refreshPermissions();
-        if (accessibilityEnabled) {
-            applyRequestedRule();
-        } else {
-            setStep('stillDisabled');
-        }
-    });
+    // Brings the message and the help into view after each return.
+    useEffect(() => {
+        scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    }, [failedReturnCount]);
 
     const buttons = (
         <>
             <ActionButton
-                label={t(isServiceEnabled ? 'disclosure.agree' : 'disclosure.agreeAndOpen')}
+                label={t(accessibilityEnabled ? 'disclosure.agree' : 'disclosure.agreeAndOpen')}
                 onPress={acceptDisclosure}
             />
             <ActionButton label={t('disclosure.decline')} emphasis="secondary" onPress={navigation.goBack} />
@@ -74,8 +44,13 @@ export function DisclosureScreen({ route, navigation }: StackScreenProps<'Disclo
     );
 
     return (
-        <ScreenLayout title={t('disclosure.title')} subtitle={t('disclosure.subtitle')} footer={buttons}>
-            {step === 'stillDisabled' && (
+        <ScreenLayout
+            scrollViewRef={scrollViewRef}
+            title={t('disclosure.title')}
+            subtitle={t(usageAccess ? 'disclosure.subtitle' : 'disclosure.firstStepSubtitle')}
+            footer={buttons}
+        >
+            {failedReturnCount > 0 && (
                 <>
                     <NoticeBanner icon={CirclePauseIcon} tone="warning" message={t('disclosure.stillDisabled')} />
                     <RestrictedSettingsHelp />
@@ -93,7 +68,7 @@ export function DisclosureScreen({ route, navigation }: StackScreenProps<'Disclo
                     />
                 ))}
             </RowGroup>
-            {!isServiceEnabled && (
+            {!accessibilityEnabled && (
                 <Typography variant="caption" color="mutedText">
                     {t('disclosure.nextStep')}
                 </Typography>

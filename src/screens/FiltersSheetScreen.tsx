@@ -1,6 +1,7 @@
 import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HandoffUnlockRow } from '../components/blocking/HandoffUnlockRow';
 import { BottomSheet } from '../components/BottomSheet';
 import { TabRestrictionBanner } from '../components/browser/TabRestrictionNotices';
 import { FilterSwitchGroup } from '../components/filters/FilterSwitchGroup';
@@ -32,6 +33,7 @@ export function FiltersSheetScreen({ route, navigation }: StackScreenProps<'Filt
             <RowGroup>
                 <LinkRow icon={ClipboardPasteIcon} title={t('links.openCopied')} onPress={closeAndOpenCopiedLink} />
             </RowGroup>
+<HandoffUnlockRow service={service} />
         </BottomSheet>
     );
 }

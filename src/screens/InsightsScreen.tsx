@@ -10,12 +10,10 @@ import { useDependencies } from '../context/DependenciesContext';
 import { useUsageReport } from '../hooks/useUsageReport';
 import { useAppSelector } from '../storage/hooks';
 
-const DAY_COUNT = 7;
-
 function UsageContent(): ReactElement {
     const { t } = useTranslation();
-    const usageQuery = useUsageReport(DAY_COUNT);
-    if (!usageQuery.data) {
+    const usageQuery = useUsageReport();
+    if (!usageQuery.isSuccess) {
         return <QueryPlaceholder query={usageQuery} errorDescription={t('insights.loadFailed')} />;
     }
     return <UsageSummary report={usageQuery.data} />;

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import LinkIcon from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +11,15 @@ import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
 import { APP_ICON, APP_NAME } from '../constants/app';
 import { useDependencies } from '../context/DependenciesContext';
+import { useInstalledApps } from '../hooks/blocking/useInstalledApps';
 import { useLinkHandling } from '../hooks/useLinkHandling';
 
 /** Leads through the two system pages that make Android send the sites' links to the app. */
 export function LinksScreen(): ReactElement {
     const { t } = useTranslation();
-    const { blocking, links } = useDependencies();
+    const { links } = useDependencies();
     const handlingQuery = useLinkHandling();
-    const appsQuery = useQuery({ queryKey: ['installedApps'], queryFn: () => blocking.getInstalledApps() });
+    const appsQuery = useInstalledApps();
     const siteApps = appsQuery.data?.filter(app => app.service !== null) ?? [];
 
     return (

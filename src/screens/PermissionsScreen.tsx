@@ -1,3 +1,5 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
 import PersonStandingIcon from 'lucide-react-native/icons/person-standing';
 import type { ReactElement } from 'react';
@@ -8,24 +10,53 @@ import { InfoRow } from '../components/InfoRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StatusBadge } from '../components/StatusBadge';
-import { useDependencies } from '../context/DependenciesContext';
 import type { StackScreenProps } from '../constants/routes';
+import { useDependencies } from '../context/DependenciesContext';
+import { useRequestNotifications } from '../hooks/blocking/useRequestNotifications';
 import { useAppSelector } from '../storage/hooks';
 import type { Tone } from '../theme/palette';
-import { getServiceState, type ServiceState } from '../utils/blockRule';
+import { getAccessibilityServiceState, type AccessibilityServiceState } from '../utils/blockRule';
 
-const SERVICE_TONES: Record<ServiceState, Tone> = { running: 'success', stopped: 'warning', disabled: 'neutral' };
+interface PermissionGroupProps {
+    permissionId: 'usage' | 'notifications';
+    icon: LucideIcon;
+    isGranted: boolean;
+    onPress: () => unknown;
+}
+
+const SERVICE_TONES: Record<AccessibilityServiceState, Tone> = {
+    running: 'success',
+    stopped: 'warning',
+    disabled: 'neutral',
+};
+
+function PermissionGroup({ permissionId, icon, isGranted, onPress }: PermissionGroupProps): ReactElement {
+    const { t } = useTranslation();
+    const stateKey = `permissions.${permissionId}.${isGranted ? 'granted' : 'denied'}` as const;
+    return (
+        <RowGroup>
+            <InfoRow
+                icon={icon}
+                title={t(`permissions.${permissionId}.title`)}
+                description={t(`permissions.${permissionId}.description`)}
+                badge={<StatusBadge label={t(`${stateKey}.badge`)} tone={isGranted ? 'success' : 'neutral'} />}
+            />
+            <ActionButton label={t(`${stateKey}.action`)} emphasis="text" onPress={onPress} />
+        </RowGroup>
+    );
+}
 
 export function PermissionsScreen({ navigation }: StackScreenProps<'Permissions'>): ReactElement {
     const { t } = useTranslation();
     const { permissions } = useDependencies();
+    const requestNotifications = useRequestNotifications();
     const permissionState = useAppSelector(state => state.permissionState);
-    const serviceState = getServiceState(permissionState);
-    const usageState = permissionState.usageAccess ? 'granted' : 'denied';
+    const { usageAccess, notificationsEnabled } = permissionState;
+    const serviceState = getAccessibilityServiceState(permissionState);
 
     function openAccessibilitySettings(): void {
         if (serviceState === 'disabled') {
-            navigation.navigate('Disclosure', { requestedRule: null });
+            navigation.navigate('Disclosure', {});
         } else {
             permissions.openAccessibilitySettings();
         }
@@ -51,25 +82,19 @@ export function PermissionsScreen({ navigation }: StackScreenProps<'Permissions'
                     onPress={openAccessibilitySettings}
                 />
             </RowGroup>
-            <RowGroup>
-                <InfoRow
-                    icon={ChartColumnIcon}
-                    title={t('permissions.usage.title')}
-                    description={t('permissions.usage.description')}
-                    badge={
-                        <StatusBadge
-                            label={t(`permissions.usage.${usageState}.badge`)}
-                            tone={usageState === 'granted' ? 'success' : 'neutral'}
-                        />
-                    }
-                />
-                <ActionButton
-                    label={t(`permissions.usage.${usageState}.action`)}
-                    emphasis="text"
-                    onPress={() => permissions.openUsageAccessSettings()}
-                />
-            </RowGroup>
-            {(serviceState === 'disabled' || usageState === 'denied') && <RestrictedSettingsHelp />}
+            <PermissionGroup
+                permissionId="usage"
+                icon={ChartColumnIcon}
+                isGranted={usageAccess}
+                onPress={() => permissions.openUsageAccessSettings()}
+            />
+            <PermissionGroup
+                permissionId="notifications"
+                icon={BellRingIcon}
+                isGranted={notificationsEnabled}
+                onPress={notificationsEnabled ? () => permissions.openNotificationSettings(null) : requestNotifications}
+            />
+            {(serviceState === 'disabled' || !usageAccess) && <RestrictedSettingsHelp />}
         </ScreenLayout>
     );
 }

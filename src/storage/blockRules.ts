@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { RuleChange } from '../constants/routes';
 import type { BlockRule } from '../native/NativeBlocking';
-import { BLOCK_MODES, limitMinutesSchema } from '../utils/blockRule';
+import { BLOCK_MODES, createDefaultRule, limitMinutesSchema, type AppIdentity } from '../utils/blockRule';
 import type { StoredSlice } from './storedSlice';
 
 export const blockRuleSchema = v.object({
@@ -25,9 +26,27 @@ const slice = createSlice({
         setBlockRule(state, action: PayloadAction<BlockRule>): void {
             state.byPackageName[action.payload.packageName] = action.payload;
         },
+        deleteBlockRule(state, { payload: packageName }: PayloadAction<string>): void {
+            delete state.byPackageName[packageName];
+        },
+        /** Stores a rule that is off, unless the app has a rule. */
+        addApp(state, { payload: app }: PayloadAction<AppIdentity>): void {
+            state.byPackageName[app.packageName] ??= createDefaultRule(app);
+        },
+        /** The `groupRules` slice handles this action too. */
+        removeApp(state, { payload: packageName }: PayloadAction<string>): void {
+            delete state.byPackageName[packageName];
+        },
     },
 });
 
-export const { setBlockRule } = slice.actions;
+export const { setBlockRule, addApp, removeApp } = slice.actions;
+
+export function createBlockRuleChange(storedRule: BlockRule | undefined, nextRule: BlockRule): RuleChange {
+    return {
+        applyAction: setBlockRule(nextRule),
+        revertAction: storedRule ? setBlockRule(storedRule) : slice.actions.deleteBlockRule(nextRule.packageName),
+    };
+}
 
 export const blockRulesSlice: StoredSlice<BlockRules> = { ...slice, schema, migrations: [] };

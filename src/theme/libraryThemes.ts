@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { BACKDROP_COLOR, type ColorScheme, type Palette } from './palette';
+import { BACKDROP_COLOR, getToneColors, type ColorScheme, type Palette } from './palette';
 import { FONT_FAMILY } from './typography';
 
 export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD3Theme {
@@ -23,6 +23,12 @@ export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD
             inverseSurface: palette.text,
             inverseOnSurface: palette.background,
             backdrop: BACKDROP_COLOR,
+            // The time picker's selected field, AM/PM switch and dialog.
+            primaryContainer: getToneColors(palette, 'accent').tint,
+            onPrimaryContainer: palette.accent,
+            tertiaryContainer: palette.accent,
+            onTertiaryContainer: palette.onAccent,
+            elevation: { ...baseTheme.colors.elevation, level3: palette.surface },
         },
     };
 }

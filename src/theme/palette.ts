@@ -1,3 +1,5 @@
+import type { UsageReport } from '../native/NativeUsage';
+
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 export type ThemeMode = (typeof THEME_MODES)[number];
@@ -65,10 +67,25 @@ const ACCENT_COLORS: Record<AccentId, Record<ColorScheme, string>> = {
     pink: { light: '#B22A5E', dark: '#EE7BA0' },
 };
 
-/** Adjacent chart series differ in hue and lightness, so that stacked segments stay distinct. */
-const SERIES_COLORS: Record<ColorScheme, string[]> = {
-    light: ['#B8326B', '#D47F0E', '#1F5BD8', '#139C8E'],
-    dark: ['#E0628D', '#F0B95C', '#5B97F7', '#4ACDBC'],
+interface ChartColors {
+    /** For the most used apps. Every further app has the colour `otherApps`. */
+    topApps: string[];
+    otherApps: string;
+    sections: Record<keyof UsageReport['sections'], string>;
+}
+
+/** Adjacent series differ in lightness, so that stacked segments stay distinct. Plainfeed's sections share a hue. */
+export const CHART_COLORS: Record<ColorScheme, ChartColors> = {
+    light: {
+        topApps: ['#B8326B', '#D47F0E', '#0B7A6F', '#A273E0'],
+        otherApps: '#6F7580',
+        sections: { messages: '#14337F', photo: '#2F6BE6', video: '#4C9BD9', unclassified: '#4E6188' },
+    },
+    dark: {
+        topApps: ['#E0628D', '#F0B95C', '#2BA898', '#BFA0F5'],
+        otherApps: '#7D838E',
+        sections: { messages: '#C2DAFF', photo: '#6BA6F8', video: '#3565D0', unclassified: '#8293B5' },
+    },
 };
 
 export const BACKDROP_COLOR = '#00000099';
@@ -83,8 +100,4 @@ export function createPalette(colorScheme: ColorScheme, accentId: AccentId): Pal
 export function getToneColors(palette: Palette, tone: Tone): { color: string; tint: string } {
     const color = tone === 'neutral' ? palette.mutedText : palette[tone];
     return { color, tint: color + TINT_ALPHA_HEX };
-}
-
-export function getSeriesColor(colorScheme: ColorScheme, seriesIndex: number): string {
-    return SERIES_COLORS[colorScheme][seriesIndex] ?? BASE_PALETTES[colorScheme].mutedText;
 }

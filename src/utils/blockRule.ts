@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { BlockRule, InstalledApp } from '../native/NativeBlocking';
+import type { BlockRule, GroupRule, InstalledApp } from '../native/NativeBlocking';
 import type { PermissionStatus } from '../native/NativePermissions';
 
 export const BLOCK_MODES = ['off', 'always', 'limit'] as const;
@@ -13,7 +13,7 @@ export const limitMinutesSchema = v.pipe(
     v.maxValue(LIMIT_MINUTES.max),
 );
 
-const limitTextSchema = v.pipe(
+export const limitTextSchema = v.pipe(
     v.string(),
     v.normalize('NFKC'),
     v.trim(),
@@ -22,7 +22,9 @@ const limitTextSchema = v.pipe(
     limitMinutesSchema,
 );
 
-export type ServiceState = 'running' | 'stopped' | 'disabled';
+export type AppIdentity = Pick<InstalledApp, 'packageName' | 'label'>;
+
+export type AccessibilityServiceState = 'running' | 'stopped' | 'disabled';
 
 /** Returns null unless `text` is a whole number within `LIMIT_MINUTES`. */
 export function parseLimitMinutes(text: string): number | null {
@@ -30,7 +32,7 @@ export function parseLimitMinutes(text: string): number | null {
     return result.success ? result.output : null;
 }
 
-export function createDefaultRule({ packageName, label }: InstalledApp): BlockRule {
+export function createDefaultRule({ packageName, label }: AppIdentity): BlockRule {
     return { packageName, label, mode: 'off', limitMinutes: null, handoff: false };
 }
 
@@ -38,11 +40,22 @@ export function isRuleActive(rule: BlockRule): boolean {
     return rule.mode !== 'off' || rule.handoff;
 }
 
+export function isAppCovered(rule: GroupRule, packageName: string): boolean {
+    return rule.isEnabled && rule.packageNames.includes(packageName);
+}
+
 export function isSwitchingOn(rule: BlockRule, nextRule: BlockRule): boolean {
     return (rule.mode === 'off' && nextRule.mode !== 'off') || (!rule.handoff && nextRule.handoff);
 }
 
-export function getServiceState({ accessibilityEnabled, serviceRunning }: PermissionStatus): ServiceState {
+export function isCoveringNewApp(rule: GroupRule | undefined, nextRule: GroupRule): boolean {
+    return nextRule.isEnabled && nextRule.packageNames.some(packageName => !rule || !isAppCovered(rule, packageName));
+}
+
+export function getAccessibilityServiceState({
+    accessibilityEnabled,
+    serviceRunning,
+}: PermissionStatus): AccessibilityServiceState {
     if (!accessibilityEnabled) {
         return 'disabled';
     }

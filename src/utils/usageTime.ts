@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '../constants/time';
 
-/** Rounds down, so that a limit is never shown as used up before it is. */
+/** Rounds down, so that a limit is never shown as used up before it is. Add durations before converting them. */
 export function convertToMinutes(durationMs: number): number {
-    return Math.floor(durationMs / 60_000);
+    return Math.floor(durationMs / MINUTE_MS);
 }
 
-export function sumMinutes(minutes: number[]): number {
-    return minutes.reduce((total, value) => total + value, 0);
+export function sumDurations(durationsMs: number[]): number {
+    return durationsMs.reduce((totalMs, durationMs) => totalMs + durationMs, 0);
 }
 
 export function formatMinutes(totalMinutes: number, t: TFunction): string {
@@ -18,4 +19,10 @@ export function formatMinutes(totalMinutes: number, t: TFunction): string {
     return minutes === 0
         ? t('common.duration.hours', { hours })
         : t('common.duration.hoursAndMinutes', { hours, minutes });
+}
+
+export function formatDuration(durationMs: number, t: TFunction): string {
+    return durationMs > 0 && durationMs < MINUTE_MS
+        ? t('insights.underOneMinute')
+        : formatMinutes(convertToMinutes(durationMs), t);
 }

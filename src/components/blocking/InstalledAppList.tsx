@@ -1,23 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDependencies } from '../../context/DependenciesContext';
-import { useUsageReport } from '../../hooks/useUsageReport';
+import { useInstalledApps } from '../../hooks/blocking/useInstalledApps';
 import { QueryPlaceholder } from '../QueryPlaceholder';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
 import { StatePanel } from '../StatePanel';
-import { BlockRuleGroup } from './BlockRuleGroup';
+import { AppRuleCard } from './AppRuleCard';
+import { AppStatusRow } from './AppStatusRow';
 
+/** Shows a card for each supported app. Once the user has added an app, each app is one row that opens its card. */
 export function InstalledAppList(): ReactNode {
     const { t } = useTranslation();
-    const { blocking } = useDependencies();
-    const appsQuery = useQuery({ queryKey: ['installedApps'], queryFn: () => blocking.getInstalledApps() });
-    const usageToday = useUsageReport(1).data;
+    const { navigate } = useNavigation();
+    const appsQuery = useInstalledApps();
 
-    if (!appsQuery.data) {
+    if (!appsQuery.isSuccess) {
         return <QueryPlaceholder query={appsQuery} errorDescription={t('blocking.loadFailed')} />;
     }
-    if (appsQuery.data.length === 0) {
+    const apps = appsQuery.data;
+    if (apps.length === 0) {
         return (
             <StatePanel
                 icon={SmartphoneIcon}
@@ -26,13 +29,16 @@ export function InstalledAppList(): ReactNode {
             />
         );
     }
-    return appsQuery.data.map(app => (
-        <BlockRuleGroup
-            key={app.packageName}
-            app={app}
-            usedTodayMs={usageToday?.apps
-                .find(({ packageName }) => packageName === app.packageName)
-                ?.foregroundMs.at(-1)}
-        />
-    ));
+    if (apps.every(app => app.service !== null)) {
+        return apps.map(app => <AppRuleCard key={app.packageName} app={app} />);
+    }
+    return (
+        <Section title={t('blocking.apps.title')}>
+            <RowGroup>
+                {apps.map(app => (
+                    <AppStatusRow key={app.packageName} app={app} onPress={() => navigate('AppRule', { app })} />
+                ))}
+            </RowGroup>
+        </Section>
+    );
 }

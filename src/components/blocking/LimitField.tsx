@@ -1,38 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMIT_MINUTES, parseLimitMinutes } from '../../utils/blockRule';
-import { FormField } from '../FormField';
+import { parseLimitMinutes } from '../../utils/blockRule';
+import { formatMinutes } from '../../utils/usageTime';
+import { ChoiceChips } from '../ChoiceChips';
+import { FormField, type FormFieldProps } from '../FormField';
 
-interface LimitFieldProps {
-    limitMinutes: number;
-    onChange: (limitMinutes: number) => void;
+interface LimitFieldProps extends Pick<FormFieldProps, 'errorMessage' | 'onSubmitEditing'> {
+    value: string;
+    onChangeText: (text: string) => void;
 }
 
-/** Saves while the user types. Invalid text restores the earlier limit, so "700" does not leave 70 behind. */
-export function LimitField({ limitMinutes, onChange }: LimitFieldProps): ReactElement {
+const PRESET_MINUTES = [15, 30, 60, 120];
+
+/**
+ * Omits `selectTextOnFocus`: `ReactEditText.onLayout` selects all text in the first layout pass with focus, which can
+ * follow the first keystroke, so that typing 120 leaves 20.
+ */
+export function LimitField(fieldProps: LimitFieldProps): ReactElement {
     const { t } = useTranslation();
-    const [text, setText] = useState(String(limitMinutes));
-    const [limitBeforeEdit, setLimitBeforeEdit] = useState(limitMinutes);
-
-    function changeText(nextText: string): void {
-        setText(nextText);
-        onChange(parseLimitMinutes(nextText) ?? limitBeforeEdit);
-    }
-
     return (
-        <FormField
-            label={t('blocking.limit.label')}
-            hint={t('blocking.limit.hint')}
-            value={text}
-            onChangeText={changeText}
-            onFocus={() => setLimitBeforeEdit(limitMinutes)}
-            inputMode="numeric"
-            selectTextOnFocus
-            errorMessage={
-                parseLimitMinutes(text) === null
-                    ? t('blocking.limit.invalid', { ...LIMIT_MINUTES, limitMinutes })
-                    : undefined
-            }
-        />
+        <>
+            <FormField {...fieldProps} label={t('blocking.limit.label')} inputMode="numeric" />
+            <ChoiceChips
+                values={PRESET_MINUTES}
+                selectedValue={parseLimitMinutes(fieldProps.value)}
+                getLabel={minutes => formatMinutes(minutes, t)}
+                onSelect={minutes => fieldProps.onChangeText(String(minutes))}
+            />
+        </>
     );
 }

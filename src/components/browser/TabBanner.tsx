@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isFilterActive } from '../../filters/settings';
+import { useHandoffOfferApp } from '../../hooks/blocking/useHandoffOfferApp';
+import { useIsBlockingPaused } from '../../hooks/blocking/useProtectionState';
 import { isPageUsable } from '../../hooks/browser/pageStatus';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useTabRestriction } from '../../hooks/useTabRestriction';
 import { selectFilterSwitches } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
+import { SPACING } from '../../theme/metrics';
+import { BlockingPausedBanner } from '../blocking/BlockingPausedBanner';
+import { HandoffOfferCard } from '../blocking/HandoffOfferCard';
 import { HideHomeOffer } from '../filters/HideHomeOffer';
 import { BrowserBanner } from './BrowserBanner';
 import { TabRestrictionBanner } from './TabRestrictionNotices';
@@ -15,22 +21,31 @@ interface TabBannerProps {
     isClosed: boolean;
 }
 
-/** Adds the banners and cards that only a tab shows to `BrowserBanner`. */
+/** Adds the banners and cards that only a tab shows to `BrowserBanner`. None of them replaces the paused banner. */
 export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement | null {
     const { service, state } = browser;
     const restriction = useTabRestriction(service);
+    const isBlockingPaused = useIsBlockingPaused();
+    const handoffOfferApp = useHandoffOfferApp();
     const isHideHomeOfferDue = useAppSelector(
         appState =>
             !appState.onboarding.closedOffers.hideVideoHome &&
             !isFilterActive(selectFilterSwitches(appState, 'video'), 'hideHomeFeed'),
     );
+    const isInChat = state.page?.isChatOpen || state.page?.pageKind === 'messageItem';
 
     function selectBanner(): ReactElement | null {
-        if (!isPageUsable(state) || isClosed || state.page?.isChatOpen || state.page?.pageKind === 'messageItem') {
+        if (!isPageUsable(state) || isClosed || isInChat) {
             return null;
         }
         if (restriction) {
             return <TabRestrictionBanner service={service} restriction={restriction} />;
+        }
+        if (isBlockingPaused) {
+            return null;
+        }
+        if (service === 'photo' && state.page?.isSignedIn && handoffOfferApp) {
+            return <HandoffOfferCard app={handoffOfferApp} />;
         }
         if (service === 'video' && state.page?.pageKind === 'home' && isHideHomeOfferDue) {
             return <HideHomeOffer />;
@@ -38,5 +53,18 @@ export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement |
         return null;
     }
 
-    return <BrowserBanner browser={browser} fallback={selectBanner()} />;
+    return (
+        <>
+            <BrowserBanner browser={browser} fallback={selectBanner()} />
+            {isBlockingPaused && !isInChat && (
+                <View style={styles.banner}>
+                    <BlockingPausedBanner />
+                </View>
+            )}
+        </>
+    );
 }
+
+const styles = StyleSheet.create({
+    banner: { padding: SPACING.sm },
+});

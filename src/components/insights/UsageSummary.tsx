@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../context/AppThemeContext';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { MINUTE_MS } from '../../constants/time';
+import { useUsageSeries, type UsageSeries } from '../../hooks/useUsageSeries';
 import type { UsageReport } from '../../native/NativeUsage';
 import { SPACING } from '../../theme/metrics';
-import { getSeriesColor } from '../../theme/palette';
-import { convertToMinutes, formatMinutes, sumMinutes } from '../../utils/usageTime';
-import { InfoRow } from '../InfoRow';
+import { DAYS_PER_WEEK, getDailyAverage, sumLastDays } from '../../utils/usageStatistics';
+import { formatDuration, sumDurations } from '../../utils/usageTime';
 import { InstalledAppIcon } from '../InstalledAppIcon';
 import { MetricTile } from '../MetricTile';
-import { Panel } from '../Panel';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
+import { SectionIcon } from '../SectionIcon';
 import { SegmentedControl } from '../SegmentedControl';
 import { Typography } from '../Typography';
-import { UsageChart, type ChartBar } from './UsageChart';
+import { UsageRow } from './UsageRow';
+import { WeekComparison } from './WeekComparison';
+import { WeekPanel } from './WeekPanel';
 
 interface UsageSummaryProps {
     report: UsageReport;
@@ -25,36 +26,31 @@ const PERIODS = ['today', 'week'] as const;
 
 export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
     const { t } = useTranslation();
-    const { formatWeekday } = useDateFormat();
-    const { colorScheme } = useAppTheme();
     const [period, setPeriod] = useState<(typeof PERIODS)[number]>('today');
+    const { appSeries, sectionSeries, chartSeries } = useUsageSeries(report);
 
-    // Days are rounded before they are added, so that the figures on screen add up.
-    const apps = report.apps.map((app, appIndex) => {
-        const dailyMinutes = app.foregroundMs.map(convertToMinutes);
-        const minutes = sumMinutes(period === 'today' ? dailyMinutes.slice(-1) : dailyMinutes);
-        return { ...app, dailyMinutes, minutes, color: getSeriesColor(colorScheme, appIndex) };
-    });
-    const totalMinutes = sumMinutes(apps.map(app => app.minutes));
-    const averageMinutes = Math.round(sumMinutes(apps.flatMap(app => app.dailyMinutes)) / report.dates.length);
-
-    function describeUsage({ label, minutes }: { label: string; minutes: number }): string {
-        return t('insights.barValue', { app: label, count: minutes });
+    function sumPeriod({ dailyMs }: UsageSeries): number {
+        return sumLastDays(dailyMs, period === 'today' ? 1 : DAYS_PER_WEEK);
     }
 
-    const appBars: ChartBar[] = apps.map(app => ({
-        label: app.label,
-        accessibilityLabel: describeUsage(app),
-        segments: [app],
-    }));
-    const dayBars: ChartBar[] = report.dates.map((date, dayIndex) => {
-        const segments = apps.map(app => ({ ...app, minutes: app.dailyMinutes[dayIndex] ?? 0 }));
-        return {
-            label: formatWeekday(date, 'short'),
-            accessibilityLabel: [formatWeekday(date, 'long'), ...segments.map(describeUsage)].join(', '),
-            segments,
-        };
-    });
+    const apps = [...appSeries].sort((first, second) => sumPeriod(second) - sumPeriod(first));
+    const sections = sectionSeries.filter(series => series.sectionName !== 'unclassified' || sumPeriod(series) > 0);
+    const durationsMs = [...apps, ...sections].map(sumPeriod);
+    const totalMs = sumDurations(durationsMs);
+    const average = getDailyAverage(report);
+
+    function renderRow(key: string, series: UsageSeries, leading: ReactElement): ReactElement {
+        return (
+            <UsageRow
+                key={key}
+                leading={leading}
+                label={series.label}
+                color={series.color}
+                durationMs={sumPeriod(series)}
+                maxDurationMs={Math.max(MINUTE_MS, ...durationsMs)}
+            />
+        );
+    }
 
     return (
         <>
@@ -66,30 +62,26 @@ export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
                 onSelect={setPeriod}
             />
             <View style={styles.metrics}>
-                <MetricTile label={t(`insights.${period}.total`)} value={formatMinutes(totalMinutes, t)} />
-                <MetricTile label={t(`insights.${period}.average`)} value={formatMinutes(averageMinutes, t)} />
+                <MetricTile label={t(`insights.${period}.total`)} value={formatDuration(totalMs, t)} />
+                {average && <MetricTile label={t('insights.average')} value={formatDuration(average.averageMs, t)} />}
             </View>
-            <Panel>
-                <Typography role="heading" variant="overline" color="mutedText">
-                    {t(`insights.${period}.chartTitle`)}
-                </Typography>
-                {totalMinutes === 0 ? (
-                    <Typography color="mutedText">{t(`insights.${period}.empty`)}</Typography>
-                ) : (
-                    <UsageChart bars={period === 'today' ? appBars : dayBars} />
-                )}
-            </Panel>
-            <Section title={t('insights.watchedApps')}>
+            {totalMs === 0 && <Typography color="mutedText">{t(`insights.${period}.empty`)}</Typography>}
+            {period === 'week' && totalMs > 0 && <WeekPanel report={report} series={chartSeries} />}
+            {period === 'week' && <WeekComparison report={report} />}
+            {apps.length > 0 && (
+                <Section title={t('insights.watchedApps')} footnote={t('insights.watchedAppsNote')}>
+                    <RowGroup>
+                        {apps.map(app =>
+                            renderRow(app.packageName, app, <InstalledAppIcon packageName={app.packageName} />),
+                        )}
+                    </RowGroup>
+                </Section>
+            )}
+            <Section title={t('insights.sections.title')}>
                 <RowGroup>
-                    {apps.map(app => (
-                        <InfoRow
-                            key={app.packageName}
-                            leading={<InstalledAppIcon packageName={app.packageName} />}
-                            title={app.label}
-                            description={formatMinutes(app.minutes, t)}
-                            trailing={<View style={[styles.legendSwatch, { backgroundColor: app.color }]} />}
-                        />
-                    ))}
+                    {sections.map(section =>
+                        renderRow(section.sectionName, section, <SectionIcon sectionName={section.sectionName} />),
+                    )}
                 </RowGroup>
             </Section>
         </>
@@ -97,6 +89,5 @@ export function UsageSummary({ report }: UsageSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    metrics: { flexDirection: 'row', gap: SPACING.md },
-    legendSwatch: { width: 12, height: 12, borderRadius: 3 },
+    metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });
