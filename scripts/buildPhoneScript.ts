@@ -8,7 +8,8 @@ import pageText from '../src/locales/en/page.json';
 export interface ScriptOverrides {
     switches?: Partial<FilterSwitches>;
     rules?: RuleFile;
-    allowedVideoId?: string;
+    /** Selects the single-video viewer. Null stands for a `/share/` link. */
+    allowedVideoId?: string | null;
 }
 
 /** Returns the script that a fresh install injects into `service`, with `overrides` applied. */

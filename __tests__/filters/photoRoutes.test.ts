@@ -14,16 +14,31 @@ const BLOCK_SHORT_VIDEO = { action: 'block', settingKey: 'hideShortVideo' };
 const MESSAGES_ONLY = { messagesOnly: true };
 const CHAT = '/direct/t/1/';
 
-const REEL_PATHS = ['/reel/abc/', '/reels/abc/', '/maya/reel/abc/', '/tv/abc/', '/share/reel/token/'];
-const REEL_LIST_PATHS = ['/reels/', '/maya/reels/', '/reels/audio/1/', '/?variant=reels'];
-const STORY_PATHS = ['/stories/maya/', '/stories/maya/1/', '/stories/highlights/1/'];
+const REEL_PATHS = [
+    '/reel/abc/',
+    '/reels/abc/',
+    '/maya/reel/abc/',
+    '/tv/abc/',
+    '/share/reel/token/',
+    '/reels/videos/abc/',
+    '/popular/cats/reels/abc/',
+    '/explore/tags/cats/reel/abc/',
+    '/reels/abc/comments/',
+    '/maya/reel/abc/liked_by/',
+];
+const REEL_LIST_PATHS = ['/reels/', '/maya/reels/', '/reels/audio/1/', '/?variant=reels', '/popular/cats/reels/'];
+const STORY_PATHS = ['/stories/maya/', '/stories/maya/1/', '/stories/highlights/1/', '/s/aGlnaGxpZ2h0'];
 const POST_PATHS = ['/p/abc/', '/maya/p/abc/', '/p/abc/comments/', '/share/p/token/'];
-const MESSAGE_PATHS = ['/direct/inbox/', CHAT, '/direct/requests/', '/direct/new/'];
+const MESSAGE_PATHS = ['/direct/inbox/', CHAT, '/direct/requests/', '/direct/new/', '/m/maya', '/call/'];
 const FEED_PATHS = ['/', '/?deoia=1', '/?variant=following', '/?variant=favorites', '/?variant=past_posts'];
 const BROWSING_PATHS = [
     '/maya/',
     '/reelsmith/',
     '/notifications/',
+    '/accounts/activity/',
+    '/Accounts/Activity',
+    '/maya/reposts/',
+    '/popular/reels/',
     '/explore/search/',
     '/explore/search/keyword/?q=cats',
     '/explore/tags/reels/',
@@ -34,6 +49,8 @@ const ACCOUNT_PATHS = [
     '/accounts/onetap/',
     '/accounts/two_factor',
     '/accounts/loginviafacebook',
+    '/accounts/activity_status/',
+    '/accounts/unlisted_step/',
     '/challenge/',
     '/auth_platform/afad/',
     '/consent/?flow=1',
@@ -88,6 +105,10 @@ test.each(STORY_PATHS)('blocks %s with hideStories on', path => {
     expect(decideRoute(path, { hideStories: true })).toEqual({ action: 'block', settingKey: 'hideStories' });
 });
 
+test.each(['/stories/create/', '/create/story/'])('allows %s with hideStories on', path => {
+    expect(decideRoute(path, { hideStories: true })).toEqual(ALLOW);
+});
+
 describe('with messages only', () => {
     test.each([...MESSAGE_PATHS, ...ACCOUNT_PATHS])('allows %s', path => {
         expect(decideRoute(path, MESSAGES_ONLY)).toEqual(ALLOW);
@@ -115,9 +136,14 @@ describe('after a chat', () => {
         expect(decideRoute(path, {}, [CHAT])).toEqual(BLOCK_SHORT_VIDEO);
     });
 
-    test('returns to the chat from a second reel', () => {
-        expect(decideRoute('/reels/other/', {}, [CHAT, '/reel/abc/'])).toEqual(RETURN_TO_CHAT);
-    });
+    test.each(['/reels/ID/', '/reels/videos/ID/', '/popular/cats/reels/ID/', '/reels/ID/comments/'])(
+        'returns to the chat from a second reel at %s',
+        path => {
+            expect(decideRoute(path.replace('ID', 'other'), {}, [CHAT, path.replace('ID', 'abc')])).toEqual(
+                RETURN_TO_CHAT,
+            );
+        },
+    );
 
     test('allows the reel that a share link redirects to', () => {
         expect(decideRoute('/reel/abc/', {}, [CHAT, '/share/reel/token/'])).toEqual(ALLOW);

@@ -30,13 +30,19 @@ describe.each(SERVICES)('a %s rule file', service => {
     test('is refused without a required route', () => {
         const routes = rules.routes.filter(route => route.name !== 'explore');
 
-        expect(getIssues({ ...rules, routes })).toEqual([['routes', 'Expected a pattern for the route "explore"']]);
+        expect(getIssues({ ...rules, routes })).toEqual([
+            ['routes.explore', 'Expected a pattern for the route "explore"'],
+        ]);
     });
 
     test('is refused when a required route has no pattern', () => {
         const routes = rules.routes.map(route => (route.name === 'home' ? { ...route, patterns: [] } : route));
 
-        expect(getIssues({ ...rules, routes })).toEqual([['routes', 'Expected a pattern for the route "home"']]);
+        expect(getIssues({ ...rules, routes })).toEqual([['routes.home', 'Expected a pattern for the route "home"']]);
+    });
+
+    test('has no input value in the issue of a missing route, as for a missing field', () => {
+        expect(v.safeParse(ruleFileSchema, { ...rules, routes: [] }).issues?.[0]).toMatchObject({ input: undefined });
     });
 
     test('cannot name the sign-in route', () => {

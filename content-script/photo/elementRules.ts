@@ -3,19 +3,40 @@ import { createElementObserver } from '../shared/dom/elementObserver';
 import { MARK_ATTRIBUTES } from '../shared/dom/markAttributes';
 import { setMark } from '../shared/dom/marks';
 import { findAll, findOutermostWrapper } from '../shared/dom/tree';
+import { getLinkUrl } from '../shared/navigation/links';
 import { selectRouteRules } from '../shared/rules/activeRules';
-import { joinSelectors, prepareHidingRules } from '../shared/rules/selectors';
+import { joinSelectors, prepareHidingRules, prepareSelector } from '../shared/rules/selectors';
 import type { PhotoContext } from './context';
+import { MOUNTED_FEED_ROUTES } from './routes';
 
-function startElementRule(context: PhotoContext, rule: ElementRule): void {
-    const selector = joinSelectors(rule.selectors);
-    const markSelector = `[${MARK_ATTRIBUTES[rule.mark]}=${rule.id}]`;
+function getMarkSelector(rule: ElementRule): string {
+    return `[${MARK_ATTRIBUTES[rule.mark]}=${rule.id}]`;
+}
+
+/** Applies `elementRules`, and shows the app's notice for a tap on an element that they mask. */
+export function startElementRules(context: PhotoContext): void {
+    const { config, route, pageBlock } = context;
+    const rules = prepareHidingRules(context, config.rules.elementRules);
+    const postSelector = prepareSelector(context, 'post-selectors', config.rules.feed.postSelectors);
+    let routeRules: ElementRule[] = [];
+    let setObserving: ((isEnabled: boolean) => void) | undefined;
+
+    /** `postRules` classify a feed post as a whole, and the navigation guard has allowed the page's own item. */
+    function isExempt(match: Element): boolean {
+        const { name, id } = route.current;
+        if (MOUNTED_FEED_ROUTES.includes(name) && match.closest(postSelector)) {
+            return true;
+        }
+        const linkUrl = id === null ? null : getLinkUrl(match);
+        return linkUrl !== null && route.matchUrl(linkUrl).id === id;
+    }
 
     /** `element` is a match, or a marked wrapper, which the site can reuse or give other content. */
-    function updateMark(element: Element): void {
+    function updateMark(rule: ElementRule, element: Element): void {
+        const selector = joinSelectors(rule.selectors);
         const match = element.matches(selector) ? element : element.querySelector(selector);
-        const wrapper = match && findOutermostWrapper(match);
-        const markedElement = element.closest(markSelector);
+        const wrapper = match && !isExempt(match) ? findOutermostWrapper(match) : null;
+        const markedElement = element.closest(getMarkSelector(rule));
         if (markedElement && markedElement !== wrapper) {
             setMark(markedElement, rule.mark, null);
         }
@@ -24,22 +45,32 @@ function startElementRule(context: PhotoContext, rule: ElementRule): void {
         }
     }
 
-    const setObserving = createElementObserver(context, {
-        id: 'element-rules',
-        selector: `${selector},${markSelector}`,
-        attributeFilter: ['href'],
-        leafSelector: rule.routes ? undefined : 'article',
-        onElement: element => context.failures.runIsolated(rule, () => updateMark(element)),
-    });
-    context.route.subscribe('element-rule-routes', route => {
-        const isOnRoute = selectRouteRules([rule], route.name).length > 0;
-        setObserving(isOnRoute);
-        if (!isOnRoute) {
-            findAll(markSelector).forEach(element => setMark(element, rule.mark, null));
-        }
-    });
-}
+    function removeMarks(rule: ElementRule): void {
+        findAll(getMarkSelector(rule)).forEach(element => setMark(element, rule.mark, null));
+    }
 
-export function startElementRules(context: PhotoContext): void {
-    prepareHidingRules(context, context.config.rules.elementRules).forEach(rule => startElementRule(context, rule));
+    function blockMaskedClick(click: MouseEvent): void {
+        const { target } = click;
+        const rule = target instanceof Element && rules.find(candidate => target.closest(getMarkSelector(candidate)));
+        if (rule && rule.mark === 'masked') {
+            pageBlock.blockClick(click, rule.settingKey);
+        }
+    }
+
+    addEventListener('click', blockMaskedClick, true);
+    route.subscribe('element-rules-route', ({ name }) => {
+        const previousRules = routeRules;
+        routeRules = selectRouteRules(rules, name);
+        previousRules.filter(rule => !routeRules.includes(rule)).forEach(removeMarks);
+
+        setObserving?.(false);
+        setObserving = createElementObserver(context, {
+            id: 'element-rules',
+            selector: joinSelectors(routeRules.flatMap(rule => [...rule.selectors, getMarkSelector(rule)])),
+            attributeFilter: ['href'],
+            leafSelector: MOUNTED_FEED_ROUTES.includes(name) ? postSelector : undefined,
+            onElement: element => routeRules.forEach(rule => updateMark(rule, element)),
+        });
+        setObserving(routeRules.length > 0);
+    });
 }

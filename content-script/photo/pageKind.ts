@@ -18,6 +18,6 @@ function getPageKind(routeName: PhotoRouteName, session: MessageSession): PageSt
 
 export function startPageKind({ route, state }: PhotoContext, session: MessageSession): void {
     route.subscribe('page-kind', ({ name }) =>
-        state.update({ pageKind: getPageKind(name, session), isChatOpen: name === 'chat' }),
+        state.update({ pageKind: getPageKind(name, session), isChatOpen: name === 'chat' || name === 'call' }),
     );
 }

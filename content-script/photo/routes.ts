@@ -16,9 +16,11 @@ export type PhotoRoute = RouteMatch<PhotoRouteName>;
 export const FEED_ROUTES: PhotoRouteName[] = ['home', 'following'];
 /** The feed stays mounted under a story. */
 export const MOUNTED_FEED_ROUTES: PhotoRouteName[] = [...FEED_ROUTES, 'story'];
-export const MESSAGE_ROUTES: PhotoRouteName[] = ['inbox', 'chat'];
+export const MESSAGE_ROUTES: PhotoRouteName[] = ['inbox', 'chat', 'call'];
 /** The pages of one reel, story or post, which a message can open. */
 export const ITEM_ROUTES: PhotoRouteName[] = ['reel', 'reelDetails', 'story', 'post', 'postDetails'];
+/** The routes of a URL that the rule file does not list: any path of one segment matches `profile`. */
+export const UNLISTED_URL_ROUTES: PhotoRouteName[] = ['profile', 'other'];
 
 const INBOX_URL = '/direct/inbox/';
 const SEARCH_URL = '/explore/search/';

@@ -19,7 +19,8 @@ const FILTERED_POSTS = {
     'a reel whose link wraps its video': { media: `<a href="/reels/post/">${VIDEO}</a>` },
     'a reel whose video is not mounted yet': { media: `<a href="/maya/reel/post/">${IMAGE}</a>` },
     'a reel whose link lies beside its video': { media: `${VIDEO}<a href="/reels/post/"></a>` },
-    'a reel with only an audio link': { authorRow: AUDIO_LINK, media: VIDEO },
+    'a reel whose video links to an unlisted path': { media: `<a href="/clips/post/">${VIDEO}</a>` },
+    'an ad whose picture links to the click host': { media: `<a href="https://www.facebook.com/click/">${IMAGE}</a>` },
     'an ad with only a redirect link': {
         media: `<a href="https://www.facebook.com/ads/ig_redirect/?d=1">${IMAGE}</a>`,
     },
@@ -35,6 +36,8 @@ const KEPT_POSTS = {
     'a paid partnership': { authorRow: '<div role="button">Paid partnership</div>' },
     'a photo with a music link': { authorRow: AUDIO_LINK },
     'a carousel with music and a video': { authorRow: AUDIO_LINK, media: `<ul><li>${VIDEO}</li></ul>` },
+    'a video with a music link': { authorRow: AUDIO_LINK, media: VIDEO },
+    'a video whose caption links to a reel': { media: VIDEO, caption: '<a href="/reel/1/">my reel</a>' },
     'a video that is not a reel': { media: VIDEO },
     'a caption that reads "Sponsored"': { caption: 'Sponsored' },
     'a caption that reads "Follow"': { caption: '<div role="button">Follow</div>' },

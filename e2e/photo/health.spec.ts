@@ -1,6 +1,6 @@
 import { buildDocument, expect, type Site, test } from '../support/site';
 import { createFeedResponse, createPostNode, FEED_KEY, parseInPage } from './fixtures/feed';
-import { appendHtml, buildPost, openMain, TAB_BAR } from './fixtures/markup';
+import { appendHtml, buildPost, openMain, STORIES_TRAY, TAB_BAR } from './fixtures/markup';
 
 const FEED_FAILURE = { failingSettingKeys: ['hideShortVideo' as const, 'hideAds' as const, 'hideSuggested' as const] };
 const HEALTHY = { failingSettingKeys: [] };
@@ -94,6 +94,22 @@ test.describe('required elements', () => {
             path: '/',
             body: `<main><img src="/illo-confirm-refresh.png"></main>${TAB_BAR}`,
         },
+        {
+            name: 'a feed whose request is pending behind a skeleton',
+            path: '/',
+            body: `<main>${STORIES_TRAY}<span></span><img alt=""></main>${TAB_BAR}`,
+        },
+        {
+            name: 'a feed whose request failed',
+            path: '/',
+            body: `<main><span>Something went wrong</span></main>${TAB_BAR}`,
+        },
+        { name: 'a feed without `main` that has not rendered', path: '/', body: TAB_BAR },
+        {
+            name: 'a search page whose request failed',
+            path: '/explore/search/',
+            body: `<main><span>Something went wrong</span></main>${TAB_BAR}`,
+        },
         { name: 'a login page', path: '/accounts/login/', body: '<a href="/legal/">Terms</a>' },
         { name: 'a consent page', path: '/consent/?flow=1', body: '<a href="/legal/">Terms</a>' },
     ];
@@ -112,7 +128,7 @@ test.describe('required elements', () => {
     }
 
     test('a search page without a field is reported for its switch', async ({ photoSite, page }) => {
-        await openMain(photoSite, '/explore/search/', '<span>Search</span>');
+        await openMain(photoSite, '/explore/search/', '<a href="/p/1/"><img alt=""></a>');
 
         await page.clock.runFor(10_000);
 

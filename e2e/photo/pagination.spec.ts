@@ -1,5 +1,5 @@
 import { expect, test } from '../support/site';
-import { AD_NODE, createPostNode, createSuggestedNode, DIVIDER_NODE, openFeed } from './fixtures/feed';
+import { AD_NODE, createPostNode, createSuggestedNode, DIVIDER_NODE, openFeed, runFeedTimers } from './fixtures/feed';
 import { appendHtml, getVisiblePostIds } from './fixtures/markup';
 
 const FRIEND_PAGE = [createPostNode('friend')];
@@ -79,11 +79,14 @@ test.describe('after ten pages without a followed item', () => {
     let requestedIndexes: number[];
 
     test.beforeEach(async ({ photoSite, page }) => {
+        await page.clock.install();
         requestedIndexes = await openFeed(photoSite, [...createFilteredPages(10), FRIEND_PAGE]);
         await page.getByRole('status').waitFor();
     });
 
-    test('no further page is requested', () => {
+    test('no further page is requested', async ({ page }) => {
+        await runFeedTimers(page);
+
         expect(requestedIndexes).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
     });
 

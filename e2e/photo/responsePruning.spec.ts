@@ -9,7 +9,7 @@ import {
     FEED_KEY,
     parseInPage,
 } from './fixtures/feed';
-import { appendHtml, AUDIO_LINK, buildPost, buildSuggestedPost, openMain, VIDEO } from './fixtures/markup';
+import { appendHtml, buildPost, buildSuggestedPost, openMain, VIDEO } from './fixtures/markup';
 
 const VIEWER_ID = '1';
 const FRIEND_NODE = createPostNode('friend');
@@ -82,6 +82,14 @@ test('the divider does not end the Following feed', async ({ photoSite }) => {
     expect(data[FEED_KEY].page_info.has_next_page).toBe(true);
 });
 
+test('the divider ends the feed at /?variant=home', async ({ photoSite }) => {
+    await openMain(photoSite, '/?variant=home', '');
+
+    const { data } = await parseInPage(photoSite, createFeedResponse([DIVIDER_NODE]));
+
+    expect(data[FEED_KEY].page_info.has_next_page).toBe(false);
+});
+
 test('a hidden home feed has one item and no second page', async ({ photoSite }) => {
     await openMain(photoSite, '/', '', { switches: { hideHomeFeed: true } });
 
@@ -128,10 +136,10 @@ test.describe('with the default switches', () => {
         await expect(page.locator('#friend')).toBeVisible();
     });
 
-    test('a video with music stays when the response calls it an ordinary post', async ({ photoSite, page }) => {
+    test('a video with a reel link stays when the response calls it an ordinary post', async ({ photoSite, page }) => {
         await pruneNodes(photoSite, [FRIEND_NODE]);
 
-        await appendHtml(page, 'main', buildPost('friend', { authorRow: AUDIO_LINK, media: VIDEO }));
+        await appendHtml(page, 'main', buildPost('friend', { media: `<a href="/reels/friend/">${VIDEO}</a>` }));
 
         await expect(page.locator('#friend')).toBeVisible();
     });
@@ -146,6 +154,20 @@ test.describe('with the default switches', () => {
         await photoSite.serve('/graphql/query', createFeedResponse([AD_NODE, FRIEND_NODE]));
 
         const response = await page.evaluate(async () => (await fetch('/graphql/query')).json());
+
+        expect(response).toEqual(createFeedResponse([FRIEND_NODE]));
+    });
+
+    test("prunes the response of an XHR with responseType 'json'", async ({ photoSite, page }) => {
+        await photoSite.serve('/graphql/query', createFeedResponse([AD_NODE, FRIEND_NODE]));
+
+        const response = await page.evaluate(async () => {
+            const request = Object.assign(new XMLHttpRequest(), { responseType: 'json' });
+            request.open('POST', '/graphql/query');
+            request.send();
+            await new Promise(resolve => request.addEventListener('load', resolve));
+            return request.response;
+        });
 
         expect(response).toEqual(createFeedResponse([FRIEND_NODE]));
     });

@@ -77,6 +77,20 @@ const ACCOUNT_BLOCKS = [
         kept: 'header',
     },
     {
+        name: "in a section of a profile's header",
+        path: '/maya/',
+        content: `<header><img alt=""><section><p>Bio</p></section><section>${TITLED_BLOCK}</section></header>`,
+        kept: 'p',
+    },
+    {
+        name: 'that share a section with a bio',
+        path: '/maya/',
+        content: `<header><section><h4>Suggested for you</h4>${ACCOUNTS}<p>Bio</p></section></header>`,
+        kept: 'p',
+    },
+    { name: 'below a post', path: '/p/friend/', content: FRIEND_POST + TITLED_BLOCK, kept: '#friend' },
+    { name: 'at an unlisted URL', path: '/new/page/', content: `<p>Page</p>${TITLED_BLOCK}`, kept: 'p' },
+    {
         name: 'below notifications',
         path: '/notifications/',
         content: `<div><p><img alt="">noor liked your photo</p>${TITLED_BLOCK}</div>`,
@@ -92,6 +106,24 @@ for (const { name, path, content, kept } of ACCOUNT_BLOCKS) {
         await expect(page.locator(kept)).toBeVisible();
     });
 }
+
+test('hides suggested accounts that load after their title', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/maya/', '<div id="block"><h4>Suggested for you</h4></div>');
+
+    await appendHtml(page, '#block', ACCOUNTS);
+
+    await expect(page.locator('#accounts')).toBeHidden();
+});
+
+test('keeps the header of a profile whose name is a label', async ({ photoSite, page }) => {
+    await openMain(
+        photoSite,
+        '/follow/',
+        '<header><section><h2>follow</h2><ul><li>12 posts</li></ul></section></header>',
+    );
+
+    await expect(page.getByText('12 posts')).toBeVisible();
+});
 
 test('keeps a follower dialog that has a suggestions title', async ({ photoSite, page }) => {
     await openMain(photoSite, '/maya/', `<div role="dialog">${TITLED_BLOCK}</div>`);

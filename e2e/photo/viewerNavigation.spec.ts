@@ -1,5 +1,7 @@
+import { buildCommandScript } from '../../src/filters/pageCommands';
 import { expectPlaybackPrevented, expectPlaying } from '../support/media';
 import { buildDocument, expect, type Site, test } from '../support/site';
+import { STORAGE_SCRIPTS } from '../support/storage';
 import { swipeUp } from '../support/touch';
 import { buildScroller, CHAT_PATH, openRoutedChat } from './fixtures/chat';
 import { AUDIO_LINK, buildPost, buildSuggestedPost, VIDEO } from './fixtures/markup';
@@ -11,8 +13,10 @@ const PAGES = {
         <p><a href="/p/clip/">Reel at a post URL</a></p>
         <p><a href="/share/reel/token/" data-reload>Share link</a></p>
         <p><a href="/p/photo/">Photo</a></p>
+        <p><a href="/s/token" data-reload>Highlight</a></p>
         <p><a href="/maya/">Profile</a></p>`,
-    '/reel/sent/': buildScroller(),
+    '/reel/sent/': `${buildScroller()}<div style="position: fixed; bottom: 0">${AUDIO_LINK}</div>`,
+    '/stories/highlights/1/': '<h1>Story</h1>',
     '/p/clip/': buildPost('clip', { authorRow: AUDIO_LINK, media: VIDEO }),
     '/p/photo/': `<main style="height: 3000px">${buildSuggestedPost('photo')}</main>`,
     '/maya/': '<a href="/reel/sent/">Reel</a>',
@@ -48,6 +52,38 @@ test('a reel from a chat plays with messages only', async ({ photoSite }) => {
     await openRoutedChat(photoSite, PAGES, { switches: { messagesOnly: true } });
 
     await playLink(photoSite, 'Reel');
+});
+
+test('a highlight link from a chat opens with messages only', async ({ photoSite, page }) => {
+    await openRoutedChat(photoSite, PAGES, { switches: { messagesOnly: true } });
+    await photoSite.serve('/s/token', buildDocument(`<script>location.replace('/stories/highlights/1/')</script>`));
+
+    await tapLink(photoSite, 'Highlight');
+
+    await expect(page.getByRole('heading', { name: 'Story' })).toBeVisible();
+});
+
+for (const [action, script] of Object.entries(STORAGE_SCRIPTS)) {
+    for (const linkName of ['Reel', 'Reel in a new document']) {
+        test(`"${linkName}" plays after the site ${action} sessionStorage`, async ({ photoSite, page }) => {
+            await openRoutedChat(photoSite, PAGES);
+
+            await page.evaluate(script);
+
+            await playLink(photoSite, linkName);
+        });
+    }
+}
+
+test('with hideShortVideo off, closeViewer returns to the chat from a later reel', async ({ photoSite }) => {
+    await openRoutedChat(photoSite, PAGES, { switches: { hideShortVideo: false } });
+    await tapLink(photoSite, 'Reel');
+    await photoSite.pushState('/reels/next/');
+    await photoSite.expectState({ url: `${photoSite.origin}/reels/next/`, isViewerOpen: true });
+
+    await photoSite.sendCommand('closeViewer');
+
+    await expectChat(photoSite);
 });
 
 test.describe('in a chat', () => {
@@ -111,6 +147,35 @@ test.describe('while a reel from a chat plays', () => {
 
         await expectChat(photoSite);
         expect(await page.evaluate(() => performance.timeOrigin)).toBe(timeOrigin);
+    });
+
+    test('closeViewer twice returns to the chat', async ({ photoSite, page }) => {
+        await page.evaluate(buildCommandScript('closeViewer').repeat(2));
+
+        await expectChat(photoSite);
+    });
+
+    test("closeViewer over a blocked link's notice returns to the chat", async ({ photoSite }) => {
+        await tapLink(photoSite, 'Original audio');
+        await photoSite.expectState({ blockedBy: 'hideShortVideo' });
+
+        await photoSite.sendCommand('closeViewer');
+
+        await expectChat(photoSite);
+    });
+
+    test('closeViewer on a blocked route returns to the chat', async ({ photoSite }) => {
+        await photoSite.pushState('/reels/audio/1/');
+
+        await photoSite.sendCommand('closeViewer');
+
+        await expectChat(photoSite);
+    });
+
+    test('a next reel that replaces the document returns to the chat', async ({ photoSite, page }) => {
+        await page.evaluate(() => location.replace('/reels/next/'));
+
+        await expectChat(photoSite);
     });
 
     test('a second reel plays after the return', async ({ photoSite, page }) => {

@@ -1,10 +1,10 @@
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
-import type { PhotoRuleFile } from '../../src/filters/photoRuleSchema';
 import { AD_NODE, createFeedResponse, createPostNode, parseInPage } from '../photo/fixtures/feed';
 import { buildAd, buildPost, getVisiblePostIds, openMain } from '../photo/fixtures/markup';
 import { expect, test } from '../support/site';
 
-const RULES = BUILT_IN_RULES.photo as PhotoRuleFile;
+const RULES = BUILT_IN_RULES.photo;
+const SIGN_IN_FORM = '<form id="login"><input type="password"><button>Log in</button></form>';
 
 const MALFORMED_SELECTORS = [
     'p{color:red}',
@@ -50,6 +50,35 @@ for (const selector of MALFORMED_SELECTORS) {
         await expect(page.locator('main')).toHaveText('Text', { useInnerText: true });
     });
 }
+
+for (const selector of ['form', 'html', 'body *', 'input', 'button']) {
+    for (const path of ['/accounts/login/', '/']) {
+        test(`the selector ${selector} leaves the sign-in form at ${path} usable`, async ({ photoSite, page }) => {
+            const styleRules = [{ id: 'test', settingKey: null, selectors: [selector] }];
+
+            await openMain(photoSite, path, SIGN_IN_FORM, overrideRules({ styleRules }));
+
+            await expect(page.locator('form > :visible')).toHaveCount(2);
+        });
+    }
+}
+
+test('no rule applies on a sign-in page', async ({ photoSite, page }) => {
+    const rule = { id: 'test', settingKey: 'hideAds', selectors: ['#login'], mark: 'hidden' };
+    await openMain(photoSite, '/maya/', SIGN_IN_FORM, overrideRules({ styleRules: [rule], elementRules: [rule] }));
+
+    await photoSite.pushState('/accounts/login/');
+
+    await expect(page.locator('#login')).toBeVisible();
+});
+
+test('rules still hide after the site assigns adoptedStyleSheets', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', buildAd('ad') + buildPost('friend'));
+
+    await page.evaluate(() => void (document.adoptedStyleSheets = [new CSSStyleSheet()]));
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
 
 test("an invalid selector leaves a post rule's labels working", async ({ photoSite, page }) => {
     const postRules = RULES.postRules.map(rule => ({ ...rule, selectors: ['a[href'] }));

@@ -83,9 +83,16 @@ export class Site {
         await this.page.clock.runFor(10_000);
     }
 
-    async readCheckResults() {
+    /** Returns the messages of `type`, including those that the page has sent and the test has not yet received. */
+    async readMessages<Type extends PageMessage['type']>(type: Type) {
         await this.page.evaluate(() => undefined);
-        return this.messages.flatMap(message => (message.type === 'checkResults' ? message.results : []));
+        return this.messages.filter(
+            (message): message is Extract<PageMessage, { type: Type }> => message.type === type,
+        );
+    }
+
+    async readCheckResults() {
+        return (await this.readMessages('checkResults')).flatMap(message => message.results);
     }
 
     /** Waits until the results that the check (`ruleId`, `cause`) has posted are exactly `expected`. */

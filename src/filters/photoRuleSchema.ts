@@ -28,7 +28,7 @@ const REQUIRED_ROUTE_NAMES = [
     'activity',
 ] as const;
 /** Routes that version 1 of the rules lacks. */
-const OPTIONAL_ROUTE_NAMES = ['create', 'reelDetails'] as const;
+const OPTIONAL_ROUTE_NAMES = ['call', 'create', 'reelDetails'] as const;
 
 const commonRulesSchema = createCommonRulesSchema(REQUIRED_ROUTE_NAMES, OPTIONAL_ROUTE_NAMES);
 

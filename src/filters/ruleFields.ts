@@ -62,20 +62,27 @@ export function createCommonRulesSchema<RouteName extends string>(
         contextSelectors: v.optional(selectorsSchema),
     });
 
-    function findMissingRoute(routes: { name?: string; patterns?: string[] }[]): RouteName | undefined {
-        return requiredNames.find(name => !routes.some(route => route.name === name && route.patterns?.length));
-    }
+    /** Reports a missing route as the missing field `routes.<name>`. */
+    const requiredRoutesCheck = v.rawCheck<v.InferOutput<typeof routeSchema>[]>(({ dataset, addIssue }) => {
+        if (!dataset.typed) {
+            return;
+        }
+        const routes: { name?: string; patterns?: string[] }[] = dataset.value;
+        for (const name of requiredNames) {
+            if (!routes.some(route => route.name === name && route.patterns?.length)) {
+                addIssue({
+                    input: undefined,
+                    message: `Expected a pattern for the route "${name}"`,
+                    path: [{ type: 'unknown', origin: 'key', input: routes, key: name, value: undefined }],
+                });
+            }
+        }
+    });
 
     return v.strictObject({
         formatVersion: v.literal(RULE_FORMAT_VERSION),
         version: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
-        routes: v.pipe(
-            v.array(routeSchema),
-            v.check(
-                routes => findMissingRoute(routes) === undefined,
-                issue => `Expected a pattern for the route "${findMissingRoute(issue.input)}"`,
-            ),
-        ),
+        routes: v.pipe(v.array(routeSchema), requiredRoutesCheck),
         /** Each rule blocks its `routes`. */
         routeRules: v.array(v.strictObject({ id: nameSchema, settingKey: settingKeySchema, routes: routeNamesSchema })),
         /** Each rule hides the matches of its `selectors`. */

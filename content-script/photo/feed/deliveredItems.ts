@@ -1,3 +1,4 @@
+import type { SettingKey } from '../../../src/filters/settings';
 import { createResponseChecks } from '../../shared/checks/responseChecks';
 import type { PhotoContext } from '../context';
 import type { FeedItem, FeedPageEvents } from '../responses/feedPage';
@@ -11,6 +12,10 @@ export interface DeliveredItems {
     getItem(code: string | null): FeedItem | undefined;
     /** Records that the feed rendered the new post `code`, for which `getItem` has no item. */
     recordUninterceptedPost(code: string): void;
+    /** True if the post `code` can only have come from a feed item of a kind that the rules do not describe. */
+    isFromUnknownItem(code: string | null): boolean;
+    /** True if a `feedItemRules` entry of `settingKey` has removed an item, and no item was of an unknown kind. */
+    hasPrunedItem(settingKey: SettingKey): boolean;
 }
 
 export function createDeliveredItems(context: PhotoContext, feedPages: FeedPageEvents): DeliveredItems {
@@ -19,21 +24,41 @@ export function createDeliveredItems(context: PhotoContext, feedPages: FeedPageE
         maxUninterceptedCount: MAX_UNINTERCEPTED_POST_COUNT,
     });
     const uninterceptedCodes = new Set<string>();
+    const matchedRuleIds = new Set<string>();
     let latestItems: FeedItem[] = [];
+    let hasFirstPage = false;
+    let hasUnknownItem = false;
+
+    function getItem(code: string | null): FeedItem | undefined {
+        return code === null ? undefined : latestItems.find(item => item.code === code);
+    }
+
+    /** Once items have been evicted, an unknown code can be an old post that was mounted again. */
+    function hasEvictedItems(): boolean {
+        return latestItems.length === MAX_ITEM_COUNT;
+    }
 
     feedPages.addListener('delivered-items', ({ items, isFirstPage, hasKnownSchema }) => {
         // Only a first page can render a filtered item.
         const renderableItems = items.filter(item => isFirstPage || item.ruleId === null);
         latestItems = [...renderableItems, ...latestItems].slice(0, MAX_ITEM_COUNT);
+        hasFirstPage ||= isFirstPage;
+        hasUnknownItem ||= items.some(item => !item.isKnownKind);
+        items.forEach(({ ruleId }) => ruleId !== null && matchedRuleIds.add(ruleId));
         uninterceptedCodes.clear();
         checks.recordResponse(hasKnownSchema);
     });
 
     return {
-        getItem: code => (code === null ? undefined : latestItems.find(item => item.code === code)),
+        getItem,
+        isFromUnknownItem: code => hasUnknownItem && hasFirstPage && !hasEvictedItems() && !getItem(code),
+        hasPrunedItem: settingKey =>
+            !hasUnknownItem &&
+            context.config.rules.feedItemRules.some(
+                rule => rule.settingKey === settingKey && matchedRuleIds.has(rule.id),
+            ),
         recordUninterceptedPost(code): void {
-            // Once items have been evicted, an unknown code can be an old post that was mounted again.
-            if (latestItems.length < MAX_ITEM_COUNT && uninterceptedCodes.size <= MAX_UNINTERCEPTED_POST_COUNT) {
+            if (!hasEvictedItems() && uninterceptedCodes.size <= MAX_UNINTERCEPTED_POST_COUNT) {
                 uninterceptedCodes.add(code);
                 checks.recordUninterceptedCount(uninterceptedCodes.size);
             }

@@ -1,9 +1,13 @@
+import { findAll } from '../../shared/dom/tree';
 import type { RuleIdentity } from '../../shared/rules/activeRules';
-import { prepareRules } from '../../shared/rules/selectors';
+import { joinSelectors, prepareRules } from '../../shared/rules/selectors';
 import type { PhotoContext } from '../context';
 import { createLabelSet, type TextLabel } from '../labels';
 import type { FeedItem } from '../responses/feedPage';
 import { hasFollowButton, hasLabel, isButtonLabel, readAuthorRow } from './authorRow';
+
+const TILE_SELECTOR =
+    'a:is([href*="/p/"],[href*="/reel/"],[href*="/reels/"]):not([href*="/audio/"],[href*="/liked_by"]):has(img,video)';
 
 /**
  * Who chose to show a post. A post that the user `opened` is never a suggestion. One that is `listed` on a profile or
@@ -18,29 +22,33 @@ export type PostClassifier = (
     origin: PostOrigin,
 ) => RuleIdentity | undefined;
 
-interface PostMatcher extends RuleIdentity {
+/** An active rule of `postRules`, prepared for matching. */
+export interface PostMatcher extends RuleIdentity {
     selector: string;
     labels: Set<string>;
 }
 
 function matchesMarkup(post: Element, authorRow: TextLabel[], { selector, labels }: PostMatcher): boolean {
-    return (selector !== '' && post.querySelector(selector) !== null) || hasLabel(authorRow, labels);
+    return post.querySelector(selector) !== null || hasLabel(authorRow, labels);
 }
 
-/** Outside the feed, a whole grid of tiles can be one `article`, which has no timestamp or action bar. */
-function isTileGrid(post: Element): boolean {
-    return !post.querySelector('time,section') && post.querySelectorAll('a:has(img,video)').length > 1;
+/** True if `post` has media links to several items. `elementRules` mask the reels among such tiles one by one. */
+function hasTileGrid(post: Element): boolean {
+    const tileUrls = findAll<HTMLAnchorElement>(TILE_SELECTOR, post).map(tile => tile.pathname);
+    return new Set(tileUrls).size > 1;
 }
 
-/** Classifies a post by the `postRules`: its structure, and whole labels in its author row. */
-export function createPostClassifier(context: PhotoContext): PostClassifier {
-    const { feed, postRules } = context.config.rules;
-    const neutralLabels = createLabelSet(feed.neutralButtonLabels);
-    const matchers: PostMatcher[] = prepareRules(context, postRules).map(rule => ({
+export function createPostMatchers(context: PhotoContext): PostMatcher[] {
+    return prepareRules(context, context.config.rules.postRules).map(rule => ({
         ...rule,
-        selector: rule.selectors.join(),
+        selector: joinSelectors(rule.selectors),
         labels: createLabelSet(rule.labels),
     }));
+}
+
+/** Classifies a post by its structure, and by whole labels in its author row. */
+export function createPostClassifier({ config }: PhotoContext, matchers: PostMatcher[]): PostClassifier {
+    const neutralLabels = createLabelSet(config.rules.feed.neutralButtonLabels);
 
     function isSuggestion(post: Element, authorRow: TextLabel[], matcher: PostMatcher, origin: PostOrigin): boolean {
         if (origin === 'site') {
@@ -63,7 +71,7 @@ export function createPostClassifier(context: PhotoContext): PostClassifier {
                 case 'hideSuggested':
                     return !item?.isFollowed && isSuggestion(post, authorRow, matcher, origin);
                 case 'hideShortVideo':
-                    return !item?.isOrdinaryPost && matchesMarkup(post, authorRow, matcher) && !isTileGrid(post);
+                    return !item?.isOrdinaryPost && matchesMarkup(post, authorRow, matcher) && !hasTileGrid(post);
                 default:
                     return matchesMarkup(post, authorRow, matcher);
             }

@@ -1,4 +1,4 @@
-import type { FeedItemRule } from '../../../src/filters/photoRuleSchema';
+import type { FeedItemRule, PhotoRuleFile } from '../../../src/filters/photoRuleSchema';
 import { isFilterActive } from '../../../src/filters/settings';
 import type { EventChannel } from '../../shared/context/eventChannel';
 import { getJsonString, getJsonValue, hasJsonValue, isJsonObject } from '../../shared/responses/jsonPaths';
@@ -15,6 +15,8 @@ export interface FeedItem {
     isFollowed: boolean | null;
     /** True if the response says that the post is not a reel. */
     isOrdinaryPost: boolean;
+    /** False for an item that is not a post or the divider, and has none of the `feedItemRules` paths. */
+    isKnownKind: boolean;
 }
 
 export interface FeedPage {
@@ -36,6 +38,13 @@ function matchesRule(node: unknown, { paths, values }: FeedItemRule): boolean {
     return paths.some(path => (values ? hasJsonValue(node, path, values) : getJsonValue(node, path)));
 }
 
+function isKnownNode(node: unknown, { feed, feedItemRules }: PhotoRuleFile): boolean {
+    function hasPath(path: string): boolean {
+        return Boolean(getJsonValue(node, path));
+    }
+    return hasPath('media') || hasPath(feed.dividerKey) || feedItemRules.some(rule => rule.paths.some(hasPath));
+}
+
 function classifyNode({ config }: PhotoContext, node: unknown, isAfterDivider: boolean): FeedItem {
     const { rules, switches } = config;
     const isFollowed = isFollowedMedia(getJsonValue(node, 'media'), rules.feed);
@@ -46,14 +55,14 @@ function classifyNode({ config }: PhotoContext, node: unknown, isAfterDivider: b
         ruleId: rule?.id ?? (isSuggested && isFilterActive(switches, 'hideSuggested') ? 'unfollowed' : null),
         isFollowed,
         isOrdinaryPost: hasJsonValue(node, 'media.product_type', ORDINARY_PRODUCT_TYPES),
+        isKnownKind: isKnownNode(node, rules),
     };
 }
 
 function isKnownEdgeList({ config }: PhotoContext, edges: unknown): edges is unknown[] {
-    const paths = ['media', config.rules.feed.dividerKey, ...config.rules.feedItemRules.flatMap(rule => rule.paths)];
     return (
         Array.isArray(edges) &&
-        (edges.length === 0 || edges.some(edge => paths.some(path => getJsonValue(edge, `node.${path}`))))
+        (edges.length === 0 || edges.some(edge => isKnownNode(getJsonValue(edge, 'node'), config.rules)))
     );
 }
 

@@ -1,3 +1,4 @@
+import type { EventChannel } from '../../shared/context/eventChannel';
 import { interceptJson, type JsonSource } from '../../shared/responses/jsonHook';
 import { getJsonValue, isJsonObject } from '../../shared/responses/jsonPaths';
 import { type RuleIdentity, selectActiveRules } from '../../shared/rules/activeRules';
@@ -23,7 +24,11 @@ function findValues(root: unknown, source: JsonSource, path: string): unknown[] 
 }
 
 /** Removes filtered items from the site's JSON before they render. Other JSON text costs one substring search per key. */
-export function startResponsePruning(context: PhotoContext, feedPages: FeedPageEvents): void {
+export function startResponsePruning(
+    context: PhotoContext,
+    feedPages: FeedPageEvents,
+    prunedLists: EventChannel<RuleIdentity>,
+): void {
     const { config, failures } = context;
     const listRules = selectActiveRules(config.rules.listRules, config.switches);
     const isCursorResponse = trackCursorRequests();
@@ -31,8 +36,9 @@ export function startResponsePruning(context: PhotoContext, feedPages: FeedPageE
     function emptyList(rule: RuleIdentity, list: unknown): void {
         const isList = Array.isArray(list);
         failures.setRuleFailure(rule, 'unknownResponse', !isList && list !== null);
-        if (isList) {
+        if (isList && list.length > 0) {
             list.length = 0;
+            prunedLists.emit(rule);
         }
     }
 

@@ -1,7 +1,7 @@
 import { isFilterActive } from '../../../src/filters/settings';
+import { addUserInputListener } from '../../shared/dom/events';
 import { prepareSelector } from '../../shared/rules/selectors';
 import type { PhotoContext } from '../context';
-import { MESSAGE_ROUTES } from '../routes';
 import type { MessageSession } from './messageSession';
 import { createOverlayDismissal } from './overlayDismissal';
 import { createPlayerObserver } from './playerObserver';
@@ -30,7 +30,7 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
 
     function getViewerKind(): ViewerKind | null {
         const { name } = route.current;
-        if (MESSAGE_ROUTES.includes(name)) {
+        if (name === 'chat' || name === 'inbox') {
             return 'overlay';
         }
         const canPlayVideo = name === 'reel' || name === 'post' || (name === 'story' && config.isSingleVideoViewer);
@@ -44,9 +44,9 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
     function updateOverlay([video]: HTMLVideoElement[]): void {
         overlay = video && findOverlay(video);
         if (overlay && overlay === staleOverlay) {
+            staleOverlay = undefined;
             dismissOverlay(overlay);
         }
-        staleOverlay = undefined;
     }
 
     function updateViewer(players: HTMLVideoElement[]): void {
@@ -71,6 +71,10 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
         }
     }
 
+    // After a tap, the same element can be a newly opened overlay.
+    addUserInputListener(() => {
+        staleOverlay = undefined;
+    });
     route.subscribe('message-viewer-route', ({ url }) => {
         // While the page returns to the chat, the lock stays as it is.
         if (session.decideRoute(url).action !== 'returnToChat') {

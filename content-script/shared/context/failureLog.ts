@@ -4,7 +4,7 @@ import { postPageMessage } from './bridge';
 import type { PageStateStore } from './pageState';
 
 /** A result has at most 160 characters of JSON, and the app accepts 16,384 per message. */
-const MAX_RESULTS_PER_MESSAGE = 100;
+const MAX_RESULTS_PER_MESSAGE = 80;
 
 /** A later success does not disprove a failure of these causes, so it lasts until the next document. */
 const DOCUMENT_WIDE_CAUSES: FailureCause[] = ['invalidSelector', 'scriptError'];
@@ -29,7 +29,12 @@ export function createFailureLog(rulesVersion: number, state: PageStateStore): F
     function postPendingResults(): void {
         while (pendingResults.length > 0) {
             const results = pendingResults.splice(0, MAX_RESULTS_PER_MESSAGE);
-            postPageMessage({ type: 'checkResults', rulesVersion, results });
+            postPageMessage({
+                type: 'checkResults',
+                rulesVersion,
+                siteLanguage: document.documentElement?.lang,
+                results,
+            });
         }
     }
 

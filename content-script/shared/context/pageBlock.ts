@@ -16,6 +16,8 @@ export interface PageBlock {
     blockPage(settingKey: SettingKey): void;
     /** Cancels `click` and sets `blockedBy`. The page stays visible below the app's notice. */
     blockClick(click: Event, settingKey: SettingKey): void;
+    /** Clears `blockedBy`. A hidden page stays hidden. */
+    clearNotice(): void;
 }
 
 export function createPageBlock(route: RouteTracker, state: PageStateStore, styleSheets: StyleSheets): PageBlock {
@@ -30,20 +32,25 @@ export function createPageBlock(route: RouteTracker, state: PageStateStore, styl
         }
     }
 
+    function clearNotice(): void {
+        state.update({ blockedBy: null, isRouteBlocked: false });
+    }
+
     preventPlayback(() => isPageHidden);
     route.subscribe('page-block', () => {
         setPageHidden(false);
-        state.update({ blockedBy: null });
+        clearNotice();
     });
 
     return {
         get isPageHidden(): boolean {
             return isPageHidden;
         },
+        clearNotice,
         hidePage: () => setPageHidden(true),
         blockPage(settingKey): void {
             setPageHidden(true);
-            state.update({ blockedBy: settingKey });
+            state.update({ blockedBy: settingKey, isRouteBlocked: true });
         },
         blockClick(click, settingKey): void {
             cancelEvent(click);

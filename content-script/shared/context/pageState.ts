@@ -14,6 +14,7 @@ export function createPageStateStore(): PageStateStore {
         url: location.href,
         pageKind: 'other',
         blockedBy: null,
+        isRouteBlocked: false,
         isChatOpen: false,
         isViewerOpen: false,
         isFullscreen: false,

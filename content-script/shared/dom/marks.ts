@@ -34,6 +34,7 @@ export function startMarks({ config, styleSheets }: PageContext): void {
             inset: 0;
             display: grid;
             place-items: center;
+            overflow: hidden;
             padding: 8px;
             text-align: center;
             font-size: 14px;

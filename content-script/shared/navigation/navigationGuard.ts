@@ -2,6 +2,7 @@ import { addCommandListener } from '../context/bridge';
 import type { PageContext } from '../context/pageContext';
 import { cancelEvent } from '../dom/events';
 import { returnToEntry } from './history';
+import { getLinkUrl } from './links';
 import { createRedirectLimit } from './redirectLimit';
 import type { RouteDecision } from './routes';
 
@@ -12,14 +13,8 @@ export interface NavigationPolicy {
     returnToChat: () => void;
 }
 
-/** Returns the URL of the same-origin link that `click` activates, if any. */
-export function getClickedUrl({ target }: Event): URL | null {
-    const link = target instanceof Element ? target.closest('a') : null;
-    return link?.origin === location.origin ? new URL(link.href) : null;
-}
-
 /** Applies `policy` to the first URL, to link clicks and to every History API change. */
-export function startNavigationGuard({ route, state, pageBlock }: PageContext, policy: NavigationPolicy): void {
+export function startNavigationGuard({ route, pageBlock }: PageContext, policy: NavigationPolicy): void {
     const registerRedirect = createRedirectLimit();
 
     /** Defers `navigate` to a microtask, because the site's router is on the stack and could cancel the navigation. */
@@ -42,7 +37,7 @@ export function startNavigationGuard({ route, state, pageBlock }: PageContext, p
     }
 
     function guardLinkClick(click: MouseEvent): void {
-        const url = getClickedUrl(click);
+        const url = getLinkUrl(click.target);
         const decision = url && policy.decideRoute(url);
         if (decision?.action === 'block') {
             pageBlock.blockClick(click, decision.settingKey);
@@ -57,13 +52,13 @@ export function startNavigationGuard({ route, state, pageBlock }: PageContext, p
 
     addEventListener('click', guardLinkClick, true);
     addCommandListener('leaveBlockedContent', () => {
-        state.update({ blockedBy: null });
+        pageBlock.clearNotice();
         if (pageBlock.isPageHidden) {
             returnToEntry(url => url.href !== location.href && policy.decideRoute(url).action === 'allow', '/');
         }
     });
     addCommandListener('closeViewer', () => {
-        state.update({ blockedBy: null });
+        pageBlock.clearNotice();
         policy.returnToChat();
     });
     route.subscribe('navigation-guard', ({ url }) => applyDecision(policy.decideRoute(url)));

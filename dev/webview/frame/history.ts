@@ -34,8 +34,14 @@ async function goToEntry(index: number): Promise<void> {
  */
 export function isolateHistory(): void {
     History.prototype.pushState = (state, title, url) => {
+        const { backEntries } = getFrameState();
+        const targetUrl = new URL(url ?? location.href, location.href).href;
         saveCurrentEntry();
         replaceNativeEntry(state, title, url);
+        // A `navigate` listener has cancelled the change.
+        if (location.href !== targetUrl) {
+            updateFrameState({ backEntries });
+        }
     };
     History.prototype.go = (delta = 0) => void goToEntry(history.length - 1 + delta);
     History.prototype.back = () => history.go(-1);

@@ -1,0 +1,86 @@
+import type { CheckOutcome, PageCheck } from '../../shared/checks/pageChecks';
+import { findAll, findHighestAncestor, isVisible } from '../../shared/dom/tree';
+import { getLinkUrl } from '../../shared/navigation/links';
+import type { PhotoContext } from '../context';
+import { ITEM_ROUTES, type PhotoRouteName, UNLISTED_URL_ROUTES } from '../routes';
+
+const EXPLORE_TAB_SELECTOR = 'a[href="/explore/"]';
+const HOME_TAB_SELECTOR = 'a[href="/"]';
+const GRID_COLUMN_COUNT = 3;
+/** A tile is a third of the viewport's width, and an avatar about a tenth. */
+const MIN_TILE_WIDTH_RATIO = 0.25;
+/** The Reels player preloads its next videos. */
+const MIN_PLAYER_VIDEO_COUNT = 2;
+
+function getLinkRouteName({ route }: PhotoContext, element: Element): PhotoRouteName | null {
+    const url = getLinkUrl(element);
+    return url && route.matchUrl(url).name;
+}
+
+/** Returns the links of the smallest element that holds both the Home and the Explore tab, and no page content. */
+function findTabs(): Element[] {
+    const exploreTab = document.querySelector(EXPLORE_TAB_SELECTOR);
+    const exploreSlot =
+        exploreTab && findHighestAncestor(exploreTab, parent => !parent.querySelector(HOME_TAB_SELECTOR));
+    const tabBar = exploreSlot?.parentElement;
+    return tabBar && !tabBar.querySelector('main,article,footer') ? findAll('a[href^="/"]', tabBar) : [];
+}
+
+/** Fails for a tab bar with no hidden Reels tab and a visible unknown tab. The profile tab is known by its avatar. */
+function checkReelsTab(context: PhotoContext): CheckOutcome {
+    const candidateTabs = findTabs().filter(tab => {
+        const routeName = getLinkRouteName(context, tab);
+        const isUnknown = routeName !== null && UNLISTED_URL_ROUTES.includes(routeName) && !tab.querySelector('img');
+        return isUnknown || routeName === 'reelList';
+    });
+    if (candidateTabs.length === 0) {
+        return 'inconclusive';
+    }
+    return candidateTabs.every(isVisible) ? 'failed' : 'passed';
+}
+
+/** Fails for a clickable picture of a tile's size, or for a row of pictures that link to no account or search. */
+function checkSearchGrid(context: PhotoContext): CheckOutcome {
+    const pictures = findAll(':is(a,[role=link],[role=button]) :is(img,video):not(article *)').filter(isVisible);
+    const itemPictures = pictures.filter(picture => {
+        const routeName = getLinkRouteName(context, picture);
+        return routeName !== null && (routeName === 'other' || ITEM_ROUTES.includes(routeName));
+    });
+    const hasLargePicture = pictures.some(picture => picture.clientWidth >= innerWidth * MIN_TILE_WIDTH_RATIO);
+    return hasLargePicture || itemPictures.length >= GRID_COLUMN_COUNT ? 'failed' : 'passed';
+}
+
+/** Fails for several visible videos that belong to no post or tile. Passes where a reel's URL has the player. */
+function checkReelPlayer({ route }: PhotoContext): CheckOutcome {
+    const videoCount = findAll('video:not(article *,a *)').filter(isVisible).length;
+    if (route.current.name === 'reel') {
+        return videoCount > 0 ? 'passed' : 'inconclusive';
+    }
+    return videoCount >= MIN_PLAYER_VIDEO_COUNT ? 'failed' : 'inconclusive';
+}
+
+/** Returns the checks that recognise a filter's target by its layout, independently of the rule file's selectors. */
+export function createLayoutChecks(context: PhotoContext): PageCheck<PhotoRouteName>[] {
+    return [
+        {
+            id: 'reels-tab',
+            settingKey: 'hideShortVideo',
+            cause: 'missingMatch',
+            evaluate: () => checkReelsTab(context),
+        },
+        {
+            id: 'explore-grid',
+            settingKey: 'hideExplore',
+            cause: 'leak',
+            routes: ['explore', 'search'],
+            evaluate: () => checkSearchGrid(context),
+        },
+        {
+            id: 'reel-player',
+            settingKey: 'hideShortVideo',
+            cause: 'leak',
+            routes: [...UNLISTED_URL_ROUTES, 'reel'],
+            evaluate: () => checkReelPlayer(context),
+        },
+    ];
+}
