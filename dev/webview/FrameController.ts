@@ -7,6 +7,8 @@ import type { FrameCommand, FrameEvent, FrameState, HistoryEntry } from './proto
 /** What Android's WebView reports without a connection. */
 const CONNECTION_ERROR = { code: -2, description: 'net::ERR_INTERNET_DISCONNECTED' };
 
+const FIRST_ERROR_STATUS = 400;
+
 function createEvent<Payload>(nativeEvent: Payload): NativeSyntheticEvent<Payload> {
     return { nativeEvent } as NativeSyntheticEvent<Payload>;
 }
@@ -15,14 +17,14 @@ function isFixtureUrl(url: string): boolean {
     return Object.values(FIXTURE_ORIGINS).includes(new URL(url).origin);
 }
 
-async function isReachable(url: string): Promise<boolean> {
-    return (
-        isFixtureUrl(url) &&
-        navigator.onLine &&
-        fetch(url, { method: 'HEAD', mode: 'no-cors' }).then(
-            () => true,
-            () => false,
-        )
+/** Resolves to null when `url` is unreachable. */
+async function fetchStatus(url: string): Promise<number | null> {
+    if (!isFixtureUrl(url) || !navigator.onLine) {
+        return null;
+    }
+    return fetch(url, { method: 'HEAD' }).then(
+        response => response.status,
+        () => null,
     );
 }
 
@@ -82,11 +84,14 @@ export class FrameController implements WebViewHandle {
         this.iframe = null;
         this.isLoading = true;
         this.reportProgress(0.1);
-        const canLoad = await isReachable(this.url);
+        const statusCode = await fetchStatus(this.url);
         if (loadId !== this.loadCount) {
             return;
         }
-        if (canLoad) {
+        if (statusCode !== null) {
+            if (statusCode >= FIRST_ERROR_STATUS) {
+                this.props.onHttpError?.(createEvent({ ...this.getNavigationState(), statusCode, description: '' }));
+            }
             const documentStartScript = this.props.injectedJavaScriptBeforeContentLoaded ?? '';
             this.iframe = createIframe(this.url, {
                 frameId: this.frameId,
@@ -103,7 +108,12 @@ export class FrameController implements WebViewHandle {
     }
 
     goBack(): void {
-        this.postCommand({ type: 'goBack' });
+        if (this.iframe) {
+            this.postCommand({ type: 'goBack' });
+        } else {
+            this.url = this.backEntries.pop()?.url ?? this.url;
+            void this.reload();
+        }
     }
 
     injectJavaScript(script: string): void {
