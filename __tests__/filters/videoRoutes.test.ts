@@ -4,14 +4,18 @@ import { DEFAULT_SWITCHES, type FilterSwitches } from '../../src/filters/setting
 import { decideVideoRoute } from '../../content-script/video/routes';
 
 const VIDEO_ID = 'aB3_dE-6gH9';
+const DETECTED_SHORT_ID = 'knownShort1';
+const CHANNEL_ID_SUFFIX = 'abcdefghijklmnopqrstuv';
 const ALLOW = { action: 'allow' };
 
 function decideRoute(path: string, switches: Partial<FilterSwitches> = {}, allowedVideoId: string | null = null) {
-    return decideVideoRoute(new URL(SERVICE_ORIGINS.video + path), {
+    const config = {
         rules: BUILT_IN_RULES.video,
         switches: { ...DEFAULT_SWITCHES, ...switches },
+        isSingleVideoViewer: allowedVideoId !== null,
         allowedVideoId,
-    });
+    };
+    return decideVideoRoute(new URL(SERVICE_ORIGINS.video + path), config, videoId => videoId === DETECTED_SHORT_ID);
 }
 
 describe.each([
@@ -26,6 +30,10 @@ describe.each([
     '/hashtag/bread/shorts',
     `/source/${VIDEO_ID}/shorts?bp=1`,
     '/feed/subscriptions/shorts',
+    `/watch?v=${DETECTED_SHORT_ID}`,
+    `/playlist?list=UUSH${CHANNEL_ID_SUFFIX}`,
+    `/playlist?list=UUPS${CHANNEL_ID_SUFFIX}`,
+    `/watch?v=${VIDEO_ID}&list=UUSH${CHANNEL_ID_SUFFIX}`,
 ])('%s', path => {
     test('is blocked by default', () => {
         expect(decideRoute(path)).toEqual({ action: 'block', settingKey: 'hideShortVideo' });
@@ -52,6 +60,10 @@ test.each([
     expect(decideRoute(path)).toEqual(ALLOW);
 });
 
+test('allows the uploads of a channel whose id starts with UCSH', () => {
+    expect(decideRoute(`/playlist?list=UUSH${CHANNEL_ID_SUFFIX.slice(2)}`)).toEqual(ALLOW);
+});
+
 describe.each(['/feed/trending', '/feed/explore', '/gaming', '/podcasts/', '/playables/1'])('%s', path => {
     test('opens search by default', () => {
         expect(decideRoute(path)).toMatchObject({ action: 'redirect', url: '/#searching' });
@@ -76,6 +88,15 @@ describe('Subscriptions only', () => {
     test.each([
         '/feed/subscriptions',
         `/watch?v=${VIDEO_ID}`,
+        '/@maya',
+        '/@maya/live',
+        '/@maya/streams',
+        '/channel/UC123/videos',
+        '/ted',
+        '/playlist?list=PL1',
+        '/playlist?list=WL',
+        '/feed/history',
+        '/feed/you',
         '/signin?next=%2F',
         '/signin_prompt',
         '/logout',
@@ -86,12 +107,21 @@ describe('Subscriptions only', () => {
         expect(decideRoute(path, switches)).toEqual(ALLOW);
     });
 
-    test.each(['/results?search_query=a', '/@maya', '/ted', '/gaming', '/feed/subscriptions/shorts'])(
-        'blocks %s',
-        path => {
-            expect(decideRoute(path, switches)).toEqual({ action: 'block', settingKey: 'messagesOnly' });
-        },
-    );
+    test.each([
+        '/results?search_query=a',
+        '/#searching',
+        '/feed/subscriptions#searching',
+        '/hashtag/videos',
+        '/@maya/search?query=a',
+        '/@maya/shorts',
+        '/@maya/posts',
+        '/feed/unknown',
+        `/watch?v=${DETECTED_SHORT_ID}`,
+        '/gaming',
+        '/feed/subscriptions/shorts',
+    ])('blocks %s', path => {
+        expect(decideRoute(path, switches)).toEqual({ action: 'block', settingKey: 'messagesOnly' });
+    });
 });
 
 describe('a Short from a chat', () => {
@@ -110,7 +140,9 @@ describe('a Short from a chat', () => {
         },
     );
 
-    test('allows the next Short while hideShortVideo is off', () => {
-        expect(decideRoute('/shorts/nextShort01', { hideShortVideo: false }, VIDEO_ID)).toEqual(ALLOW);
+    test('returns to the chat from the next Short while hideShortVideo is off', () => {
+        expect(decideRoute('/shorts/nextShort01', { hideShortVideo: false }, VIDEO_ID)).toEqual({
+            action: 'returnToChat',
+        });
     });
 });

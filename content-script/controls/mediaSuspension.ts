@@ -1,15 +1,38 @@
 import { addCommandListener } from '../shared/context/bridge';
-import { pauseMedia, preventPlayback } from '../shared/dom/media';
+import type { PageContext } from '../shared/context/pageContext';
+import { findMedia } from '../shared/dom/media';
+import { addMediaListener } from './mediaEvents';
+import { addPageChangeListener } from './pageChanges';
 
-/** Keeps all media paused between the `suspendMedia` and `resumeMedia` commands. */
-export function startMediaSuspension(): void {
+/** Keeps all media paused from `suspendMedia` until `resumeMedia` or `resumePlayback`. */
+export function startMediaSuspension({ route }: PageContext): void {
+    const suspendedMedia = new Set<HTMLMediaElement>();
     let isSuspended = false;
+
+    function suspendMedia(media: HTMLMediaElement): void {
+        if (isSuspended && !media.paused) {
+            suspendedMedia.add(media);
+            media.pause();
+        }
+    }
+
+    function endSuspension(): void {
+        isSuspended = false;
+        suspendedMedia.clear();
+    }
+
+    addMediaListener('play', suspendMedia);
     addCommandListener('suspendMedia', () => {
         isSuspended = true;
-        pauseMedia();
+        findMedia().forEach(suspendMedia);
     });
-    addCommandListener('resumeMedia', () => {
-        isSuspended = false;
+    addCommandListener('resumeMedia', endSuspension);
+    addCommandListener('resumePlayback', () => {
+        const connectedMedia = [...suspendedMedia].filter(media => media.isConnected);
+        endSuspension();
+        // `play` rejects when a filter pauses the media again.
+        connectedMedia.forEach(media => media.play().catch(() => undefined));
     });
-    preventPlayback(() => isSuspended);
+    // YouTube keeps its player in the document, hidden, after the user has left the video.
+    addPageChangeListener(route, 'media-suspension', () => suspendedMedia.clear());
 }

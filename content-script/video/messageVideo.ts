@@ -5,11 +5,11 @@ import { getJsonValue, type JsonObject } from '../shared/responses/jsonPaths';
 import { prepareSelector } from '../shared/rules/selectors';
 import type { VideoContext } from './context';
 import type { ResponseEvents } from './responses';
-import { getMessageVideoId } from './routes';
 
 const UNMUTE_BUTTON_SELECTOR = 'button.ytp-unmute';
 /** Comments, menus and the consent dialog, which the user scrolls or drags shut. */
-const PANEL_SELECTOR = 'panel-container,bottom-sheet-container,ytm-engagement-panel,ytm-consent-bump-v2-renderer';
+const PANEL_SELECTOR =
+    'panel-container,bottom-sheet-container,ytm-engagement-panel,ytm-consent-bump-v2-renderer,[role=dialog]';
 
 /** The site starts a video muted on a page that has not been tapped. Runs once, so that the user can mute it again. */
 function unmuteFirstPlayback({ target }: Event): void {
@@ -25,7 +25,7 @@ function unmuteFirstPlayback({ target }: Event): void {
 }
 
 /** Without a sequence, the player has no next Short to preload. */
-function clearShortsSequence(response: JsonObject, videoId: string): void {
+function clearShortsSequence(response: JsonObject, videoId: string | null): void {
     if (Array.isArray(response.entries)) {
         response.entries = response.entries.filter(
             entry => getJsonValue(entry, 'command.reelWatchEndpoint.videoId') === videoId,
@@ -34,15 +34,15 @@ function clearShortsSequence(response: JsonObject, videoId: string): void {
     }
 }
 
-/** Plays the one Short that was sent in a chat. The URL guard returns to the chat from every other page. */
+/** Plays the single-video viewer's Short. The URL guard returns to the chat from every other page. */
 export function startMessageVideo(context: VideoContext, responses: ResponseEvents, returnToChat: () => void): void {
-    const videoId = getMessageVideoId(context.config);
-    if (!videoId) {
+    const { isSingleVideoViewer, allowedVideoId } = context.config;
+    if (!isSingleVideoViewer) {
         return;
     }
     context.state.update({ isViewerOpen: true });
     window.addEventListener('timeupdate', unmuteFirstPlayback, true);
-    responses.addListener('shorts-sequence', ({ response }) => clearShortsSequence(response, videoId));
+    responses.addListener('shorts-sequence', ({ response }) => clearShortsSequence(response, allowedVideoId));
 
     const setCapturingSwipes = createSwipeCapture({
         shouldIgnore: target => target.closest(PANEL_SELECTOR) !== null,

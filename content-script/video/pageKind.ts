@@ -1,16 +1,22 @@
 import type { PageState } from '../../src/filters/pageMessages';
 import type { VideoContext } from './context';
-import type { VideoRouteName } from './routes';
+import type { VideoCatalog } from './videoCatalog';
 
-function getPageKind(routeName: VideoRouteName, isSingleVideoViewer: boolean): PageState['pageKind'] {
-    if (routeName === 'signIn' || routeName === 'home') {
-        return routeName;
+export function startPageKind({ config, route, state }: VideoContext, catalog: VideoCatalog): void {
+    function getPageKind(): PageState['pageKind'] {
+        const { name, id } = route.current;
+        if (name === 'signIn' || name === 'home') {
+            return name;
+        }
+        // The site redirects a `/shorts/` link with an ordinary video's id to `/watch`, which is no message item.
+        const isShort = name === 'short' || catalog.isShort(id);
+        return config.isSingleVideoViewer && isShort ? 'messageItem' : 'other';
     }
-    return isSingleVideoViewer && routeName === 'short' ? 'messageItem' : 'other';
-}
 
-export function startPageKind({ config, route, state }: VideoContext): void {
-    route.subscribe('page-kind', ({ name }) =>
-        state.update({ pageKind: getPageKind(name, config.isSingleVideoViewer) }),
-    );
+    function updatePageKind(): void {
+        state.update({ pageKind: getPageKind() });
+    }
+
+    route.subscribe('page-kind', updatePageKind);
+    catalog.addListener('page-kind-response', updatePageKind);
 }

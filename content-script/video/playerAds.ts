@@ -1,26 +1,71 @@
 import { isFilterActive } from '../../src/filters/settings';
+import { isShowingAd } from '../controls/adState';
+import { addMediaListener } from '../controls/mediaEvents';
+import { addPageChangeListener } from '../controls/pageChanges';
+import type { RuleIdentity } from '../shared/rules/activeRules';
 import type { VideoContext } from './context';
+import type { VideoCatalog } from './videoCatalog';
 
-const PLAYER_SHOWING_AD = '.ad-showing';
+const AD_PLAYBACK_CHECK: RuleIdentity = { id: 'ad-playback', settingKey: 'hideAds' };
 
-/** A longer stream can be the video itself with the ad stitched in, and seeking to its end would skip both. */
+/** `lengthSeconds` is rounded, so the video's own stream can be shorter than it by this much. */
+const LENGTH_TOLERANCE_SECONDS = 1;
+const MAX_SKIPPED_SECONDS_WITHOUT_LENGTH = 30;
+const MIN_AD_DURATION_SECONDS = 5;
 const MAX_AD_DURATION_SECONDS = 180;
+/** About 2.5 seconds of playback: `timeupdate` fires every 250 ms, and at most twice in an ad that is skipped. */
+const CONCLUSIVE_TIME_UPDATE_COUNT = 10;
 
-function skipAd({ target }: Event): void {
-    if (
-        target instanceof HTMLVideoElement &&
-        target.duration <= MAX_AD_DURATION_SECONDS &&
-        target.currentTime < target.duration &&
-        !target.paused &&
-        target.closest(PLAYER_SHOWING_AD)
-    ) {
-        target.currentTime = target.duration;
-    }
+/** False for a stream that may hold the video, with or without an ad stitched in. */
+function isSeparateStream({ duration }: HTMLMediaElement, lengthSeconds: number | null): boolean {
+    return lengthSeconds === null
+        ? duration <= MAX_SKIPPED_SECONDS_WITHOUT_LENGTH
+        : duration < lengthSeconds - LENGTH_TOLERANCE_SECONDS;
 }
 
-/** Seeks past an ad that pruning missed, as when the player read its response before a late injection. */
-export function startAdSkipping({ config }: VideoContext): void {
-    if (isFilterActive(config.switches, 'hideAds')) {
-        window.addEventListener('timeupdate', skipAd, true);
+/** Identifies an ad without the player's class. It is reported, but never skipped on this evidence alone. */
+function hasAdDuration(media: HTMLMediaElement, lengthSeconds: number | null): boolean {
+    const isInAdRange = media.duration >= MIN_AD_DURATION_SECONDS && media.duration <= MAX_AD_DURATION_SECONDS;
+    return isInAdRange && lengthSeconds !== null && isSeparateStream(media, lengthSeconds);
+}
+
+/** Returns a function that records one `timeupdate`. A failure lasts until another page's video plays without an ad. */
+function createAdPlaybackCheck({ route, failures }: VideoContext): (isAd: boolean) => void {
+    let adUpdateCount = 0;
+    let videoUpdateCount = 0;
+    let hasFailed = false;
+
+    addPageChangeListener(route, 'ad-playback-route', () => {
+        adUpdateCount = 0;
+        videoUpdateCount = 0;
+        hasFailed = false;
+    });
+    return isAd => {
+        adUpdateCount = isAd ? adUpdateCount + 1 : 0;
+        videoUpdateCount = isAd ? 0 : videoUpdateCount + 1;
+        hasFailed ||= adUpdateCount >= CONCLUSIVE_TIME_UPDATE_COUNT;
+        if (hasFailed || (videoUpdateCount === CONCLUSIVE_TIME_UPDATE_COUNT && route.current.name === 'watch')) {
+            failures.setRuleFailure(AD_PLAYBACK_CHECK, 'leak', hasFailed);
+        }
+    };
+}
+
+/** Seeks past an ad that pruning missed, and reports one that keeps playing. */
+export function startAdSkipping(context: VideoContext, catalog: VideoCatalog): void {
+    if (!isFilterActive(context.config.switches, 'hideAds')) {
+        return;
     }
+    const recordTimeUpdate = createAdPlaybackCheck(context);
+
+    addMediaListener('timeupdate', media => {
+        if (media.paused || media.currentTime >= media.duration) {
+            return;
+        }
+        const lengthSeconds = catalog.getLengthSeconds(context.route.current.id);
+        const isAd = isShowingAd(media);
+        recordTimeUpdate(isAd || hasAdDuration(media, lengthSeconds));
+        if (isAd && isSeparateStream(media, lengthSeconds)) {
+            media.currentTime = media.duration;
+        }
+    });
 }

@@ -2,8 +2,16 @@ import type { FilterSwitches } from '../../src/filters/settings';
 import type { ItemRule, ResponseRules } from '../../src/filters/videoRuleSchema';
 import { getJsonValue, isJsonObject, type JsonObject } from '../shared/responses/jsonPaths';
 import { selectActiveRules } from '../shared/rules/activeRules';
+import { hasNestedField, matchesItemRule } from './itemMatching';
+import { hasFinitePlaylist } from './playlists';
 
-export interface PruneResult {
+/** Beside a finite playlist, these fields name the next video that the user chose, so no rule deletes them. */
+const PLAYLIST_KEYS = ['autoplay', 'playlist'];
+
+export interface PrunedResponse {
+    response: JsonObject;
+    /** The item rules that removed something. */
+    matchedRuleIds: Set<string>;
     /** The items left in all lists, which is an upper bound on the cards that the response can render. */
     keptItemCount: number;
     /** Whether any list lost all its items, or all but its continuation. */
@@ -27,39 +35,62 @@ function indexPaths(paths: string[]): Map<string, string[]> {
     return indexByKey(paths, path => path.split('.', 1));
 }
 
-function matchesItemRule(renderer: unknown, { paths, suffixes }: ItemRule): boolean {
-    const values = paths?.map(path => getJsonValue(renderer, path)) ?? [renderer];
-    return values.some(value =>
-        suffixes ? typeof value === 'string' && suffixes.some(suffix => value.endsWith(suffix)) : Boolean(value),
-    );
+function hasAnyKey(value: unknown, keys: string[]): boolean {
+    return isJsonObject(value) && keys.some(key => Object.hasOwn(value, key));
 }
 
 function deleteField(root: JsonObject, path: string): void {
     const parentKeys = path.split('.');
     const key = parentKeys.pop() ?? '';
     const parent = parentKeys.reduce<unknown>(getJsonValue, root);
-    // Beside a playlist, `autoplay` names the playlist's next video, which the user chose.
-    if (isJsonObject(parent) && !(key === 'autoplay' && 'playlist' in parent)) {
+    if (isJsonObject(parent) && !(PLAYLIST_KEYS.includes(key) && hasFinitePlaylist(parent))) {
         delete parent[key];
     }
+}
+
+/** Deletes `node[key]` and returns true if one of `rules` matches it. */
+function applyItemRules(rules: ItemRule[] | undefined, node: JsonObject, key: string, result: PrunedResponse): boolean {
+    const matchedRule = rules?.find(
+        rule =>
+            (!rule.responseKeys || hasAnyKey(result.response, rule.responseKeys)) && matchesItemRule(node[key], rule),
+    );
+    if (matchedRule) {
+        result.matchedRuleIds.add(matchedRule.id);
+        delete node[key];
+    }
+    return matchedRule !== undefined;
 }
 
 /** Returns a function that removes filtered items and fields from a response, in place and at any depth. */
 export function createResponsePruner(
     rules: ResponseRules,
     switches: FilterSwitches,
-): (response: JsonObject) => PruneResult {
-    const itemRules = indexByKey(selectActiveRules(rules.itemRules, switches), rule => rule.keys);
+): (response: JsonObject) => PrunedResponse {
+    const itemRules = selectActiveRules(rules.itemRules, switches);
+    const itemRulesByKey = indexByKey(itemRules, rule => rule.keys ?? []);
+    const keylessItemRules = itemRules.filter(rule => !rule.keys);
     const fieldPaths = indexPaths(selectActiveRules(rules.fieldRules, switches).flatMap(rule => rule.paths));
     const listPaths = indexPaths(rules.listPaths);
     const leafKeys = new Set(rules.leafKeys);
+    const wrapperKeys = new Set(rules.wrapperKeys);
+    /** The arrays found at `listPaths`. */
+    const feedLists = new WeakSet<unknown[]>();
 
     function isContinuation(item: unknown): boolean {
-        return isJsonObject(item) && rules.continuationKeys.some(key => Object.hasOwn(item, key));
+        return hasAnyKey(item, rules.continuationKeys);
     }
 
-    function pruneList(items: unknown[], result: PruneResult): boolean {
-        const keptItems = items.filter(item => !pruneValue(item, result));
+    function recordFeedList(list: unknown, result: PrunedResponse): void {
+        if (list !== undefined) {
+            result.hasUnknownSchema ||= !Array.isArray(list);
+        }
+        if (Array.isArray(list)) {
+            feedLists.add(list);
+        }
+    }
+
+    function pruneList(items: unknown[], isInFeed: boolean, result: PrunedResponse): boolean {
+        const keptItems = items.filter(item => !pruneValue(item, isInFeed, result));
         const hasLostItems = keptItems.length < items.length;
         const isEmptied = hasLostItems && keptItems.every(isContinuation);
         if (hasLostItems) {
@@ -73,34 +104,49 @@ export function createResponsePruner(
         return isEmptied && keptItems.length === 0;
     }
 
-    function pruneObject(node: JsonObject, result: PruneResult): boolean {
+    /** A renderer that still holds a leaf, such as a video card, is a section of a new kind and not one item. */
+    function pruneUnknownRenderer(node: JsonObject, key: string, result: PrunedResponse): boolean {
+        const isSection = hasNestedField(node[key], nestedKey => leafKeys.has(nestedKey));
+        return !isSection && applyItemRules(keylessItemRules, node, key, result);
+    }
+
+    /** Returns true if `node` has lost its content with `node[key]`. */
+    function pruneField(node: JsonObject, key: string, isInFeed: boolean, result: PrunedResponse): boolean {
+        if (applyItemRules(itemRulesByKey.get(key), node, key, result)) {
+            return true;
+        }
+        fieldPaths.get(key)?.forEach(path => deleteField(node, path));
+        listPaths.get(key)?.forEach(path => recordFeedList(getJsonValue(node, path), result));
+        if (leafKeys.has(key) || !isJsonObject(node[key])) {
+            return false;
+        }
+        if (wrapperKeys.has(key)) {
+            return pruneValue(node[key], isInFeed, result);
+        }
+        pruneValue(node[key], false, result);
+        return isInFeed && pruneUnknownRenderer(node, key, result);
+    }
+
+    /**
+     * Returns true if `value` is filtered or has lost all its content, so that the list around it removes it.
+     * `isInFeed` holds when only `wrapperKeys` lead from one of `feedLists` to `value`.
+     */
+    function pruneValue(value: unknown, isInFeed: boolean, result: PrunedResponse): boolean {
+        if (Array.isArray(value)) {
+            return pruneList(value, isInFeed || feedLists.has(value), result);
+        }
         let hasLostContent = false;
-        for (const key of Object.keys(node)) {
-            if (itemRules.get(key)?.some(rule => matchesItemRule(node[key], rule))) {
-                return true;
-            }
-            fieldPaths.get(key)?.forEach(path => deleteField(node, path));
-            for (const path of listPaths.get(key) ?? []) {
-                const list = getJsonValue(node, path);
-                if (list !== undefined) {
-                    result.hasUnknownSchema ||= !Array.isArray(list);
-                }
-            }
-            if (!leafKeys.has(key) && pruneValue(node[key], result)) {
-                hasLostContent ||= rules.wrapperKeys.includes(key);
+        if (isJsonObject(value)) {
+            for (const key of Object.keys(value)) {
+                hasLostContent = pruneField(value, key, isInFeed, result) || hasLostContent;
             }
         }
         return hasLostContent;
     }
 
-    /** Returns true if `value` is filtered or has lost all its content, so that the list around it removes it. */
-    function pruneValue(value: unknown, result: PruneResult): boolean {
-        return Array.isArray(value) ? pruneList(value, result) : isJsonObject(value) && pruneObject(value, result);
-    }
-
     return response => {
-        const result: PruneResult = { keptItemCount: 0, hasEmptiedList: false };
-        pruneObject(response, result);
+        const result: PrunedResponse = { response, matchedRuleIds: new Set(), keptItemCount: 0, hasEmptiedList: false };
+        pruneValue(response, false, result);
         return result;
     };
 }

@@ -2,11 +2,7 @@ import type { EventChannel } from '../shared/context/eventChannel';
 import { interceptJson } from '../shared/responses/jsonHook';
 import { isJsonObject, type JsonObject } from '../shared/responses/jsonPaths';
 import type { VideoContext } from './context';
-import { createResponsePruner, type PruneResult } from './responsePruner';
-
-export interface PrunedResponse extends PruneResult {
-    response: JsonObject;
-}
+import { createResponsePruner, type PrunedResponse } from './responsePruner';
 
 /** Fires for each pruned response, before the site reads it. */
 export type ResponseEvents = EventChannel<PrunedResponse>;
@@ -51,7 +47,7 @@ export function startResponsePruning(context: VideoContext, responses: ResponseE
     function filterValue(value: unknown): void {
         for (const response of (Array.isArray(value) ? value : [value]).filter(isNewResponse)) {
             prunedResponses.add(response);
-            responses.emit({ ...pruneResponse(response), response });
+            responses.emit(pruneResponse(response));
         }
     }
 

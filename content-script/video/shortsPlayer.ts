@@ -1,8 +1,12 @@
 import { isFilterActive } from '../../src/filters/settings';
 import { prepareSelector } from '../shared/rules/selectors';
 import type { VideoContext } from './context';
+import type { VideoRouteName } from './routes';
 
-/** Blocks the Shorts player by its markup when it plays on the route `other`. */
+/** A new path is `other`, or `channel` if it has one segment. */
+const ROUTES_OF_NEW_PATHS: VideoRouteName[] = ['other', 'channel'];
+
+/** Blocks the Shorts player by its markup when it plays at a path that the rules do not list. */
 export function startShortsPlayerGuard(context: VideoContext): void {
     const { config, route, pageBlock } = context;
     if (!isFilterActive(config.switches, 'hideShortVideo')) {
@@ -11,7 +15,7 @@ export function startShortsPlayerGuard(context: VideoContext): void {
     const playerSelector = prepareSelector(context, 'shorts-player-selectors', config.rules.elements.shortsPlayer);
 
     function blockShortsPlayer({ target }: Event): void {
-        const isUnknownRoute = route.current.name === 'other';
+        const isUnknownRoute = ROUTES_OF_NEW_PATHS.includes(route.current.name);
         if (isUnknownRoute && target instanceof Element && target.closest(playerSelector)?.checkVisibility()) {
             pageBlock.blockPage('hideShortVideo');
         }

@@ -1,5 +1,6 @@
 import type { SettingKey } from '../../src/filters/settings';
 import {
+    AD_CLICK_URL,
     buildElement,
     buildGrid,
     buildGridCard,
@@ -17,7 +18,7 @@ export const SUBSCRIPTIONS_PATH = '/feed/subscriptions';
 const REEL_SHELF = `<ytm-reel-shelf-renderer>${SHORTS_TILE}</ytm-reel-shelf-renderer>`;
 export const VIDEO_SHELF = `<ytm-rich-shelf-renderer>${buildGridCard('shelf-video')}</ytm-rich-shelf-renderer>`;
 
-function buildPivotItem(id: string, className: string) {
+export function buildPivotItem(id: string, className: string) {
     return buildElement('ytm-pivot-bar-item-renderer', id, `<div class="pivot-bar-item-tab ${className}">Tab</div>`);
 }
 
@@ -103,6 +104,11 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
             ),
         ],
         ['an ad in search', SEARCH_PATH, buildListWith(buildElement('ad-slot-renderer', 'filtered'))],
+        [
+            'an ad that only its link identifies',
+            SEARCH_PATH,
+            buildListWith(buildElement('new-card', 'filtered', `<a href="${AD_CLICK_URL}">Visit</a>`)),
+        ],
         ['a promoted video', SEARCH_PATH, buildListWith(buildElement('ytm-promoted-video-renderer', 'filtered'))],
         [
             'the ad below the player',
@@ -119,6 +125,7 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
             buildElement('ytm-item-section-renderer', 'kept') +
                 buildElement('ytm-item-section-renderer section-identifier="related-items"', 'filtered'),
         ],
+        ['"People also watched" in search', SEARCH_PATH, buildListWith(buildElement('ytm-shelf-renderer', 'filtered'))],
         [
             'the end screen',
             WATCH_PATH,
@@ -154,7 +161,12 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
         [
             'the Home tab',
             SUBSCRIPTIONS_PATH,
-            buildPivotItem('filtered', 'pivot-w2w') + buildPivotItem('kept', 'pivot-subs'),
+            buildPivotItem('filtered', 'pivot-w2w') + buildPivotItem('kept', 'pivot-you'),
+        ],
+        [
+            'the search field',
+            SUBSCRIPTIONS_PATH,
+            buildElement('yt-searchbox', 'filtered') + buildPivotItem('kept', 'pivot-subs'),
         ],
     ],
 };

@@ -10,7 +10,7 @@ import {
     TRUSTED_TYPES_HEADERS,
 } from './markup';
 import { scrollToEnd, waitForFrames } from './pageActions';
-import { buildNextPageResponse, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
+import { buildNextPageResponse, parseInPage, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
 
 const SHORTS_SECTION = buildSection('shelf', SHORTS_SHELF);
 
@@ -135,4 +135,15 @@ test('a feed that is still loading beside a hidden earlier page gets no explanat
 
     await waitForFrames(page);
     await expect(page.getByRole('status')).toHaveCount(0);
+});
+
+test('a list that ends in continuationItemViewModel stops after three filtered pages', async ({ videoSite, page }) => {
+    const loader = '<yt-continuation-item-view-model>Loading</yt-continuation-item-view-model>';
+    await videoSite.serve('*', buildPage(buildGrid(buildGridCard('video') + loader)));
+    await videoSite.open('/');
+
+    await parseInPage(page, Array(3).fill(buildNextPageResponse([SHORTS_SHELF_ITEM], 'continuationItemViewModel')));
+
+    await expect(page.getByRole('button', { name: pageText.loadMore })).toBeVisible();
+    await expect(page.locator('yt-continuation-item-view-model')).toBeHidden();
 });

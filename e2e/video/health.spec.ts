@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import type { VideoRuleFile } from '../../src/filters/videoRuleSchema';
 import { buildDocument, expect, test } from '../support/site';
+import { buildPivotItem } from './elementCases';
 import { buildGrid, buildGridCard, buildList, buildListCard, buildPage, WATCH_PATH } from './markup';
 import { appendHtml, scrollToEnd } from './pageActions';
 import { buildNextPageResponse, buildSearchResponse, parseInPage, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
@@ -13,6 +14,10 @@ const TERMS_LINK = '<a href="/t/terms">Terms</a>';
 const HEALTHY_PAGES: [name: string, path: string, html: string][] = [
     ['a long feed without ads or Shorts', '/', buildPage(buildGrid(buildGridCard('video').repeat(100)))],
     ['the empty signed-out Home', '/', buildPage(`<ytm-feed-nudge-renderer>${TERMS_LINK}</ytm-feed-nudge-renderer>`)],
+    ['a Home whose request is pending or has failed', '/', buildPage(`<ytm-browse></ytm-browse>${TERMS_LINK}`)],
+    ['a video whose request has failed', WATCH_PATH, buildDocument(`<button>Retry</button>${TERMS_LINK}`)],
+    ['a renamed card wrapper', '/', HOME_PAGE.replaceAll('ytm-rich-item-renderer', 'new-item')],
+    ['a tab bar without a Shorts tab', '/', HOME_PAGE + buildPivotItem('home', 'pivot-w2w')],
     ['a slow load', '/', buildPage(`<div class="spinner"></div>${TERMS_LINK}`)],
     ['a slow navigation from Home to a video', WATCH_PATH, HOME_PAGE],
     [
@@ -45,21 +50,21 @@ test.beforeEach(async ({ videoSite, page }) => {
 });
 
 for (const [name, path, html] of HEALTHY_PAGES) {
-    test(`reports no failure for ${name}`, async ({ videoSite, page }) => {
+    test(`reports no failure for ${name}`, async ({ videoSite }) => {
         await videoSite.serve('*', html);
         await videoSite.open(path);
 
-        await page.clock.runFor(10_000);
+        await videoSite.runChecks();
 
         await videoSite.expectState({ failingSettingKeys: [] });
     });
 }
 
-test('a spinner below rendered videos does not suppress the report of a redesign', async ({ videoSite, page }) => {
+test('a spinner below rendered videos does not suppress the report of a redesign', async ({ videoSite }) => {
     await videoSite.serve('*', buildPage(`<a href="${WATCH_PATH}">Title</a><div class="spinner"></div>`));
     await videoSite.open('/results?search_query=bread');
 
-    await page.clock.runFor(10_000);
+    await videoSite.runChecks();
 
     await videoSite.expectState({ failingSettingKeys: ['hideShortVideo'] });
 });
@@ -69,7 +74,7 @@ for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
         await videoSite.serve('*', buildDocument(`<new-card><a href="${WATCH_PATH}">Title</a></new-card>`));
         await videoSite.open(path);
 
-        await page.clock.runFor(10_000);
+        await videoSite.runChecks();
 
         await videoSite.expectState({ failingSettingKeys });
         await expect(page.getByRole('link')).toBeVisible();
@@ -118,4 +123,28 @@ test('reports an invalid element selector, and still prunes responses', async ({
     await videoSite.expectState({ failingSettingKeys: [null] });
     const response = await parseInPage(page, buildSearchResponse([SHORTS_SHELF_ITEM, VIDEO_ITEM]));
     expect(response).toEqual(buildSearchResponse([VIDEO_ITEM]));
+});
+
+test.describe('a tab bar with an unknown tab and no Shorts tab', () => {
+    test.beforeEach(async ({ videoSite }) => {
+        await videoSite.serve('*', HOME_PAGE + buildPivotItem('unknown', 'pivot-new'));
+        await videoSite.open('/');
+    });
+
+    test('is reported', async ({ videoSite }) => {
+        await videoSite.runChecks();
+
+        await videoSite.expectState({ failingSettingKeys: ['hideShortVideo'] });
+    });
+
+    test('passes when the Shorts tab was pruned from its response', async ({ videoSite, page }) => {
+        await parseInPage(page, {
+            responseContext: {},
+            items: [{ pivotBarItemRenderer: { pivotIdentifier: 'FEshorts' } }],
+        });
+
+        await videoSite.runChecks();
+
+        await videoSite.expectCheckHistory('shorts-tab', 'missingMatch', ['passed']);
+    });
 });

@@ -3,7 +3,7 @@ import { expect, type Site, test } from '../support/site';
 import { swipeBetween, swipeDown, swipeUp } from '../support/touch';
 import { buildPage, buildVideo, SHORT_ID, SHORT_PATH } from './markup';
 import { appendHtml } from './pageActions';
-import { parseInPage } from './responses';
+import { buildPlayerResponse, parseInPage } from './responses';
 
 const NEXT_SHORT_PATH = '/shorts/nextShort01';
 const FROM_CHAT = { allowedVideoId: SHORT_ID };
@@ -28,8 +28,7 @@ const COMMENTS_PANEL = `<panel-container data-testid="comments" style="position:
     <p style="height: 3000px">Comments</p></panel-container>`;
 
 async function expectReturnCount(site: Site, expectedCount: number) {
-    await site.expectState({});
-    await expect.poll(() => site.messages.filter(({ type }) => type === 'returnToChat')).toHaveLength(expectedCount);
+    await expect.poll(() => site.readMessages('returnToChat')).toHaveLength(expectedCount);
 }
 
 test.beforeEach(async ({ videoSite }) => {
@@ -42,7 +41,7 @@ for (const injection of ['start', 'late'] as const) {
 
         await expectPlaying(page.getByTestId('sent'));
         await expect(page.getByText('Unmute')).toHaveCount(0);
-        await videoSite.expectState({ isViewerOpen: true, blockedBy: null });
+        await videoSite.expectState({ isViewerOpen: true, blockedBy: null, pageKind: 'messageItem' });
     });
 }
 
@@ -147,12 +146,53 @@ test('a horizontal drag, as on the seek bar, stays on the Short', async ({ video
     await expectReturnCount(videoSite, 0);
 });
 
-test('with hideShortVideo off, a swipe plays the next Short', async ({ videoSite, page }) => {
+test('with hideShortVideo off, a swipe still returns to the chat', async ({ videoSite, page }) => {
     await videoSite.open(SHORT_PATH, { ...FROM_CHAT, switches: { hideShortVideo: false } });
-    await page.getByText('Unmute').tap();
+    await expectPlaying(page.getByTestId('sent'));
 
     await swipeUp(page);
 
-    await expectPlaying(page.getByTestId('next'));
+    await expectReturnCount(videoSite, 1);
+});
+
+test("the site's back arrow returns to the chat", async ({ videoSite, page }) => {
+    await videoSite.open(SHORT_PATH, FROM_CHAT);
+
+    await page.evaluate(() => history.back());
+
+    await expectReturnCount(videoSite, 1);
+});
+
+test('a swipe in the consent dialog stays on the Short', async ({ videoSite, page }) => {
+    await videoSite.open(SHORT_PATH, FROM_CHAT);
+    await appendHtml(page, 'ytm-app', '<ytm-consent-bump-v2-renderer style="position: fixed; inset: 0">');
+
+    await swipeUp(page);
+
     await expectReturnCount(videoSite, 0);
+});
+
+test('a swipe on a sign-in page stays on it', async ({ videoSite, page }) => {
+    await videoSite.serve('/signin', buildPage('<p style="height: 3000px">Choose an account</p>'));
+    await videoSite.open('/signin', FROM_CHAT);
+
+    await swipeUp(page);
+
+    await videoSite.expectState({ pageKind: 'signIn' });
+    await expectReturnCount(videoSite, 0);
+});
+
+test('the sent Short also plays at /watch, under Subscriptions only', async ({ videoSite, page }) => {
+    await videoSite.open(`/watch?v=${SHORT_ID}`, { ...FROM_CHAT, switches: { messagesOnly: true } });
+
+    await parseInPage(page, buildPlayerResponse(SHORT_ID, SHORT_PATH));
+
+    await videoSite.expectState({ pageKind: 'messageItem', blockedBy: null });
+    await expectPlaying(page.getByTestId('sent'));
+});
+
+test('an ordinary video that was sent as a Shorts link is no message item', async ({ videoSite }) => {
+    await videoSite.open(`/watch?v=${SHORT_ID}`, FROM_CHAT);
+
+    await videoSite.expectState({ pageKind: 'other', isViewerOpen: true });
 });

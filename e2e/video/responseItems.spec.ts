@@ -2,7 +2,7 @@ import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import type { SettingKey } from '../../src/filters/settings';
 import type { VideoRuleFile } from '../../src/filters/videoRuleSchema';
 import { expect, test } from '../support/site';
-import { ALL_SWITCHES_OFF, buildPage } from './markup';
+import { AD_CLICK_URL, ALL_SWITCHES_OFF, buildPage } from './markup';
 import {
     buildNextPageResponse,
     buildSearchResponse,
@@ -20,6 +20,8 @@ function buildWatchResponse(results: object, overlay: object = {}) {
     return { contents: { singleColumnWatchNextResults: results }, playerOverlays: { playerOverlayRenderer: overlay } };
 }
 
+const UNKNOWN_AD_ITEM = { newCardRenderer: { onTap: { urlEndpoint: { url: AD_CLICK_URL } } } };
+
 const FILTERED_ITEMS: Partial<Record<SettingKey, Record<string, object>>> = {
     hideShortVideo: {
         'a shelf of Shorts': SHORTS_SHELF_ITEM,
@@ -30,6 +32,7 @@ const FILTERED_ITEMS: Partial<Record<SettingKey, Record<string, object>>> = {
         'a card with the Shorts badge': {
             compactVideoRenderer: { thumbnailOverlays: [{ thumbnailOverlayTimeStatusRenderer: { style: 'SHORTS' } }] },
         },
+        'a tile with an unknown key': { newTileViewModel: { onTap: { innertubeCommand: { reelWatchEndpoint: {} } } } },
         'the Shorts tab': { pivotBarItemRenderer: { pivotIdentifier: 'FEshorts' } },
         "a channel's Shorts tab in any language": buildTab('Unlisted title', '/@maya/shorts'),
     },
@@ -37,6 +40,8 @@ const FILTERED_ITEMS: Partial<Record<SettingKey, Record<string, object>>> = {
         'an ad slot': { adSlotRenderer: {} },
         'an ad in the grid': { richItemRenderer: { content: { adSlotRenderer: {} } } },
         'a section with only an ad': { itemSectionRenderer: { contents: [{ searchPyvRenderer: {} }] } },
+        "a brand's shelf": { richSectionRenderer: { content: { brandVideoShelfRenderer: { content: [VIDEO_ITEM] } } } },
+        'an ad with an unknown key': { richItemRenderer: { content: UNKNOWN_AD_ITEM } },
         'an ad between Shorts': { command: { reelWatchEndpoint: { adClientParams: { isAd: true } } } },
     },
     hideSuggested: {
@@ -88,6 +93,8 @@ test('keeps items that only resemble filtered ones', async ({ videoSite, page })
         { itemSectionRenderer: { contents: [] } },
         { messageRenderer: { text: { runs: [{ text: 'A link', navigationEndpoint: { reelWatchEndpoint: {} } }] } } },
         { command: { reelWatchEndpoint: { adClientParams: { isAd: false } } } },
+        { newCommentRenderer: { text: AD_CLICK_URL } },
+        { newSectionRenderer: { videos: [VIDEO_ITEM, UNKNOWN_AD_ITEM] } },
         null,
     ]);
 
@@ -114,11 +121,44 @@ test('prunes the end screen and the recommendation that would play next', async 
 });
 
 test("keeps a playlist's next video", async ({ videoSite, page }) => {
-    const response = buildWatchResponse({ playlist: {}, autoplay: {} });
+    const response = buildWatchResponse({ playlist: { playlist: { playlistId: 'PL1' } }, autoplay: {} });
 
     await videoSite.open('/');
 
     expect(await parseInPage(page, response)).toEqual(response);
+});
+
+for (const playlist of [{ isInfinite: true }, { playlistId: 'RDvideo' }]) {
+    test(`prunes the queue and next video of the Mix ${JSON.stringify(playlist)}`, async ({ videoSite, page }) => {
+        await videoSite.open('/');
+
+        const response = await parseInPage(page, buildWatchResponse({ playlist: { playlist }, autoplay: {} }));
+
+        expect(response).toEqual(buildWatchResponse({}));
+    });
+}
+
+test('prunes promotions that are no list items', async ({ videoSite, page }) => {
+    await videoSite.open('/');
+
+    const response = await parseInPage(page, {
+        contents: { richGridRenderer: { masthead: { bannerPromoRenderer: {} }, contents: [VIDEO_ITEM] } },
+        auxiliaryUi: { messageRenderers: { upsellDialogRenderer: {}, otherRenderer: {} } },
+    });
+
+    expect(response).toEqual({
+        contents: { richGridRenderer: { masthead: {}, contents: [VIDEO_ITEM] } },
+        auxiliaryUi: { messageRenderers: { otherRenderer: {} } },
+    });
+});
+
+test('prunes a shelf of videos only from search results', async ({ videoSite, page }) => {
+    const channelResponse = buildSearchResponse([VIDEO_ITEM, { shelfRenderer: { content: { items: [VIDEO_ITEM] } } }]);
+    await videoSite.open('/');
+
+    const responses = await parseInPage(page, [channelResponse, { ...channelResponse, estimatedResults: '2' }]);
+
+    expect(responses).toEqual([channelResponse, { ...buildSearchResponse([VIDEO_ITEM]), estimatedResults: '2' }]);
 });
 
 test('a field rule that bypassed validation cannot alter a prototype', async ({ videoSite, page }) => {

@@ -4,7 +4,6 @@ import type { Page } from '@playwright/test';
 export const VIDEO_ITEM = { videoWithContextRenderer: { navigationEndpoint: { watchEndpoint: { videoId: 'video' } } } };
 export const SHORTS_TILE_ITEM = { shortsLockupViewModel: { entityId: 'short' } };
 export const SHORTS_SHELF_ITEM = { gridShelfViewModel: { contents: [SHORTS_TILE_ITEM, SHORTS_TILE_ITEM] } };
-const CONTINUATION_ITEM = { continuationItemRenderer: { trigger: 'CONTINUATION_TRIGGER_ON_ITEM_SHOWN' } };
 
 export function buildSearchResponse(contents: unknown) {
     return {
@@ -13,11 +12,19 @@ export function buildSearchResponse(contents: unknown) {
     };
 }
 
-export function buildNextPageResponse(items: object[]) {
-    const continuationItems = [...items, CONTINUATION_ITEM];
+export function buildNextPageResponse(items: object[], continuationKey = 'continuationItemRenderer') {
+    const continuationItems = [...items, { [continuationKey]: { trigger: 'CONTINUATION_TRIGGER_ON_ITEM_SHOWN' } }];
     return {
         responseContext: {},
         onResponseReceivedActions: [{ appendContinuationItemsAction: { continuationItems } }],
+    };
+}
+
+export function buildPlayerResponse(videoId: string, canonicalPath: string, lengthSeconds = 150) {
+    return {
+        responseContext: {},
+        videoDetails: { videoId, lengthSeconds: String(lengthSeconds) },
+        microformat: { playerMicroformatRenderer: { canonicalUrl: `https://www.youtube.com${canonicalPath}` } },
     };
 }
 

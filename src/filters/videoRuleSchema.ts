@@ -12,21 +12,30 @@ const REQUIRED_ROUTE_NAMES = [
     'explore',
 ] as const;
 /** Routes that version 1 of the rules lacks. */
-const OPTIONAL_ROUTE_NAMES = [] as const;
+const OPTIONAL_ROUTE_NAMES = ['channel', 'channelSearch', 'playlist', 'library'] as const;
 
 const commonRulesSchema = createCommonRulesSchema(REQUIRED_ROUTE_NAMES, OPTIONAL_ROUTE_NAMES);
 
 const jsonKeysSchema = v.array(v.pipe(jsonPathSchema, v.excludes('.', 'Expected one JSON key, without dots')));
 const jsonPathsSchema = v.array(jsonPathSchema);
+const textsSchema = v.array(v.pipe(v.string(), v.nonEmpty()));
 
-/** Removes a list item that has one of `keys`. `paths` and `suffixes` narrow that down by a value below the key. */
-const itemRuleSchema = v.strictObject({
-    id: nameSchema,
-    settingKey: settingKeySchema,
-    keys: jsonKeysSchema,
-    paths: v.optional(jsonPathsSchema),
-    suffixes: v.optional(v.array(v.pipe(v.string(), v.nonEmpty()))),
-});
+/** Removes a renderer and its list item. `paths`, `suffixes` and `urlPrefixes` narrow that down by a value below it. */
+const itemRuleSchema = v.pipe(
+    v.strictObject({
+        id: nameSchema,
+        settingKey: settingKeySchema,
+        /** Without them, the rule applies to each renderer of a `listPaths` list that is no wrapper and holds no leaf. */
+        keys: v.optional(jsonKeysSchema),
+        /** Limits the rule to a response that has one of these keys at its root. */
+        responseKeys: v.optional(jsonKeysSchema),
+        paths: v.optional(jsonPathsSchema),
+        suffixes: v.optional(textsSchema),
+        /** The value must hold, at any depth, a `url` that starts with one of these. */
+        urlPrefixes: v.optional(textsSchema),
+    }),
+    v.check(rule => Boolean(rule.keys ?? rule.paths ?? rule.urlPrefixes), 'Expected keys, paths or urlPrefixes'),
+);
 
 /** Deletes the field at the end of each path, at any depth of a response. */
 const fieldRuleSchema = v.strictObject({

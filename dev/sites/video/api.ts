@@ -35,6 +35,7 @@ export interface SearchResponse {
 
 export interface PlayerResponse {
     videoDetails: Video;
+    microformat: { playerMicroformatRenderer: { canonicalUrl: string } };
     adPlacements?: { adPlacementRenderer: Ad }[];
 }
 
@@ -129,7 +130,12 @@ export function createWatchResponse({ searchParams }: URL): WatchResponse {
     const relatedItems = VIDEOS.filter(other => other !== video).map(createListItem);
     relatedItems.splice(2, 0, { reelShelfRenderer: { items: SHORTS.map(createShortTile) } });
     const contents = [{ itemSectionRenderer: { sectionIdentifier: 'related-items', contents: relatedItems } }];
-    const playerResponse = addResponseContext({ videoDetails: video, adPlacements: [{ adPlacementRenderer: AD }] });
+    const canonicalPath = SHORTS.includes(video) ? `/shorts/${video.videoId}` : `/watch?v=${video.videoId}`;
+    const playerResponse = addResponseContext({
+        videoDetails: video,
+        microformat: { playerMicroformatRenderer: { canonicalUrl: `https://www.youtube.com${canonicalPath}` } },
+        adPlacements: [{ adPlacementRenderer: AD }],
+    });
     const watchNextResponse = addResponseContext({
         contents: { singleColumnWatchNextResults: { results: { results: { contents } } } },
     });

@@ -26,7 +26,9 @@ export function TopBar({ url }: { url: URL }): ReactElement {
                         Open App
                     </a>
                 </div>
-                <IconButton icon="search" label="Search" onClick={() => navigateTo(SEARCH_HASH)} />
+                <div className="topbar-button-search-button">
+                    <IconButton icon="search" label="Search" onClick={() => navigateTo(SEARCH_HASH)} />
+                </div>
             </header>
             {url.hash === SEARCH_HASH && <SearchBox />}
         </ytm-mobile-topbar-renderer>

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
-import { expectPlaying } from '../support/media';
-import { expect, test } from '../support/site';
-import { ALL_SWITCHES_OFF, buildPage, buildVideo, WATCH_PATH } from './markup';
+import { buildPhoneScript } from '../../scripts/buildPhoneScript';
+import { expectPlaybackPrevented, expectPlaying } from '../support/media';
+import { expect, type Site, test } from '../support/site';
+import { buildPage, buildVideo, WATCH_PATH } from './markup';
 import { appendHtml, scrollToEnd } from './pageActions';
+import { PLAYER_PAGE, playStream, playToEnd } from './player';
 
+const NEXT_VIDEO_PATH = '/watch?v=nextVideo01';
 const TOGGLE_HANDLER = "this.ariaPressed = this.ariaPressed !== 'true'";
 
 function buildAutoplayToggle(isPressed: boolean, handler = TOGGLE_HANDLER) {
@@ -11,11 +14,14 @@ function buildAutoplayToggle(isPressed: boolean, handler = TOGGLE_HANDLER) {
         onclick="this.dataset.clickCount++; ${handler}">Autoplay</button>`;
 }
 
-function buildDialog(href: string) {
-    return `<div id="dialog-container"><yt-enforcement-message-view-model>Message <a href="${href}">Continue</a>
-        <div class="enforcementMessageViewModelDismissButton">
-            <button onclick="this.closest('#dialog-container').remove()">Close</button>
-        </div></yt-enforcement-message-view-model></div>`;
+/** Loads a new document and injects the script with `hideSuggested`, as the app does after a change of switch. */
+async function loadWatchPage(
+    site: Site,
+    { hideSuggested, isToggleOn }: { hideSuggested: boolean; isToggleOn: boolean },
+) {
+    await site.load(WATCH_PATH);
+    await site.page.evaluate(buildPhoneScript('video', { switches: { hideSuggested } }));
+    await appendHtml(site.page, '#player-container-id', buildAutoplayToggle(isToggleOn));
 }
 
 async function expectFinalClickCount(page: Page, expectedCount: number) {
@@ -81,33 +87,57 @@ test.describe('the autoplay toggle', () => {
 
         await expectFinalClickCount(page, 0);
     });
+
+    for (const wasOn of [true, false]) {
+        test(`is ${wasOn ? 'on' : 'off'} as before when hideSuggested is turned off`, async ({ videoSite, page }) => {
+            await loadWatchPage(videoSite, { hideSuggested: true, isToggleOn: wasOn });
+
+            await loadWatchPage(videoSite, { hideSuggested: false, isToggleOn: false });
+
+            await expectFinalClickCount(page, wasOn ? 1 : 0);
+        });
+    }
+
+    test('stays off when the user turns it off after it was restored', async ({ videoSite, page }) => {
+        await loadWatchPage(videoSite, { hideSuggested: true, isToggleOn: true });
+        await loadWatchPage(videoSite, { hideSuggested: false, isToggleOn: false });
+
+        await page.getByRole('button').tap();
+
+        await page.clock.runFor(20_000);
+        await expect(page.getByRole('button')).toHaveAttribute('aria-pressed', 'false');
+    });
 });
 
-test.describe('the Open App dialog', () => {
-    test('is closed with its own button, with every switch off', async ({ videoSite, page }) => {
-        await videoSite.open(WATCH_PATH, { switches: ALL_SWITCHES_OFF });
-
-        await appendHtml(page, 'body', buildDialog('intent://m.youtube.com/#Intent;end'));
-
-        await expect(page.locator('#dialog-container')).toHaveCount(0);
+test.describe('after a video has ended', () => {
+    test.beforeEach(async ({ videoSite, page }) => {
+        await videoSite.serve('*', PLAYER_PAGE);
+        await videoSite.open(WATCH_PATH);
+        await playStream(page, 30);
+        await playToEnd(page);
     });
 
-    test('is closed when it pauses the video on a scrolled page', async ({ videoSite, page }) => {
-        await videoSite.open(WATCH_PATH);
-        await expectPlaying(page.getByTestId('video'));
-        await scrollToEnd(page);
+    for (const query of ['', '&list=RDnextVideo01&start_radio=1']) {
+        test(`the site cannot play ${NEXT_VIDEO_PATH}${query}`, async ({ videoSite, page }) => {
+            await videoSite.pushState(NEXT_VIDEO_PATH + query);
 
-        await page.getByTestId('video').evaluate((video: HTMLVideoElement) => video.pause());
-        await appendHtml(page, 'body', buildDialog('vnd.youtube://m.youtube.com/'));
+            await expectPlaybackPrevented(page.locator('video'));
+        });
+    }
 
-        await expect(page.locator('#dialog-container')).toHaveCount(0);
+    test('a finite playlist advances', async ({ videoSite, page }) => {
+        await videoSite.pushState(`${NEXT_VIDEO_PATH}&list=PL1`);
+        await playStream(page, 30);
+
+        await expectPlaying(page.locator('video'));
     });
 
-    test('is told apart from another message in the same dialog', async ({ videoSite, page }) => {
-        await videoSite.open(WATCH_PATH);
+    test('a video that the user taps plays', async ({ videoSite, page }) => {
+        await page.touchscreen.tap(100, 100);
 
-        await appendHtml(page, 'body', buildDialog('/premium'));
+        await videoSite.pushState(NEXT_VIDEO_PATH);
+        await playStream(page, 30);
 
-        await expect(page.locator('#dialog-container')).toBeVisible();
+        await expectPlaying(page.locator('video'));
     });
 });

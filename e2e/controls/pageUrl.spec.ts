@@ -1,0 +1,64 @@
+import { expect, type Site, test } from '../support/site';
+import { WATCH_PATH } from '../video/markup';
+import { pauseAt, PLAYER_PAGE, playStream } from '../video/player';
+
+async function openPausedVideo(site: Site, path: string) {
+    await site.serve('*', PLAYER_PAGE);
+    await site.open(path, { switches: { hideAds: false } });
+    await playStream(site.page, 60);
+    await pauseAt(site.page, 42.7);
+}
+
+async function reloadPage(site: Site) {
+    await Promise.all([site.page.waitForEvent('load'), site.sendCommand('reloadPage')]);
+}
+
+async function expectSharedPath(site: Site, expectedPath: string) {
+    await site.sendCommand('sharePage');
+    await expect.poll(() => site.readMessages('share')).toEqual([{ type: 'share', url: site.origin + expectedPath }]);
+}
+
+test('reloadPage continues a video at its playback time', async ({ videoSite, page }) => {
+    await openPausedVideo(videoSite, `${WATCH_PATH}&t=5s`);
+
+    await reloadPage(videoSite);
+
+    await expect(page).toHaveURL(`${videoSite.origin}${WATCH_PATH}&t=42`);
+});
+
+test('reloadPage adds no history entry', async ({ videoSite, page }) => {
+    await openPausedVideo(videoSite, WATCH_PATH);
+    const entryCount = await page.evaluate('history.length');
+
+    await reloadPage(videoSite);
+
+    expect(await page.evaluate('history.length')).toBe(entryCount);
+});
+
+test('reloadPage reloads a URL with a hash', async ({ videoSite, page }) => {
+    await openPausedVideo(videoSite, '/#menu');
+
+    await reloadPage(videoSite);
+
+    await expect(page).toHaveURL(`${videoSite.origin}/#menu`);
+});
+
+test('sharePage posts a video at its playback time', async ({ videoSite }) => {
+    await openPausedVideo(videoSite, WATCH_PATH);
+
+    await expectSharedPath(videoSite, `${WATCH_PATH}&t=42`);
+});
+
+test("sharePage during an ad posts the video's time", async ({ videoSite, page }) => {
+    await openPausedVideo(videoSite, WATCH_PATH);
+    await playStream(page, 30, 'ad-showing');
+    await pauseAt(page, 9);
+
+    await expectSharedPath(videoSite, `${WATCH_PATH}&t=42`);
+});
+
+test('sharePage adds no time to another page with a video', async ({ photoSite }) => {
+    await openPausedVideo(photoSite, '/maya/');
+
+    await expectSharedPath(photoSite, '/maya/');
+});
