@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
 import { buildAd, buildPost, buildReel, getVisiblePostIds } from '../photo/fixtures/markup';
+import { buildPivotItem } from '../video/elementCases';
 
 const FEED = `<main>${buildAd('ad')}${buildReel('reel')}${buildPost('friend')}</main>`;
 
@@ -40,6 +41,17 @@ test("filter:check names a candidate rule file's invalid selector and fails", ()
     const result = runScript('checkFilters', SERVICE_ORIGINS.video, ...filePaths);
 
     expect(result).toMatchObject({ status: 1, stdout: expect.stringContaining('invalid selector "a::"') });
+});
+
+test('filter:check names the check that the app would report after a redesign', () => {
+    const snapshotPath = writeInputFile('home.html', `<a href="/">Home</a>${buildPivotItem('tab', 'pivot-renamed')}`);
+
+    const result = runScript('checkFilters', SERVICE_ORIGINS.video, snapshotPath);
+
+    expect(result).toMatchObject({
+        status: 1,
+        stdout: expect.stringMatching(/^shorts-tab +missingMatch +hideShortVideo +failed$/m),
+    });
 });
 
 const BAD_ARGUMENTS = [

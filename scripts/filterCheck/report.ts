@@ -3,6 +3,7 @@ import { type RuleIdentity, selectActiveRules, selectRouteRules } from '../../co
 import { MARK_ATTRIBUTES } from '../../content-script/shared/dom/markAttributes';
 import { matchPhotoRoute } from '../../content-script/photo/routes';
 import { matchVideoRoute } from '../../content-script/video/routes';
+import { type CheckResult, isSiteCheck } from '../../src/filters/ruleChecks';
 import type { CheckOptions } from './options';
 import type { SnapshotPage } from './snapshotPage';
 
@@ -73,6 +74,18 @@ async function buildRuleRows(page: Page, { rules, switches }: CheckOptions, rout
     return rows;
 }
 
+/** Lists each failure, and each check of the site that passed. An inconclusive check has no result. */
+function buildCheckRows(checkResults: CheckResult[]): string[][] {
+    return checkResults
+        .filter(result => result.isFailing || isSiteCheck(result))
+        .map(({ ruleId, cause, settingKey, isFailing }) => [
+            ruleId,
+            cause,
+            settingKey ?? '-',
+            isFailing ? 'failed' : 'passed',
+        ]);
+}
+
 function buildPostRows(page: Page, postSelectors: string[]): Promise<string[][]> {
     return page.evaluate(
         ({ selector, attribute }) =>
@@ -86,7 +99,10 @@ function buildPostRows(page: Page, postSelectors: string[]): Promise<string[][]>
 }
 
 /** Lists what the rules did to the page. Rules for JSON responses have nothing to match in a snapshot. */
-export async function buildReport({ page, state, redirectUrl }: SnapshotPage, options: CheckOptions): Promise<string> {
+export async function buildReport(
+    { page, state, checkResults, redirectUrl }: SnapshotPage,
+    options: CheckOptions,
+): Promise<string> {
     const { rules, url } = options;
     const routeName = (rules.service === 'photo' ? matchPhotoRoute(rules, url) : matchVideoRoute(rules, url)).name;
     const unblockedResult = redirectUrl ? `redirected to ${redirectUrl}` : 'allowed';
@@ -99,6 +115,7 @@ export async function buildReport({ page, state, redirectUrl }: SnapshotPage, op
             ['Failing', failures.join(', ') || 'none'],
         ],
         [['RULE', 'KIND', 'SWITCH', 'MATCHES'], ...(await buildRuleRows(page, options, routeName))],
+        [['CHECK', 'CAUSE', 'SWITCH', 'RESULT'], ...buildCheckRows(checkResults)],
         [['POST', 'RESULT', 'RULE'], ...postRows],
     ];
     return tables

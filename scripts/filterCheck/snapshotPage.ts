@@ -1,5 +1,6 @@
 import { type Browser, devices, type Page } from '@playwright/test';
 import { type PageState, parsePageMessage } from '../../src/filters/pageMessages';
+import { type CheckResult, isSameCheck } from '../../src/filters/ruleChecks';
 import { buildPhoneScript } from '../buildPhoneScript';
 import type { CheckOptions } from './options';
 
@@ -12,12 +13,14 @@ const RECORDER_SCRIPT = `
         event.preventDefault();
     });`;
 
-/** Longer than the content script waits before it reports a missing required element. */
+/** Longer than the content script waits before it reports a failed check. */
 const SETTLE_DURATION_MS = 30_000;
 
 export interface SnapshotPage {
     page: Page;
     state: PageState;
+    /** The last result of each check, which is what the app stores. */
+    checkResults: CheckResult[];
     redirectUrl: string | null;
 }
 
@@ -42,11 +45,12 @@ export async function openSnapshot(browser: Browser, options: CheckOptions): Pro
     const { messages, redirectUrl } = await page.evaluate<{ messages: string[]; redirectUrl: string | null }>(
         'recording',
     );
-    const message = messages
-        .map(data => parsePageMessage(data, url.origin, url.origin))
-        .findLast(candidate => candidate?.type === 'state');
+    const pageMessages = messages.map(data => parsePageMessage(data, url.origin, url.origin));
+    const message = pageMessages.findLast(candidate => candidate?.type === 'state');
     if (!message) {
         throw new Error('The content script did not report its state');
     }
-    return { page, state: message.state, redirectUrl };
+    const results = pageMessages.flatMap(candidate => (candidate?.type === 'checkResults' ? candidate.results : []));
+    const checkResults = results.filter(result => result === results.findLast(other => isSameCheck(other, result)));
+    return { page, state: message.state, checkResults, redirectUrl };
 }
