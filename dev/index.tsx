@@ -11,6 +11,15 @@ import { loadFonts } from './preview/fonts';
 import { FIXTURE_ORIGINS } from './sites/origins';
 import { PreviewWebView } from './webview/PreviewWebView';
 
+const TOKEN_STORAGE_KEY = 'previewToken';
+
+/** Keeps the token across a reload, as the Keystore does across a restart. */
+const previewTokenStore: Dependencies['tokenStore'] = {
+    getToken: () => storage.getItem(TOKEN_STORAGE_KEY),
+    setToken: token => storage.setItem(TOKEN_STORAGE_KEY, token),
+    deleteToken: () => storage.removeItem(TOKEN_STORAGE_KEY),
+};
+
 async function startPreview(): Promise<void> {
     const device = new FakeDevice();
     connectDevicePanel(device, document.getElementById('device') as HTMLDialogElement);
@@ -19,6 +28,7 @@ async function startPreview(): Promise<void> {
         ...device.dependencies,
         WebView: PreviewWebView,
         storage,
+        tokenStore: previewTokenStore,
         imagePicker: previewImagePicker,
         fileSystem: previewFileSystem,
         fetch,

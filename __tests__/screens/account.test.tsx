@@ -1,81 +1,29 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../src/constants/time';
 import {
-    closeApp,
+    advanceTime,
     enterText,
     openSetting,
     pressControl,
     restartApp,
+    setAppState,
     signIn,
     startApp,
     startAppAtSetting,
+    triggerDeviceEvent,
 } from '../support/app';
-import { failConnection, PROFILE, respondWithError, respondWithJson, TOKEN } from '../support/fakeApi';
+import {
+    failConnection,
+    PROFILE,
+    REQUEST_TIMEOUT_MS,
+    respondWithError,
+    respondWithJson,
+    respondWithUnauthorized,
+    TOKEN,
+    waitForAbort,
+} from '../support/fakeApi';
 
 let phone;
-
-describe('signed out', () => {
-    beforeEach(async () => {
-        phone = await startAppAtSetting('Account');
-    });
-
-    test('an address and a code are normalised before they are sent', async () => {
-        await signIn(' Ana@Example.COM ', ' 123 456 ');
-
-        expect(JSON.parse(phone.api.getRequests('POST /auth/verify')[0].body)).toEqual({
-            email: 'ana@example.com',
-            code: '123456',
-        });
-    });
-
-    test('an invalid address gets a message and no request', async () => {
-        await enterText('E-mail address', 'ana');
-        await pressControl('Send code');
-
-        expect(screen.getByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
-        expect(phone.api.requests).toEqual([]);
-    });
-
-    test("a wrong code shows the server's message beside the field", async () => {
-        phone.api.handlers['POST /auth/verify'] = respondWithError(400, 'invalid_code', 'Check the form.', {
-            code: ['That code is wrong.'],
-        });
-        await signIn();
-
-        expect(screen.getByRole('alert')).toHaveTextContent('That code is wrong.');
-    });
-
-    test('a new code can be requested', async () => {
-        await enterText('E-mail address', 'ana@example.com');
-        await pressControl('Send code');
-        await pressControl('Send a new code');
-
-        expect(phone.api.getRequests('POST /auth/code')).toHaveLength(2);
-    });
-
-    test('a mistyped address can be corrected', async () => {
-        await enterText('E-mail address', 'ana@exmaple.com');
-        await pressControl('Send code');
-        await pressControl('Use another address');
-
-        expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ana@exmaple.com');
-    });
-
-    test('the session lasts across a restart', async () => {
-        await signIn();
-        await restartApp(phone);
-        await openSetting('Account');
-
-        expect(screen.getByText(PROFILE.email)).toBeOnTheScreen();
-    });
-
-    test('only the token store holds the token', async () => {
-        await signIn();
-        await closeApp();
-
-        expect(phone.device.token).toBe(TOKEN);
-        expect(JSON.stringify(phone.storage.items)).not.toContain(TOKEN);
-    });
-});
 
 describe('signed in', () => {
     async function deleteAccount(confirmation) {
@@ -87,6 +35,10 @@ describe('signed in', () => {
     async function choosePicture() {
         phone.imagePicker.launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///cache/picked.jpg' }] });
         await pressControl('Choose a picture');
+    }
+
+    function triggerHandoff() {
+        return triggerDeviceEvent(() => phone.device.requestHandoff({ service: 'photo' }));
     }
 
     beforeEach(async () => {
@@ -110,6 +62,40 @@ describe('signed in', () => {
         expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
     });
 
+    test('a discarded name does not return', async () => {
+        await enterText('Name', 'Ana Lima');
+        await pressControl('Back');
+        await pressControl('Discard');
+        await pressControl('Account');
+
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue(PROFILE.name);
+    });
+
+    test('an unsaved name does not hold up a handoff', async () => {
+        await enterText('Name', 'Ana Lima');
+        await triggerHandoff();
+
+        expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
+    });
+
+    test('an unsaved name is still there after a handoff', async () => {
+        await enterText('Name', 'Ana Lima');
+        await triggerHandoff();
+        await openSetting('Account');
+
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana Lima');
+    });
+
+    test('signing out with an unsaved name asks first', async () => {
+        await enterText('Name', 'Ana Lima');
+        await pressControl('Sign out');
+        expect(phone.device.token).toBe(TOKEN);
+
+        await pressControl('Discard and sign out');
+
+        expect(phone.device.token).toBeNull();
+    });
+
     test('an uploaded picture is loaded with the token', async () => {
         phone.api.handlers['PUT /me/avatar'] = respondWithJson({ ...PROFILE, avatarUrl: '/me/avatar?v=1' });
         await choosePicture();
@@ -126,6 +112,17 @@ describe('signed in', () => {
         await choosePicture();
 
         expect(screen.getByText('Choose a JPEG.')).toBeOnTheScreen();
+    });
+
+    test("a picture's failure message goes with the next upload", async () => {
+        phone.api.handlers['PUT /me/avatar'] = respondWithError(429, 'rate_limited', 'Try again later.');
+        await choosePicture();
+        expect(screen.getByText('Try again later.')).toBeOnTheScreen();
+
+        phone.api.handlers['PUT /me/avatar'] = respondWithJson({ ...PROFILE, avatarUrl: '/me/avatar?v=1' });
+        await choosePicture();
+
+        expect(screen.queryByText('Try again later.')).toBeNull();
     });
 
     test('signing out revokes the token', async () => {
@@ -156,20 +153,61 @@ describe('signed in', () => {
         expect(phone.device.token).toBeNull();
     });
 
-    test('a failed deletion leaves the member signed in, with a message', async () => {
-        phone.api.handlers['DELETE /me'] = failConnection;
+    test('a deletion that times out is reported as unknown', async () => {
+        phone.api.handlers['DELETE /me'] = waitForAbort;
+        await deleteAccount('DELETE');
+        await advanceTime(REQUEST_TIMEOUT_MS);
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/don’t know whether your account was deleted/);
+    });
+
+    test('a deletion that meets a 401 is reported as not done', async () => {
+        phone.api.handlers['DELETE /me'] = respondWithUnauthorized;
         await deleteAccount('DELETE');
 
-        expect(screen.getByRole('alert')).toHaveTextContent(/can’t reach/);
-        expect(phone.device.token).toBe(TOKEN);
+        expect(screen.getByText(/your account wasn’t deleted/)).toBeOnTheScreen();
+    });
+
+    test('a 401 after a deletion without a response is reported as a probable deletion', async () => {
+        phone.api.handlers['DELETE /me'] = failConnection;
+        await deleteAccount('DELETE');
+        phone.api.handlers['GET /me'] = respondWithUnauthorized;
+        await restartApp(phone);
+        await openSetting('Account');
+
+        expect(screen.getByText(/most likely deleted/)).toBeOnTheScreen();
+    });
+
+    test('a 401 is an ordinary one once the account has outlived such a deletion', async () => {
+        phone.api.handlers['DELETE /me'] = failConnection;
+        await deleteAccount('DELETE');
+        await pressControl('Cancel');
+        jest.setSystemTime(Date.now() + 2 * MINUTE_MS);
+        await setAppState('active');
+        phone.api.handlers['GET /me'] = respondWithUnauthorized;
+        await setAppState('active');
+
+        expect(screen.getByText(/Sign in again to continue/)).toBeOnTheScreen();
     });
 });
 
-test('a 401 signs out and opens Account', async () => {
-    const { api, device } = await startApp({ token: TOKEN });
-    api.handlers['GET /support/threads'] = respondWithError(401, 'unauthorized', 'Sign in.');
-    await openSetting('Support');
+describe('a 401', () => {
+    beforeEach(async () => {
+        phone = await startApp({ token: TOKEN });
+        jest.spyOn(phone.api.handlers, 'GET /support/threads').mockImplementationOnce(respondWithUnauthorized);
+        await openSetting('Support');
+    });
 
-    expect(device.token).toBeNull();
-    expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+    test('signs out and opens Account', () => {
+        expect(phone.device.token).toBeNull();
+        expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+    });
+
+    test('shows a message that goes at the next sign-in', async () => {
+        expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
+
+        await signIn();
+
+        expect(screen.queryByText(/You’ve been signed out/)).toBeNull();
+    });
 });

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { closeApp, openSetting, pressControl, restartApp, startAppAtSetting } from '../support/app';
-import { ROADMAP_ITEM, TOKEN } from '../support/fakeApi';
+import {
+    advanceTime,
+    closeApp,
+    openSetting,
+    pressControl,
+    restartApp,
+    signIn,
+    startAppAtSetting,
+} from '../support/app';
+import { delayResponse, RESPONSE_DELAY_MS, ROADMAP_ITEM, TOKEN, waitForAbort } from '../support/fakeApi';
 import { getWebView } from '../support/FakeWebView';
 
 let phone;
@@ -46,6 +54,51 @@ test('the token is deleted', async () => {
     await clearLocalData();
 
     expect(phone.device.token).toBeNull();
+});
+
+test('the session is revoked', async () => {
+    await clearLocalData();
+
+    expect(phone.api.getRequests('DELETE /auth/session')).toMatchObject([
+        { headers: { authorization: `Bearer ${TOKEN}` } },
+    ]);
+});
+
+test('a revocation without a response delays nothing', async () => {
+    phone.api.handlers['DELETE /auth/session'] = waitForAbort;
+    await clearLocalData();
+
+    expect(phone.device.token).toBeNull();
+    expect(phone.device.onSystemCall).toHaveBeenCalledWith('deleteBrowsingData');
+});
+
+test('a token that cannot be deleted is reported', async () => {
+    jest.spyOn(phone.device.dependencies.tokenStore, 'deleteToken').mockRejectedValue(new Error('Keystore failure'));
+    await clearLocalData();
+
+    expect(screen.getByText(/Some data couldn’t be cleared/)).toBeOnTheScreen();
+});
+
+test('a sign-in whose response arrives afterwards is discarded', async () => {
+    phone.api.handlers['POST /auth/verify'] = delayResponse(phone.api.handlers['POST /auth/verify']);
+    await pressControl('Account');
+    await pressControl('Sign out');
+    await signIn();
+    await pressControl('Back');
+    await clearLocalData();
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(phone.device.token).toBeNull();
+});
+
+test('stored API data is deleted although no screen has read it', async () => {
+    await restartApp(phone);
+    expect(phone.storage.items.apiCache).toContain(ROADMAP_ITEM.title);
+
+    await pressControl('Settings', 'tab');
+    await clearLocalData();
+
+    expect(phone.storage.items.apiCache).toBeUndefined();
 });
 
 test('cached API data is deleted', async () => {

@@ -16,18 +16,19 @@ import {
     delayResponse,
     failConnection,
     PROFILE,
-    respondWithError,
-    RESPONSE_DELAY_MS,
     respondWithJson,
+    respondWithUnauthorized,
+    RESPONSE_DELAY_MS,
     THREAD,
     TOKEN,
 } from '../support/fakeApi';
 
 const SECOND_PROFILE = { ...PROFILE, id: 'member-2', name: 'Ben', email: 'ben@example.com' };
+const SECOND_TOKEN = 'token-of-ben';
 
 /** Later requests fail, so that the screens can show cached data only. */
 function signInAsSecondMember(api) {
-    api.handlers['POST /auth/verify'] = respondWithJson({ token: 'token-of-ben', profile: SECOND_PROFILE });
+    api.handlers['POST /auth/verify'] = respondWithJson({ token: SECOND_TOKEN, profile: SECOND_PROFILE });
     api.handlers['GET /me'] = failConnection;
     api.handlers['GET /support/threads'] = failConnection;
     return signIn(SECOND_PROFILE.email);
@@ -64,7 +65,7 @@ test("a second member does not see the draft of the first one's expired session"
     await pressControl('Sign in');
     await signIn();
     await enterText('Message', 'A private draft');
-    api.handlers['GET /support/threads'] = respondWithError(401, 'unauthorized', 'Sign in.');
+    api.handlers['GET /support/threads'] = respondWithUnauthorized;
     await setAppState('active');
 
     await signInAsSecondMember(api);
@@ -81,7 +82,45 @@ test('a response that arrives after signing out is not stored', async () => {
     await advanceTime(RESPONSE_DELAY_MS);
     await closeApp();
 
-    expect(storage.items.apiCache).not.toContain(PROFILE.email);
+    expect(JSON.stringify(storage.items)).not.toContain(PROFILE.email);
+});
+
+describe("after a second member has signed in, the first one's late response", () => {
+    async function saveNameAndSwitchMember(handler) {
+        const phone = await startAppAtSetting('Account', { token: TOKEN });
+        phone.api.handlers['PATCH /me'] = delayResponse(handler);
+        await enterText('Name', 'Ana Lima');
+        await pressControl('Save name');
+        await pressControl('Sign out');
+        await signInAsSecondMember(phone.api);
+        await advanceTime(RESPONSE_DELAY_MS);
+        return phone;
+    }
+
+    test('does not replace the profile', async () => {
+        await saveNameAndSwitchMember(respondWithJson(PROFILE));
+
+        expect(screen.getByText(SECOND_PROFILE.email)).toBeOnTheScreen();
+    });
+
+    test('does not end the session with its 401', async () => {
+        const { device } = await saveNameAndSwitchMember(respondWithUnauthorized);
+
+        expect(device.token).toBe(SECOND_TOKEN);
+    });
+
+    test('does not start its own session', async () => {
+        const { api, device } = await startAppAtSetting('Account');
+        api.handlers['POST /auth/verify'] = delayResponse(api.handlers['POST /auth/verify']);
+        await signIn();
+        await pressControl('Back');
+        await pressControl('Account');
+        await pressControl('Use another address');
+        await signInAsSecondMember(api);
+        await advanceTime(RESPONSE_DELAY_MS);
+
+        expect(device.token).toBe(SECOND_TOKEN);
+    });
 });
 
 test("a token that cannot be decrypted removes the member's data from storage", async () => {
@@ -91,6 +130,7 @@ test("a token that cannot be decrypted removes the member's data from storage", 
 
     phone.device.token = null;
     await launchApp(phone);
+    await openSetting('Support');
     await closeApp();
 
     expect(phone.storage.items.apiCache).not.toContain(THREAD.subject);

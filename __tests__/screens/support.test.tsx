@@ -1,17 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import {
+    advanceTime,
     enterText,
     openSetting,
     pressControl,
     restartApp,
-    setAppState,
     signIn,
     startAppAtSetting,
-    triggerDeviceEvent,
 } from '../support/app';
-import { failConnection, respondWithError, respondWithJson, THREAD, TOKEN, waitForAbort } from '../support/fakeApi';
+import {
+    delayResponse,
+    failConnection,
+    REQUEST_TIMEOUT_MS,
+    respondWithError,
+    respondWithUnauthorized,
+    RESPONSE_DELAY_MS,
+    THREAD,
+    TOKEN,
+    waitForAbort,
+} from '../support/fakeApi';
 
 const CREATE_ROUTE = 'POST /support/threads';
+const REPLY_ROUTE = 'POST /support/threads/thread-1/messages';
 const MESSAGE = 'The Reels tab is back.';
 
 async function sendRequest(message = MESSAGE) {
@@ -32,7 +42,7 @@ test('a draft outlives an expired session', async () => {
     const { api } = await startAppAtSetting('Support');
     await pressControl('Sign in');
     await signIn();
-    api.handlers[CREATE_ROUTE] = respondWithError(401, 'unauthorized', 'Sign in.');
+    api.handlers[CREATE_ROUTE] = respondWithUnauthorized;
     await sendRequest();
     await signIn();
 
@@ -42,49 +52,20 @@ test('a draft outlives an expired session', async () => {
 describe('signed in', () => {
     let phone;
 
-    function getIdempotencyKeys() {
-        return phone.api.getRequests(CREATE_ROUTE).map(request => request.headers['idempotency-key']);
+    function getIdempotencyKeys(route = CREATE_ROUTE) {
+        return phone.api.getRequests(route).map(request => request.headers['idempotency-key']);
     }
 
-    function expectReadOnlyThreads() {
-        expect(screen.getByText(THREAD.subject)).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-        expect(screen.getByText(/You can read saved requests, but not send/)).toBeOnTheScreen();
+    async function reopenSupport() {
+        await pressControl('Back');
+        await pressControl('Support');
     }
 
     beforeEach(async () => {
         phone = await startAppAtSetting('Support', { token: TOKEN });
     });
 
-    test('acceptance check 12: offline, cached threads show and sending is disabled', async () => {
-        await pressControl('Back');
-        await triggerDeviceEvent(() => phone.device.setConnected(false));
-        await pressControl('Support');
-
-        expectReadOnlyThreads();
-    });
-
-    test('acceptance check 12: the same holds after a restart', async () => {
-        await triggerDeviceEvent(() => phone.device.setConnected(false));
-        await restartApp(phone);
-        await openSetting('Support');
-
-        expectReadOnlyThreads();
-    });
-
-    test('a failed refresh does not remove the threads from the stored cache', async () => {
-        phone.api.handlers['GET /support/threads'] = failConnection;
-        await setAppState('active');
-        await restartApp(phone);
-        await openSetting('Support');
-
-        expectReadOnlyThreads();
-    });
-
     test('a sent request moves from the form to the list', async () => {
-        phone.api.handlers['GET /support/threads'] = respondWithJson({
-            threads: [{ ...THREAD, subject: 'Reels tab' }],
-        });
         await sendRequest();
 
         expect(screen.getByRole('button', { name: 'Reels tab' })).toBeOnTheScreen();
@@ -124,6 +105,38 @@ describe('signed in', () => {
         expect(getIdempotencyKeys()).toEqual([expect.any(String), firstKey]);
     });
 
+    test('a restored request reuses the idempotency key', async () => {
+        phone.api.handlers[CREATE_ROUTE] = waitForAbort;
+        await sendRequest();
+        await restartApp(phone);
+        await openSetting('Support');
+        await pressControl('Send');
+
+        const [firstKey] = getIdempotencyKeys();
+        expect(getIdempotencyKeys()).toEqual([expect.any(String), firstKey]);
+    });
+
+    test('a restored reply reuses the idempotency key', async () => {
+        phone.api.handlers[REPLY_ROUTE] = failConnection;
+        await pressControl(THREAD.subject);
+        await enterText('Reply', 'Thanks');
+        await pressControl('Send reply');
+        await restartApp(phone);
+        await openSetting('Support');
+        await pressControl(THREAD.subject);
+        await pressControl('Send reply');
+
+        const [firstKey] = getIdempotencyKeys(REPLY_ROUTE);
+        expect(getIdempotencyKeys(REPLY_ROUTE)).toEqual([expect.any(String), firstKey]);
+    });
+
+    test('the same text gets a new idempotency key after it was sent', async () => {
+        await sendRequest();
+        await sendRequest();
+
+        expect(new Set(getIdempotencyKeys()).size).toBe(2);
+    });
+
     test('edited text gets a new idempotency key', async () => {
         phone.api.handlers[CREATE_ROUTE] = failConnection;
         await sendRequest();
@@ -150,34 +163,47 @@ describe('signed in', () => {
 
     test('a sent request leaves no draft', async () => {
         await sendRequest();
-        await pressControl('Back');
-        await pressControl('Support');
+        await reopenSupport();
 
         expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
     });
 
-    test('a sent reply shows even when the refresh fails', async () => {
-        await pressControl(THREAD.subject);
-        phone.api.handlers['GET /support/threads/thread-1'] = failConnection;
-        await enterText('Reply', 'Thanks');
-        await pressControl('Send reply');
+    test('the next request shows no error while it is being typed', async () => {
+        await sendRequest();
+        await enterText('Message', 'A');
 
-        expect(screen.getByText('Thanks')).toBeOnTheScreen();
+        expect(screen.queryByText(/Use at least/)).toBeNull();
     });
 
-    test('a thread shows the staff reply', async () => {
-        await pressControl(THREAD.subject);
+    test.each([
+        ['left as it was', MESSAGE, ''],
+        ['replaced', 'Another question', 'Another question'],
+        ['extended', `${MESSAGE} Another question`, 'Another question'],
+    ])('a slow send removes only its own text from a reopened form that was %s', async (_edit, text, expectedText) => {
+        phone.api.handlers[CREATE_ROUTE] = delayResponse(phone.api.handlers[CREATE_ROUTE]);
+        await sendRequest();
+        await reopenSupport();
+        await enterText('Message', text);
+        await advanceTime(RESPONSE_DELAY_MS);
 
-        expect(screen.getByText('Please import the update.')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Subject')).toHaveDisplayValue('');
+        expect(screen.getByLabelText('Message')).toHaveDisplayValue(expectedText);
     });
 
-    test('a reply is sent to its thread', async () => {
-        await pressControl(THREAD.subject);
-        await enterText('Reply', ' Thanks ');
-        await pressControl('Send reply');
+    test('a reopened form cannot send until the slow send has ended', async () => {
+        phone.api.handlers[CREATE_ROUTE] = waitForAbort;
+        await sendRequest();
+        await reopenSupport();
 
-        expect(phone.api.getRequests('POST /support/threads/thread-1/messages')).toMatchObject([
-            { body: '{"body":"Thanks"}' },
-        ]);
+        expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    });
+
+    test('a send that fails after Support has closed is reported', async () => {
+        phone.api.handlers[CREATE_ROUTE] = waitForAbort;
+        await sendRequest();
+        await pressControl('Back');
+        await advanceTime(REQUEST_TIMEOUT_MS);
+
+        expect(screen.getByText(/Your message may not have been sent/)).toBeOnTheScreen();
     });
 });

@@ -1,103 +1,97 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import { PersistQueryClientProvider, persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { Image } from 'expo-image';
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createApiClient, type ApiClient } from './client';
-import { createPersistOptions, createQueryClient, MEMBER_KEY, type PersistOptions } from './queryClient';
-import { useAppStateEffect } from '../hooks/useAppStateEffect';
-import { useRequiredContext } from '../context/useRequiredContext';
+import { useStore } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
 import { useShowSnackbar } from '../context/SnackbarContext';
+import { useRequiredContext } from '../context/useRequiredContext';
+import { confirmAccountExists } from '../storage/accountRequests';
+import type { RootState } from '../storage/rootReducer';
+import { deleteDrafts } from '../storage/supportDrafts';
+import { logError } from '../utils/logger';
+import { useApiCacheRestore } from './apiCache';
+import { sendApiRequest, type ApiCall } from './client';
+import { isCurrentSession, type Session } from './currentSession';
+import { ApiError, SessionEndedError } from './errors';
+import { useSessionControls } from './useSessionControls';
 
-interface Session {
+/**
+ * Rejects with `SessionEndedError` if the session ends before the response arrives, so that no caller receives another
+ * member's data. A 401 ends the session and shows `unauthorizedMessage`.
+ */
+export type SendRequest = <Data>(callApi: ApiCall<Data>, unauthorizedMessage?: string) => Promise<Data>;
+
+interface SessionContextValue {
+    token: string | null;
     isSignedIn: boolean;
-    api: ApiClient;
-    authHeaders: Record<string, string>;
-    startSession: (token: string) => Promise<void>;
-    endSession: () => Promise<void>;
+    sendRequest: SendRequest;
 }
 
 interface SessionProviderProps {
+    session: Session;
+    /** Rendered instead of `children` while the stored responses are being read. */
+    placeholder: ReactNode;
     children: ReactNode;
 }
 
-const API_ROUTE_NAMES = ['Account', 'Roadmap', 'Support'];
+/** A 401 opens Account only above these screens. It can also arrive after the user has gone back to a chat. */
+const MEMBER_ROUTE_NAMES: unknown[] = ['Roadmap', 'Support', 'SupportThread'];
 
-const SessionContext = createContext<Session | null>(null);
+const SessionContext = createContext<SessionContextValue | null>(null);
 
-export function useSession(): Session {
+export function useSession(): SessionContextValue {
     return useRequiredContext(SessionContext, 'SessionContext');
 }
 
-/** Covers every way to lose a session, including a token that cannot be decrypted at start. */
-function MemberCacheCleanup({ persistOptions }: { persistOptions: PersistOptions }): null {
-    const { isSignedIn } = useSession();
-    const queryClient = useQueryClient();
-    const isRestoring = useIsRestoring();
-
-    useEffect(() => {
-        if (!isSignedIn && !isRestoring) {
-            queryClient.removeQueries({ queryKey: MEMBER_KEY });
-            // At start, this effect runs before the provider watches the cache for changes.
-            void persistQueryClientSave({ ...persistOptions, queryClient });
-        }
-    }, [isSignedIn, isRestoring, queryClient, persistOptions]);
-
-    return null;
-}
-
-/** Holds the token in memory, and provides the API client and the query cache. */
-export function SessionProvider({ children }: SessionProviderProps): ReactElement | null {
+export function SessionProvider({ session, placeholder, children }: SessionProviderProps): ReactElement {
     const { t } = useTranslation();
     const dependencies = useDependencies();
-    const { tokenStore, storage } = dependencies;
     const navigation = useNavigation();
+    const queryClient = useQueryClient();
+    const store = useStore<RootState>();
     const showSnackbar = useShowSnackbar();
-    const [token, setToken] = useState<string | null>();
+    const { endSession } = useSessionControls();
+    const { token } = session;
+    const isSignedIn = token !== null;
+    const isCacheRestored = useApiCacheRestore(isSignedIn);
 
-    async function startSession(newToken: string): Promise<void> {
-        await tokenStore.setToken(newToken);
-        setToken(newToken);
+    function assertSessionIsCurrent(): void {
+        if (!isCurrentSession(queryClient, session)) {
+            throw new SessionEndedError('The session of the request has been replaced.');
+        }
     }
 
-    async function endSession(): Promise<void> {
-        setToken(null);
-        await Promise.all([tokenStore.deleteToken(), Image.clearDiskCache(), Image.clearMemoryCache()]);
-    }
-
-    function handleUnauthorized(): void {
-        void endSession();
-        showSnackbar(t('account.sessionExpired'));
-        // The response to a mutation can arrive after the user has gone back to a chat.
-        if (navigation.getState()?.routes.some(route => API_ROUTE_NAMES.includes(route.name))) {
+    function handleUnauthorized(message: string): void {
+        const isProbablyDeleted = store.getState().accountRequests.unconfirmedDeletionAt !== null;
+        if (isProbablyDeleted) {
+            store.dispatch(deleteDrafts());
+        }
+        endSession().catch((error: unknown) => logError('Cannot delete the data of the expired session', error));
+        showSnackbar(isProbablyDeleted ? t('account.delete.probablyDone') : message);
+        if (!isProbablyDeleted && MEMBER_ROUTE_NAMES.includes(navigation.getState()?.routes.at(-1)?.name)) {
             navigation.navigate('Account', { isSignInRequest: true });
         }
     }
 
-    const [queryClient] = useState(() => createQueryClient(handleUnauthorized));
-    const [persistOptions] = useState(() => createPersistOptions(storage));
-
-    useEffect(() => {
-        tokenStore.getToken().then(setToken, () => setToken(null));
-    }, [tokenStore]);
-
-    // Only the queries of open screens are fetched again.
-    useAppStateEffect('active', () => queryClient.invalidateQueries());
-
-    if (token === undefined) {
-        return null;
-    }
-    const authHeaders: Record<string, string> = token === null ? {} : { Authorization: `Bearer ${token}` };
-    const api = createApiClient(dependencies, authHeaders);
+    const sendRequest: SendRequest = async (callApi, unauthorizedMessage = t('account.sessionExpired')) => {
+        assertSessionIsCurrent();
+        try {
+            const data = await sendApiRequest(dependencies, token, callApi).finally(assertSessionIsCurrent);
+            store.dispatch(confirmAccountExists());
+            return data;
+        } catch (error) {
+            if (error instanceof ApiError && error.code === 'unauthorized') {
+                handleUnauthorized(unauthorizedMessage);
+                throw new SessionEndedError('The API responded with status 401.');
+            }
+            throw error;
+        }
+    };
 
     return (
-        <SessionContext value={{ isSignedIn: token !== null, api, authHeaders, startSession, endSession }}>
-            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-                <MemberCacheCleanup persistOptions={persistOptions} />
-                {children}
-            </PersistQueryClientProvider>
+        <SessionContext value={{ token, isSignedIn, sendRequest }}>
+            {isCacheRestored ? children : placeholder}
         </SessionContext>
     );
 }

@@ -1,40 +1,24 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
+import { recordUnconfirmedDeletion } from '../storage/accountRequests';
+import { deleteDrafts } from '../storage/supportDrafts';
+import { logError } from '../utils/logger';
+import { updateQueryData } from './apiCache';
+import type { ApiCall, ApiSchemas } from './client';
+import { isOutcomeUnknown } from './errors';
+import { PROFILE_QUERY_KEY } from './queryKeys';
 import { useSession } from './SessionContext';
-import { deleteDrafts, setDraftOwner } from '../storage/supportDrafts';
-import { unwrapResponse, type ApiSchemas } from './client';
-import { MEMBER_KEY, updateQueryData } from './queryClient';
+import { useApiMutation } from './useApiMutation';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
+import { useSessionControls } from './useSessionControls';
 
 export type Profile = ApiSchemas['Profile'];
 
-const PROFILE_KEY = [...MEMBER_KEY, 'profile'];
-
-export function useRequestCode(): UseMutationResult<unknown, Error, ApiSchemas['CodeRequest']> {
-    const { api } = useSession();
-    return useMutation({ mutationFn: body => unwrapResponse(api.POST('/auth/code', { body })) });
-}
-
-export function useVerifyCode(): UseMutationResult<void, Error, ApiSchemas['VerifyRequest']> {
-    const { api, startSession } = useSession();
-    const dispatch = useDispatch();
-    const queryClient = useQueryClient();
-    return useMutation({
-        // Returns nothing, because react-query would keep the token in its cache.
-        mutationFn: async body => {
-            const { token, profile } = await unwrapResponse(api.POST('/auth/verify', { body }));
-            queryClient.removeQueries({ queryKey: MEMBER_KEY });
-            queryClient.setQueryData(PROFILE_KEY, profile);
-            dispatch(setDraftOwner(profile.id));
-            await startSession(token);
-        },
-    });
-}
-
 /** Unlike a session that expires, one that the member ends takes the drafts with it. */
 function useLeaveAccount(): () => Promise<void> {
-    const { endSession } = useSession();
+    const { endSession } = useSessionControls();
     const dispatch = useDispatch();
     return () => {
         dispatch(deleteDrafts());
@@ -43,51 +27,72 @@ function useLeaveAccount(): () => Promise<void> {
 }
 
 export function useSignOut(): () => Promise<void> {
-    const { api } = useSession();
+    const { token } = useSession();
+    const { revokeToken } = useSessionControls();
     const leaveAccount = useLeaveAccount();
     return () => {
-        // Signing out works offline too. A token that could not be revoked expires on the server.
-        api.DELETE('/auth/session').catch(() => undefined);
+        revokeToken(token);
         return leaveAccount();
     };
 }
 
 export function useProfile(): ApiQuery<Profile> {
-    const { api } = useSession();
-    return useApiQuery(PROFILE_KEY, signal => unwrapResponse(api.GET('/me', { signal })));
+    const { sendRequest } = useSession();
+    return useApiQuery(PROFILE_QUERY_KEY, signal => sendRequest(api => api.GET('/me', { signal })));
 }
 
-function useProfileMutation<Input>(
-    mutationFn: (input: Input) => Promise<Profile>,
-): UseMutationResult<Profile, Error, Input> {
+/** Returns a function that sends a request and caches the profile in its response. */
+function useProfileRequest(): (callApi: ApiCall<Profile>, unauthorizedMessage: string) => Promise<void> {
+    const { sendRequest } = useSession();
     const queryClient = useQueryClient();
-    return useMutation({ mutationFn, onSuccess: profile => updateQueryData(queryClient, PROFILE_KEY, () => profile) });
+    return async (callApi, unauthorizedMessage) => {
+        const profile = await sendRequest(callApi, unauthorizedMessage);
+        await updateQueryData(queryClient, PROFILE_QUERY_KEY, () => profile);
+    };
 }
 
-export function useUpdateProfile(): UseMutationResult<Profile, Error, ApiSchemas['ProfileUpdate']> {
-    const { api } = useSession();
-    return useProfileMutation(body => unwrapResponse(api.PATCH('/me', { body })));
+export function useUpdateProfile(): (body: ApiSchemas['ProfileUpdate']) => Promise<void> {
+    const { t } = useTranslation();
+    const sendProfileRequest = useProfileRequest();
+    return body => sendProfileRequest(api => api.PATCH('/me', { body }), t('account.name.unauthorized'));
 }
 
-export function useUploadAvatar(): UseMutationResult<Profile, Error, string> {
-    const { api } = useSession();
+export function useUploadAvatar(): UseMutationResult<void, Error, string> {
+    const { t } = useTranslation();
     const { fetch } = useDependencies();
-    return useProfileMutation(async fileUri => {
+    const sendProfileRequest = useProfileRequest();
+    return useApiMutation(async (fileUri: string) => {
         // Expo's fetch rejects React Native's `{ uri }` form parts, so the file is read first.
         const file = await fetch(fileUri);
         const formData = new FormData();
         formData.append('avatar', await file.blob(), 'avatar');
-        return unwrapResponse(api.PUT('/me/avatar', { body: { avatar: fileUri }, bodySerializer: () => formData }));
+        await sendProfileRequest(
+            api => api.PUT('/me/avatar', { body: { avatar: fileUri }, bodySerializer: () => formData }),
+            t('account.picture.unauthorized'),
+        );
     });
 }
 
-export function useDeleteAvatar(): UseMutationResult<Profile, Error, void> {
-    const { api } = useSession();
-    return useProfileMutation(() => unwrapResponse(api.DELETE('/me/avatar')));
+export function useDeleteAvatar(): UseMutationResult<void, Error, void> {
+    const { t } = useTranslation();
+    const sendProfileRequest = useProfileRequest();
+    return useApiMutation(() => sendProfileRequest(api => api.DELETE('/me/avatar'), t('account.picture.unauthorized')));
 }
 
-export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-    const { api } = useSession();
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+    const { t } = useTranslation();
+    const { sendRequest } = useSession();
+    const dispatch = useDispatch();
     const leaveAccount = useLeaveAccount();
-    return useMutation({ mutationFn: () => unwrapResponse(api.DELETE('/me')), onSuccess: leaveAccount });
+    return useApiMutation(async () => {
+        try {
+            await sendRequest(api => api.DELETE('/me'), t('account.delete.unauthorized'));
+        } catch (error) {
+            if (isOutcomeUnknown(error)) {
+                dispatch(recordUnconfirmedDeletion());
+            }
+            throw error;
+        }
+        await leaveAccount().catch((error: unknown) => logError('Cannot delete the data of the account', error));
+    });
 }

@@ -1,45 +1,45 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { Dependencies } from '../context/DependenciesContext';
+import { i18n } from '../locales/i18n';
+import { ApiError, ConnectionError, TimeoutError } from './errors';
 import type { components, paths } from './schema';
-
-export type ApiClient = Client<paths>;
 
 export type ApiSchemas = components['schemas'];
 
+/** Makes one request with `api`. */
+export type ApiCall<Data> = (
+    api: Client<paths>,
+) => Promise<{ data?: Data; error?: ApiSchemas['ErrorResponse']; response: Response }>;
+
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** The server refused a request. Every other error means that the server is unreachable. */
-export class ApiError extends Error {
-    readonly code: ApiSchemas['ErrorCode'];
-    readonly fieldErrors: ApiSchemas['ErrorResponse']['fieldErrors'];
-
-    constructor({ code, message, fieldErrors }: ApiSchemas['ErrorResponse']) {
-        super(message);
-        this.code = code;
-        this.fieldErrors = fieldErrors;
-    }
+export function getAuthHeaders(token: string | null): Record<string, string> {
+    return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
-export function createApiClient({ apiBaseUrl, fetch }: Dependencies, headers: Record<string, string>): ApiClient {
-    return createClient<paths>({
+/** Resolves to the response body, or rejects with an `ApiError` or a `ConnectionError`. */
+export async function sendApiRequest<Data>(
+    { apiBaseUrl, fetch }: Dependencies,
+    token: string | null,
+    callApi: ApiCall<Data>,
+): Promise<Data> {
+    const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const api = createClient<paths>({
         baseUrl: apiBaseUrl,
-        headers,
-        fetch: request =>
-            fetch(request, { signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]) }),
+        headers: { ...getAuthHeaders(token), 'Accept-Language': i18n.language },
+        fetch: request => fetch(request, { signal: AbortSignal.any([request.signal, timeoutSignal]) }),
         // React Native shares the WebView's cookie store.
         credentials: 'omit',
     });
-}
-
-export async function unwrapResponse<Data>(
-    request: Promise<{ data?: Data; error?: ApiSchemas['ErrorResponse']; response: Response }>,
-): Promise<Data> {
-    const { data, error, response } = await request;
+    const { data, error, response } = await callApi(api).catch((cause: unknown) => {
+        throw timeoutSignal.aborted
+            ? new TimeoutError(`The API did not respond within ${REQUEST_TIMEOUT_MS} ms.`)
+            : new ConnectionError('The connection to the API failed.', { cause });
+    });
     if (response.ok) {
         return data as Data;
     }
-    // A proxy's error page has no `code`.
-    throw response.status < 500 && error?.code
-        ? new ApiError(error)
-        : new Error(`The API responded with status ${response.status}.`);
+    throw error?.code
+        ? new ApiError(response.status, error)
+        : new ConnectionError(`A proxy responded with status ${response.status}.`);
 }

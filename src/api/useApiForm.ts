@@ -2,15 +2,16 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type DefaultValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as v from 'valibot';
-import { ApiError } from './client';
-import { getErrorMessage } from './errorMessage';
+import { ApiError, getErrorMessage } from './errors';
 
 export type TextValues = Record<string, string>;
 
 interface ApiFormOptions<Values extends TextValues> {
     schema: v.GenericSchema<Values>;
     defaultValues: DefaultValues<Values>;
-    onSubmit: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>;
+    onSubmit: (values: Values) => Promise<void>;
+    /** Replaces the general message for a request that got no response. */
+    connectionErrorMessage?: string;
 }
 
 export interface ApiForm<Values extends TextValues> {
@@ -23,6 +24,7 @@ export function useApiForm<Values extends TextValues>({
     schema,
     defaultValues,
     onSubmit,
+    connectionErrorMessage,
 }: ApiFormOptions<Values>): ApiForm<Values> {
     const { t } = useTranslation();
     const form = useForm<Values>({ resolver: valibotResolver(schema), defaultValues });
@@ -34,14 +36,16 @@ export function useApiForm<Values extends TextValues>({
         const rejectedNames = fieldNames.filter(name => fieldErrors[name]);
         // An error that concerns no field appears below the last one, next to the button.
         for (const name of rejectedNames.length > 0 ? rejectedNames : fieldNames.slice(-1)) {
-            form.setError(name, { message: fieldErrors[name]?.[0] ?? getErrorMessage(error, t) });
+            form.setError(name, {
+                message: fieldErrors[name]?.[0] ?? getErrorMessage(error, t, connectionErrorMessage),
+            });
         }
     }
 
     async function submitForm(): Promise<void> {
         // The keyboard's action key can submit while the button is busy.
         if (!isSubmitting) {
-            await form.handleSubmit(values => onSubmit(values, form).catch(showError))();
+            await form.handleSubmit(values => onSubmit(values).catch(showError))();
         }
     }
 

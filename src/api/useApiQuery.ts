@@ -8,12 +8,13 @@ export interface ApiQuery<Data> {
     isReadOnly: boolean;
 }
 
-/** Leaving the screen aborts `signal`, so that a late 401 cannot interrupt another screen. */
+/** Leaving the screen aborts `signal`. `initialData` is used when the cache has no data for `queryKey`. */
 export function useApiQuery<Data>(
     queryKey: QueryKey,
     fetchData: (signal: AbortSignal) => Promise<Data>,
+    initialData?: Data,
 ): ApiQuery<Data> {
     const isOnline = useIsOnline();
-    const result = useQuery({ queryKey, queryFn: ({ signal }) => fetchData(signal), enabled: isOnline });
+    const result = useQuery({ queryKey, queryFn: ({ signal }) => fetchData(signal), initialData, enabled: isOnline });
     return { result, isOnline, isReadOnly: !isOnline || result.isError };
 }

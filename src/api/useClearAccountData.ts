@@ -1,16 +1,17 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useDependencies } from '../context/DependenciesContext';
-import { API_CACHE_STORAGE_KEY } from './queryClient';
-import { useSession } from './SessionContext';
+import { matchQuery, useQueryClient } from '@tanstack/react-query';
+import { useCurrentSession } from './currentSession';
+import { ACCOUNT_STORAGE_QUERY_KEY } from './queryKeys';
+import { useSessionControls } from './useSessionControls';
 
-/** Returns a function that deletes the session and the cached responses, and rejects unless all of them are gone. */
+/** Returns a function that deletes the session and all cached results, and rejects unless all of them are gone. */
 export function useClearAccountData(): () => Promise<void> {
-    const { storage } = useDependencies();
-    const { endSession } = useSession();
+    const token = useCurrentSession().data?.token ?? null;
+    const { endSession, revokeToken } = useSessionControls();
     const queryClient = useQueryClient();
 
-    return async () => {
-        queryClient.clear();
-        await Promise.all([endSession(), storage.removeItem(API_CACHE_STORAGE_KEY)]);
+    return () => {
+        revokeToken(token);
+        queryClient.removeQueries({ predicate: query => !matchQuery({ queryKey: ACCOUNT_STORAGE_QUERY_KEY }, query) });
+        return endSession();
     };
 }

@@ -1,5 +1,6 @@
-import { useSession } from './SessionContext';
+import { useCurrentSession } from './currentSession';
 
+/** For a screen without a `SessionGate`. Returns false until the token has been read. */
 export function useIsSignedIn(): boolean {
-    return useSession().isSignedIn;
+    return Boolean(useCurrentSession().data?.token);
 }

@@ -1,7 +1,7 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../api/errorMessage';
+import { getErrorMessage } from '../api/errors';
 import type { ApiQuery } from '../api/useApiQuery';
 import { ActionButton } from './ActionButton';
 import { NoticeBanner } from './NoticeBanner';
@@ -27,7 +27,10 @@ export function OfflineNote({ query, consequence }: OfflineNoteProps): ReactElem
         <NoticeBanner
             icon={WifiOffIcon}
             tone="warning"
-            message={t(query.isOnline ? 'api.unreachableNote' : 'api.offlineNote', { consequence })}
+            message={
+                query.isOnline ? getErrorMessage(query.result.error, t, t('api.unreachableNote')) : t('api.offlineNote')
+            }
+            detail={consequence}
             trailing={
                 query.isOnline && (
                     <ActionButton label={t('common.retry')} emphasis="text" onPress={query.result.refetch} />

@@ -17,6 +17,7 @@ export function ControlledField<Values extends TextValues>({
     control,
     name,
     characterLimit,
+    onChangeText,
     ...fieldProps
 }: ControlledFieldProps<Values>): ReactElement {
     const { t } = useTranslation();
@@ -31,7 +32,10 @@ export function ControlledField<Values extends TextValues>({
             {...fieldProps}
             hint={hint}
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={text => {
+                field.onChange(text);
+                onChangeText?.(text);
+            }}
             onBlur={field.onBlur}
             errorMessage={fieldState.error?.message}
         />

@@ -1,21 +1,20 @@
-import LogOutIcon from 'lucide-react-native/icons/log-out';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile, useSignOut } from '../api/account';
+import { useProfile } from '../api/account';
+import { useSession } from '../api/SessionContext';
 import { DeleteAccountRow } from '../components/account/DeleteAccountRow';
 import { NameForm } from '../components/account/NameForm';
 import { ProfileGroup } from '../components/account/ProfileGroup';
+import { SessionGate } from '../components/account/SessionGate';
 import { SignInFlow } from '../components/account/SignInFlow';
+import { SignOutRow } from '../components/account/SignOutRow';
 import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
-import { LinkRow } from '../components/LinkRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
-import { useSession } from '../api/SessionContext';
 import type { StackScreenProps } from '../constants/routes';
 
 function MemberAccount(): ReactElement {
     const { t } = useTranslation();
-    const signOut = useSignOut();
     const query = useProfile();
     const profile = query.result.data;
 
@@ -26,14 +25,14 @@ function MemberAccount(): ReactElement {
             {profile && <ProfileGroup profile={profile} isReadOnly={query.isReadOnly} />}
             {profile && <NameForm key={profile.name} name={profile.name} isReadOnly={query.isReadOnly} />}
             <RowGroup>
-                <LinkRow icon={LogOutIcon} title={t('account.signOut')} hasChevron={false} onPress={signOut} />
-                <DeleteAccountRow />
+                <SignOutRow />
+                <DeleteAccountRow isOnline={query.isOnline} />
             </RowGroup>
         </>
     );
 }
 
-export function AccountScreen({ route, navigation }: StackScreenProps<'Account'>): ReactElement {
+function AccountContent({ route, navigation }: StackScreenProps<'Account'>): ReactElement {
     const { t } = useTranslation();
     const { isSignedIn } = useSession();
     const isRequestFulfilled = isSignedIn && route.params?.isSignInRequest;
@@ -48,5 +47,14 @@ export function AccountScreen({ route, navigation }: StackScreenProps<'Account'>
         <ScreenLayout title={t('account.title')} subtitle={t('account.subtitle')}>
             {isSignedIn ? <MemberAccount /> : <SignInFlow />}
         </ScreenLayout>
+    );
+}
+
+export function AccountScreen(screenProps: StackScreenProps<'Account'>): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <SessionGate title={t('account.title')} subtitle={t('account.subtitle')}>
+            <AccountContent {...screenProps} />
+        </SessionGate>
     );
 }

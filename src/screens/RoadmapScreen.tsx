@@ -1,72 +1,68 @@
-import { useIsFocused } from '@react-navigation/native';
-import MapIcon from 'lucide-react-native/icons/map';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../api/errorMessage';
 import { useRoadmap, useVoting, type RoadmapItem } from '../api/roadmap';
-import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
-import { RoadmapItemPanel } from '../components/roadmap/RoadmapItemPanel';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { StatePanel } from '../components/StatePanel';
 import { useSession } from '../api/SessionContext';
-import { useShowSnackbar } from '../context/SnackbarContext';
-import type { StackScreenProps } from '../constants/routes';
+import { SessionGate } from '../components/account/SessionGate';
+import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
+import { RoadmapList } from '../components/roadmap/RoadmapList';
+import { ScreenLayout } from '../components/ScreenLayout';
 import { playHapticTick } from '../utils/haptics';
 
-export function RoadmapScreen({ navigation }: StackScreenProps<'Roadmap'>): ReactElement {
+function RoadmapContent(): ReactElement {
     const { t } = useTranslation();
     const { isSignedIn } = useSession();
-    const showSnackbar = useShowSnackbar();
+    const navigation = useNavigation();
     const isFocused = useIsFocused();
     const query = useRoadmap();
     const items = query.result.data?.items;
-    const hasItems = items !== undefined;
+    const { submitVote, applyPendingVote } = useVoting();
     const itemIdAwaitingSignIn = useRef<string>(null);
-    const { sendVote, applyPendingVote } = useVoting(error =>
-        showSnackbar(t('roadmap.voteFailed', { reason: getErrorMessage(error, t) })),
-    );
 
     function toggleVote(item: RoadmapItem): void {
         playHapticTick();
         if (isSignedIn) {
-            sendVote({ itemId: item.id, hasVoted: !item.hasVoted });
+            submitVote({ itemId: item.id, hasVoted: !item.hasVoted });
         } else {
             itemIdAwaitingSignIn.current = item.id;
             navigation.navigate('Account', { isSignInRequest: true });
         }
     }
 
-    // On the return from Account, the vote is dropped, or sent once the member's roadmap has loaded.
-    const addVote = useEffectEvent((itemId: string) => sendVote({ itemId, hasVoted: true }));
-    useEffect(() => {
-        const itemId = itemIdAwaitingSignIn.current;
-        if (itemId !== null && isFocused && hasItems) {
-            itemIdAwaitingSignIn.current = null;
-            if (isSignedIn) {
-                addVote(itemId);
-            }
+    // On the return from Account, the vote that led there is sent at once or dropped.
+    const submitAwaitingVote = useEffectEvent(() => {
+        if (isSignedIn && itemIdAwaitingSignIn.current !== null) {
+            submitVote({ itemId: itemIdAwaitingSignIn.current, hasVoted: true });
         }
-    }, [isFocused, isSignedIn, hasItems]);
+        itemIdAwaitingSignIn.current = null;
+    });
+    useEffect(() => {
+        if (isFocused) {
+            submitAwaitingVote();
+        }
+    }, [isFocused]);
 
     return (
-        <ScreenLayout title={t('roadmap.title')} subtitle={t('roadmap.subtitle')} onRefresh={query.result.refetch}>
+        <ScreenLayout title={t('roadmap.title')} subtitle={t('roadmap.subtitle')} isScrollable={items === undefined}>
             <OfflineNote query={query} consequence={t('roadmap.readOnly')} />
             <ApiPlaceholder query={query} />
-            {items?.length === 0 && (
-                <StatePanel
-                    icon={MapIcon}
-                    title={t('roadmap.empty.title')}
-                    description={t('roadmap.empty.description')}
+            {items && (
+                <RoadmapList
+                    items={items.map(applyPendingVote)}
+                    isReadOnly={query.isReadOnly}
+                    onToggleVote={toggleVote}
+                    onRefresh={query.result.refetch}
                 />
             )}
-            {items?.map(item => (
-                <RoadmapItemPanel
-                    key={item.id}
-                    item={applyPendingVote(item)}
-                    isReadOnly={query.isReadOnly}
-                    onToggleVote={() => toggleVote(item)}
-                />
-            ))}
         </ScreenLayout>
+    );
+}
+
+export function RoadmapScreen(): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <SessionGate title={t('roadmap.title')} subtitle={t('roadmap.subtitle')}>
+            <RoadmapContent />
+        </SessionGate>
     );
 }

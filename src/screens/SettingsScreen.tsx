@@ -16,7 +16,7 @@ import { LockSettingsRow } from '../components/lock/LockSettingsRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
-import { useSession } from '../api/SessionContext';
+import { useIsSignedIn } from '../api/useIsSignedIn';
 import { SERVICES } from '../filters/settings';
 import { useLinkHandling } from '../hooks/useLinkHandling';
 import { selectFilterFailures } from '../storage/filterSelectors';
@@ -28,7 +28,7 @@ const BLOCKING_TONES = { unused: 'neutral', running: 'accent', stopped: 'warning
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
     const { navigate } = useNavigation();
-    const { isSignedIn } = useSession();
+    const isSignedIn = useIsSignedIn();
     const blockingStatus = useAppSelector(selectBlockingStatus);
     const failingService = useAppSelector(state =>
         SERVICES.find(service => selectFilterFailures(state, service).length > 0),

@@ -1,7 +1,9 @@
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useThreads } from '../api/support';
+import { useSession } from '../api/SessionContext';
+import { useThreads } from '../api/supportQueries';
+import { SessionGate } from '../components/account/SessionGate';
 import { ActionButton } from '../components/ActionButton';
 import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { ScreenLayout } from '../components/ScreenLayout';
@@ -9,7 +11,6 @@ import { Section } from '../components/Section';
 import { StatePanel } from '../components/StatePanel';
 import { NewThreadForm } from '../components/support/NewThreadForm';
 import { ThreadList } from '../components/support/ThreadList';
-import { useSession } from '../api/SessionContext';
 import type { StackScreenProps } from '../constants/routes';
 
 function MemberSupport(): ReactElement {
@@ -29,7 +30,7 @@ function MemberSupport(): ReactElement {
     );
 }
 
-export function SupportScreen({ navigation }: StackScreenProps<'Support'>): ReactElement {
+function SupportContent({ navigation }: StackScreenProps<'Support'>): ReactElement {
     const { t } = useTranslation();
     const { isSignedIn } = useSession();
 
@@ -49,5 +50,14 @@ export function SupportScreen({ navigation }: StackScreenProps<'Support'>): Reac
                 />
             </StatePanel>
         </ScreenLayout>
+    );
+}
+
+export function SupportScreen(screenProps: StackScreenProps<'Support'>): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <SessionGate title={t('support.title')} subtitle={t('support.subtitle')}>
+            <SupportContent {...screenProps} />
+        </SessionGate>
     );
 }

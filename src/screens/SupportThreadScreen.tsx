@@ -1,37 +1,67 @@
-import type { ReactElement } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useThread } from '../api/support';
+import type { ScrollView } from 'react-native';
+import { useSession } from '../api/SessionContext';
+import { hasNewerMessages, useThread } from '../api/supportQueries';
+import { SessionGate } from '../components/account/SessionGate';
 import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { ScreenLayout } from '../components/ScreenLayout';
-import { MessagePanel } from '../components/support/MessagePanel';
+import { MessageList } from '../components/support/MessageList';
 import { ReplyForm } from '../components/support/ReplyForm';
 import { Typography } from '../components/Typography';
 import type { StackScreenProps } from '../constants/routes';
 
-export function SupportThreadScreen({ route }: StackScreenProps<'SupportThread'>): ReactElement {
+function MemberThread({ threadId }: { threadId: string }): ReactElement {
     const { t } = useTranslation();
-    const query = useThread(route.params.threadId);
+    const scrollViewRef = useRef<ScrollView>(null);
+    const { query, summary } = useThread(threadId);
     const thread = query.result.data;
+    const isIncomplete = summary && thread && hasNewerMessages(summary, thread);
 
     return (
         <ScreenLayout
             title={t('support.threadTitle')}
-            subtitle={thread && t(`support.statusDescriptions.${thread.status}`)}
+            subtitle={summary && t(`support.statusDescriptions.${summary.status}`)}
             onRefresh={query.result.refetch}
+            scrollViewRef={scrollViewRef}
         >
+            <Typography role="heading" variant="heading">
+                {summary?.subject}
+            </Typography>
             <ApiPlaceholder query={query} />
             {thread && (
                 <>
-                    <Typography role="heading" variant="heading">
-                        {thread.subject}
-                    </Typography>
-                    {thread.messages.map(message => (
-                        <MessagePanel key={message.id} message={message} />
-                    ))}
-                    <OfflineNote query={query} consequence={t('support.readOnly')} />
-                    <ReplyForm threadId={thread.id} isReadOnly={query.isReadOnly} />
+                    <MessageList messages={thread.messages} scrollViewRef={scrollViewRef} />
+                    <OfflineNote
+                        query={query}
+                        consequence={t(isIncomplete ? 'support.incomplete' : 'support.readOnly')}
+                    />
+                    <ReplyForm threadId={threadId} isReadOnly={query.isReadOnly} />
                 </>
             )}
         </ScreenLayout>
+    );
+}
+
+function ThreadContent({ route, navigation }: StackScreenProps<'SupportThread'>): ReactElement | null {
+    const { isSignedIn } = useSession();
+
+    useEffect(() => {
+        if (!isSignedIn) {
+            // With `target`, the action removes this screen and not Account, which a 401 has opened above it.
+            navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
+        }
+    }, [isSignedIn, navigation]);
+
+    return isSignedIn ? <MemberThread threadId={route.params.threadId} /> : null;
+}
+
+export function SupportThreadScreen(screenProps: StackScreenProps<'SupportThread'>): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <SessionGate title={t('support.threadTitle')}>
+            <ThreadContent {...screenProps} />
+        </SessionGate>
     );
 }

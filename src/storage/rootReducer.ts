@@ -1,4 +1,5 @@
 import { combineReducers, createAction, type Reducer } from '@reduxjs/toolkit';
+import { accountRequestsSlice } from './accountRequests';
 import { appearanceSlice } from './appearance';
 import { blockRulesSlice } from './blockRules';
 import { filterHealthSlice } from './filterHealth';
@@ -13,6 +14,7 @@ import type { SliceFormat } from './storedSlice';
 import { supportDraftsSlice } from './supportDrafts';
 
 export const SLICES = {
+    accountRequests: accountRequestsSlice,
     appearance: appearanceSlice,
     blockRules: blockRulesSlice,
     filterHealth: filterHealthSlice,

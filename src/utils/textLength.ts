@@ -10,10 +10,11 @@ export function createTextSchema(
     { minLength, maxLength }: { minLength: number; maxLength: number },
     t: TFunction,
 ): v.GenericSchema<string> {
+    const tooShortMessage = minLength > 1 ? t('common.form.tooShort', { count: minLength }) : t('common.form.required');
     return v.pipe(
         v.string(),
         v.trim(),
-        v.check(text => countCharacters(text) >= minLength, t('common.form.tooShort', { count: minLength })),
-        v.check(text => countCharacters(text) <= maxLength, t('common.form.tooLong', { maxLength })),
+        v.check(text => countCharacters(text) >= minLength, tooShortMessage),
+        v.check(text => countCharacters(text) <= maxLength, t('common.form.tooLong', { count: maxLength })),
     );
 }

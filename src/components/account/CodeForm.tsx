@@ -2,22 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
-import { useRequestCode, useVerifyCode } from '../../api/account';
-import { getErrorMessage } from '../../api/errorMessage';
+import { getErrorMessage } from '../../api/errors';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
-import { useShowSnackbar } from '../../context/SnackbarContext';
+import { useRequestCode, useVerifyCode } from '../../api/signIn';
 import { useApiForm } from '../../api/useApiForm';
+import { MUTATION_RESULT_TOPIC } from '../../api/useApiMutation';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
 
 interface CodeFormProps {
     email: string;
+    /** Receives the reason why a new code was not sent or not confirmed, or null after it was sent. */
+    onWarningChange: (warning: string | null) => void;
     onChangeEmail: () => void;
 }
 
-export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement {
+export function CodeForm({ email, onWarningChange, onChangeEmail }: CodeFormProps): ReactElement {
     const { t } = useTranslation();
-    const showSnackbar = useShowSnackbar();
+    const { showSnackbar, hideSnackbar } = useSnackbar();
     const requestCode = useRequestCode();
     const verifyCode = useVerifyCode();
     const digitCount = FIELD_LIMITS.code.maxLength;
@@ -25,7 +28,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         v.string(),
         // A pasted code can come with spaces or with the words around it.
         v.transform(text => text.normalize('NFKC').replace(/\D/g, '')),
-        v.length(digitCount, t('account.code.invalid', { digitCount })),
+        v.length(digitCount, t('account.code.invalid', { count: digitCount })),
     );
     const { form, submitForm } = useApiForm({
         schema: v.object({ code: codeSchema }),
@@ -34,12 +37,12 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     });
 
     async function resendCode(): Promise<void> {
-        try {
-            await requestCode.mutateAsync({ email });
+        hideSnackbar(MUTATION_RESULT_TOPIC);
+        const warning = await requestCode(email).catch((error: unknown) => getErrorMessage(error, t));
+        onWarningChange(warning);
+        if (warning === null) {
             form.reset();
-            showSnackbar(t('account.code.resent'));
-        } catch (error) {
-            showSnackbar(getErrorMessage(error, t));
+            showSnackbar(t('account.code.resent'), MUTATION_RESULT_TOPIC);
         }
     }
 
@@ -57,7 +60,12 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
             <ActionButton label={t('account.signIn')} isLoading={verifyCode.isPending} onPress={submitForm} />
             <View>
                 <ActionButton label={t('account.code.resend')} emphasis="text" onPress={resendCode} />
-                <ActionButton label={t('account.code.changeEmail')} emphasis="text" onPress={onChangeEmail} />
+                <ActionButton
+                    label={t('account.code.changeEmail')}
+                    emphasis="text"
+                    disabled={verifyCode.isPending}
+                    onPress={onChangeEmail}
+                />
             </View>
         </>
     );

@@ -3,16 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useDeleteAccount } from '../../api/account';
-import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useApiForm } from '../../api/useApiForm';
+import { useShowSnackbar } from '../../context/SnackbarContext';
 import { ActionButton } from '../ActionButton';
 import { AppDialog } from '../AppDialog';
 import { ControlledField } from '../ControlledField';
 import { LinkRow } from '../LinkRow';
 
+interface DeleteAccountRowProps {
+    isOnline: boolean;
+}
+
 const CONFIRMATION_WORD = 'DELETE';
 
-export function DeleteAccountRow(): ReactElement {
+export function DeleteAccountRow({ isOnline }: DeleteAccountRowProps): ReactElement {
     const { t } = useTranslation();
     const showSnackbar = useShowSnackbar();
     const deleteAccount = useDeleteAccount();
@@ -27,6 +31,7 @@ export function DeleteAccountRow(): ReactElement {
             await deleteAccount.mutateAsync();
             showSnackbar(t('account.delete.done'));
         },
+        connectionErrorMessage: t('account.delete.unconfirmed'),
     });
 
     function openDialog(): void {
@@ -36,7 +41,13 @@ export function DeleteAccountRow(): ReactElement {
 
     return (
         <>
-            <LinkRow icon={UserRoundXIcon} tone="danger" title={t('account.delete.title')} onPress={openDialog} />
+            <LinkRow
+                icon={UserRoundXIcon}
+                tone="danger"
+                title={t('account.delete.title')}
+                disabled={!isOnline}
+                onPress={openDialog}
+            />
             <AppDialog
                 isVisible={isConfirming}
                 title={t('account.delete.question')}
@@ -51,7 +62,12 @@ export function DeleteAccountRow(): ReactElement {
                     autoCapitalize="characters"
                     autoCorrect={false}
                 />
-                <ActionButton label={t('account.delete.confirm')} emphasis="danger" onPress={submitForm} />
+                <ActionButton
+                    label={t('account.delete.confirm')}
+                    emphasis="danger"
+                    disabled={!isOnline}
+                    onPress={submitForm}
+                />
             </AppDialog>
         </>
     );

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { useRequestCode } from '../../api/account';
+import { useRequestCode } from '../../api/signIn';
 import { useApiForm } from '../../api/useApiForm';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
 
 interface EmailFormProps {
     initialEmail: string;
-    onCodeSent: (email: string) => void;
+    onCodeExpected: (email: string, warning: string | null) => void;
 }
 
-export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
+export function EmailForm({ initialEmail, onCodeExpected }: EmailFormProps): ReactElement {
     const { t } = useTranslation();
     const requestCode = useRequestCode();
     const { form, submitForm } = useApiForm({
@@ -19,11 +19,10 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
             email: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.rfcEmail(t('account.email.invalid'))),
         }),
         defaultValues: { email: initialEmail },
-        onSubmit: async ({ email }) => {
-            await requestCode.mutateAsync({ email });
-            onCodeSent(email);
-        },
+        onSubmit: async ({ email }) => onCodeExpected(email, await requestCode(email)),
     });
+    const { isSubmitting } = form.formState;
+    const skipRequest = form.handleSubmit(({ email }) => onCodeExpected(email, null));
 
     return (
         <>
@@ -38,7 +37,13 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
                 enterKeyHint="send"
                 onSubmitEditing={submitForm}
             />
-            <ActionButton label={t('account.email.submit')} isLoading={requestCode.isPending} onPress={submitForm} />
+            <ActionButton label={t('account.email.submit')} isLoading={isSubmitting} onPress={submitForm} />
+            <ActionButton
+                label={t('account.email.hasCode')}
+                emphasis="text"
+                disabled={isSubmitting}
+                onPress={skipRequest}
+            />
         </>
     );
 }

@@ -4,8 +4,9 @@ import { removeTrailingSlash } from 'openapi-fetch';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDependencies } from '../../context/DependenciesContext';
+import { getAuthHeaders } from '../../api/client';
 import { useSession } from '../../api/SessionContext';
+import { useDependencies } from '../../context/DependenciesContext';
 import { RADIUS } from '../../theme/metrics';
 import { IconSquare } from '../IconSquare';
 
@@ -18,10 +19,10 @@ const AVATAR_SIZE = 64;
 export function ProfileAvatar({ avatarUrl }: ProfileAvatarProps): ReactElement {
     const { t } = useTranslation();
     const { apiBaseUrl } = useDependencies();
-    const { authHeaders } = useSession();
+    const { token } = useSession();
     const source = useMemo(
-        () => avatarUrl && { uri: removeTrailingSlash(apiBaseUrl) + avatarUrl, headers: authHeaders },
-        [apiBaseUrl, avatarUrl, authHeaders],
+        () => avatarUrl && { uri: removeTrailingSlash(apiBaseUrl) + avatarUrl, headers: getAuthHeaders(token) },
+        [apiBaseUrl, avatarUrl, token],
     );
 
     if (!source) {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAvatar, useUploadAvatar, type Profile } from '../../api/account';
-import { getErrorMessage } from '../../api/errorMessage';
+import { getErrorMessage, SessionEndedError } from '../../api/errors';
+import { MUTATION_RESULT_TOPIC } from '../../api/useApiMutation';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { ActionButton } from '../ActionButton';
@@ -25,7 +26,9 @@ export function ProfileGroup({ profile, isReadOnly }: ProfileGroupProps): ReactE
     const deleteAvatar = useDeleteAvatar();
 
     function showError(error: unknown): void {
-        showSnackbar(getErrorMessage(error, t));
+        if (!(error instanceof SessionEndedError)) {
+            showSnackbar(getErrorMessage(error, t, t('account.picture.unconfirmed')), MUTATION_RESULT_TOPIC);
+        }
     }
 
     async function choosePicture(): Promise<void> {
@@ -37,7 +40,7 @@ export function ProfileGroup({ profile, isReadOnly }: ProfileGroupProps): ReactE
         });
         const fileUri = assets?.[0]?.uri;
         if (errorCode) {
-            showSnackbar(t('account.picture.pickFailed'));
+            showSnackbar(t('account.picture.pickFailed'), MUTATION_RESULT_TOPIC);
         } else if (fileUri) {
             await uploadAvatar.mutateAsync(fileUri).catch(showError);
         }

@@ -25,7 +25,7 @@ const STATUS_TONES: Record<RoadmapItem['status'], Tone> = {
 };
 
 export function RoadmapItemPanel({ item, isReadOnly, onToggleVote }: RoadmapItemPanelProps): ReactElement {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const { palette } = useAppTheme();
     const VoteIcon = item.hasVoted ? CheckIcon : ChevronUpIcon;
     const voteColor = item.hasVoted ? 'onAccent' : 'text';
@@ -53,7 +53,7 @@ export function RoadmapItemPanel({ item, isReadOnly, onToggleVote }: RoadmapItem
                 <View style={styles.voteContent}>
                     <VoteIcon size={18} color={palette[voteColor]} />
                     <Typography variant="captionStrong" color={voteColor} isNumeric>
-                        {item.voteCount.toLocaleString()}
+                        {item.voteCount.toLocaleString(i18n.language)}
                     </Typography>
                 </View>
             </TouchableRipple>

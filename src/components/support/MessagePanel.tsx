@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import type { ApiSchemas } from '../../api/client';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { SPACING } from '../../theme/metrics';
@@ -11,15 +11,19 @@ import { Typography } from '../Typography';
 
 interface MessagePanelProps {
     message: ApiSchemas['SupportMessage'];
+    onLayout: ViewProps['onLayout'];
 }
 
-export function MessagePanel({ message }: MessagePanelProps): ReactElement {
+export function MessagePanel({ message, onLayout }: MessagePanelProps): ReactElement {
     const { t } = useTranslation();
     const { formatDateTime } = useDateFormat();
     const { tint } = getToneColors(useAppTheme().palette, 'accent');
 
     return (
-        <Panel style={[styles.panel, message.fromStaff ? styles.staff : [styles.member, { backgroundColor: tint }]]}>
+        <Panel
+            onLayout={onLayout}
+            style={[styles.panel, message.fromStaff ? styles.staff : [styles.member, { backgroundColor: tint }]]}
+        >
             <Typography variant="caption" color="mutedText">
                 {t(message.fromStaff ? 'support.fromStaff' : 'support.fromMember', {
                     time: formatDateTime(message.createdAt),

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
-import { useCreateThread } from '../../api/support';
+import { useCreateThread } from '../../api/supportMutations';
+import { MUTATION_RESULT_TOPIC } from '../../api/useApiMutation';
+import { useDraftForm } from '../../api/useDraftForm';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { useSupportForm } from '../../api/useSupportForm';
+import { NEW_THREAD_DRAFT_ID } from '../../storage/supportDrafts';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
@@ -15,42 +17,42 @@ interface NewThreadFormProps {
     isReadOnly: boolean;
 }
 
+const EMPTY_VALUES = { subject: '', message: '' };
+
 export function NewThreadForm({ isReadOnly }: NewThreadFormProps): ReactElement {
     const { t } = useTranslation();
     const showSnackbar = useShowSnackbar();
     const createThread = useCreateThread();
-    const { form, submitForm } = useSupportForm({
-        draftId: 'newThread',
+    const { getFieldProps, isSending, submitForm } = useDraftForm({
+        draftId: NEW_THREAD_DRAFT_ID,
         schema: v.object({
             subject: createTextSchema(FIELD_LIMITS.subject, t),
             message: createTextSchema(FIELD_LIMITS.message, t),
         }),
-        emptyValues: { subject: '', message: '' },
-        onSubmit: async values => {
-            await createThread.mutateAsync(values);
+        initialValues: EMPTY_VALUES,
+        sendValues: async values => {
             Keyboard.dismiss();
-            showSnackbar(t('support.sent'));
+            await createThread(values);
+            showSnackbar(t('support.sent'), MUTATION_RESULT_TOPIC);
         },
+        connectionErrorMessage: t('support.sendFailure.unconfirmed'),
+        closedFormErrorMessage: t('support.sendFailure.closedForm'),
     });
 
     return (
         <Panel>
             <ControlledField
-                control={form.control}
-                name="subject"
+                {...getFieldProps('subject')}
                 label={t('support.subject')}
                 characterLimit={FIELD_LIMITS.subject.maxLength}
-                readOnly={createThread.isPending}
             />
             <ControlledField
-                control={form.control}
-                name="message"
+                {...getFieldProps('message')}
                 label={t('support.message')}
                 characterLimit={FIELD_LIMITS.message.maxLength}
-                readOnly={createThread.isPending}
                 multiline
             />
-            <ActionButton label={t('support.send')} disabled={isReadOnly} onPress={submitForm} />
+            <ActionButton label={t('support.send')} disabled={isReadOnly} isLoading={isSending} onPress={submitForm} />
         </Panel>
     );
 }

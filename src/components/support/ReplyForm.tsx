@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FIELD_LIMITS } from '../../api/fieldLimits';
-import { useSendReply } from '../../api/support';
-import { useSupportForm } from '../../api/useSupportForm';
+import { useSendReply } from '../../api/supportMutations';
+import { useDraftForm } from '../../api/useDraftForm';
 import { createTextSchema } from '../../utils/textLength';
 import { ActionButton } from '../ActionButton';
 import { ControlledField } from '../ControlledField';
@@ -14,27 +14,33 @@ interface ReplyFormProps {
     isReadOnly: boolean;
 }
 
+const EMPTY_VALUES = { body: '' };
+
 export function ReplyForm({ threadId, isReadOnly }: ReplyFormProps): ReactElement {
     const { t } = useTranslation();
-    const sendReply = useSendReply(threadId);
-    const { form, submitForm } = useSupportForm({
+    const { getFieldProps, isSending, submitForm } = useDraftForm({
         draftId: threadId,
         schema: v.object({ body: createTextSchema(FIELD_LIMITS.body, t) }),
-        emptyValues: { body: '' },
-        onSubmit: values => sendReply.mutateAsync(values),
+        initialValues: EMPTY_VALUES,
+        sendValues: useSendReply(threadId),
+        connectionErrorMessage: t('support.sendFailure.unconfirmed'),
+        closedFormErrorMessage: t('support.sendFailure.closedForm'),
     });
 
     return (
         <Panel>
             <ControlledField
-                control={form.control}
-                name="body"
+                {...getFieldProps('body')}
                 label={t('support.reply')}
                 characterLimit={FIELD_LIMITS.body.maxLength}
-                readOnly={sendReply.isPending}
                 multiline
             />
-            <ActionButton label={t('support.sendReply')} disabled={isReadOnly} onPress={submitForm} />
+            <ActionButton
+                label={t('support.sendReply')}
+                disabled={isReadOnly}
+                isLoading={isSending}
+                onPress={submitForm}
+            />
         </Panel>
     );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiSchemas } from '../../api/client';
 import type { Tone } from '../../theme/palette';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { ActionButton } from '../ActionButton';
 import { InfoRow } from '../InfoRow';
 import { LinkRow } from '../LinkRow';
 import { RowGroup } from '../RowGroup';
@@ -20,10 +21,13 @@ const STATUS_TONES: Record<ApiSchemas['SupportStatus'], Tone> = {
     closed: 'neutral',
 };
 
+const PAGE_SIZE = 20;
+
 export function ThreadList({ threads }: ThreadListProps): ReactElement {
     const { t } = useTranslation();
     const { formatDateTime } = useDateFormat();
     const navigation = useNavigation();
+    const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
     return (
         <RowGroup>
@@ -34,7 +38,7 @@ export function ThreadList({ threads }: ThreadListProps): ReactElement {
                     description={t('support.empty.description')}
                 />
             )}
-            {threads.map(({ id, subject, status, lastMessageAt }) => (
+            {threads.slice(0, visibleCount).map(({ id, subject, status, lastMessageAt }) => (
                 <LinkRow
                     key={id}
                     title={subject}
@@ -44,6 +48,13 @@ export function ThreadList({ threads }: ThreadListProps): ReactElement {
                     onPress={() => navigation.navigate('SupportThread', { threadId: id })}
                 />
             ))}
+            {threads.length > visibleCount && (
+                <ActionButton
+                    label={t('support.showEarlierThreads')}
+                    emphasis="text"
+                    onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+                />
+            )}
         </RowGroup>
     );
 }

@@ -18,6 +18,7 @@ function listFilters({ filterSettings }: RootState): SettingEntry[] {
 
 /** Every slice has an entry, so a new slice does not compile until it is declared guarded or unguarded. */
 const SETTING_LISTERS: Record<SliceName, ((state: RootState) => SettingEntry[]) | 'unguarded'> = {
+    accountRequests: 'unguarded',
     appearance: 'unguarded',
     blockRules: ({ blockRules }) =>
         Object.values(blockRules.byPackageName).map(rule => [rule.packageName, { type: 'blockRule', rule }]),
