@@ -1,5 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { CommonActions, StackActions, type NavigationAction, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+    CommonActions,
+    StackActions,
+    type NavigationAction,
+    type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Action } from '@reduxjs/toolkit';
 import type { SingleVideo } from '../filters/links/singleVideo';

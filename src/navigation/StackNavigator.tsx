@@ -56,12 +56,12 @@ export function StackNavigator(): ReactElement {
                         <Stack.Screen name="SettingsLock" getComponent={() => SettingsLockScreen} />
                         <Stack.Screen name="Blocking" getComponent={() => BlockingScreen} />
                         <Stack.Screen name="AddApp" getComponent={() => AddAppScreen} />
-<Stack.Screen name="AppRule" getComponent={() => AppRuleScreen} />
-<Stack.Screen name="GroupRule" getComponent={() => GroupRuleScreen} />
-<Stack.Screen name="ChooseApps" getComponent={() => ChooseAppsScreen} />
-<Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
-<Stack.Screen name="UsageAccess" getComponent={() => UsageAccessScreen} />
-<Stack.Screen name="HandoffReady" getComponent={() => HandoffReadyScreen} />
+                        <Stack.Screen name="AppRule" getComponent={() => AppRuleScreen} />
+                        <Stack.Screen name="GroupRule" getComponent={() => GroupRuleScreen} />
+                        <Stack.Screen name="ChooseApps" getComponent={() => ChooseAppsScreen} />
+                        <Stack.Screen name="Disclosure" getComponent={() => DisclosureScreen} />
+                        <Stack.Screen name="UsageAccess" getComponent={() => UsageAccessScreen} />
+                        <Stack.Screen name="HandoffReady" getComponent={() => HandoffReadyScreen} />
                         <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
                         <Stack.Screen name="Account" getComponent={() => AccountScreen} />
                         <Stack.Screen name="Roadmap" getComponent={() => RoadmapScreen} />

@@ -33,7 +33,7 @@ export function FiltersSheetScreen({ route, navigation }: StackScreenProps<'Filt
             <RowGroup>
                 <LinkRow icon={ClipboardPasteIcon} title={t('links.openCopied')} onPress={closeAndOpenCopiedLink} />
             </RowGroup>
-<HandoffUnlockRow service={service} />
+            <HandoffUnlockRow service={service} />
         </BottomSheet>
     );
 }

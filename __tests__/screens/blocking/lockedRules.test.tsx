@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, enterText, INSTAGRAM, openSetting, pressControl } from '../../support/app';
-import { createRule, launchWithRules, NO_PERMISSIONS, reportInstagramStatus, SOCIAL_LIMIT, TIKTOK } from '../../support/blocking';
+import {
+    createRule,
+    launchWithRules,
+    NO_PERMISSIONS,
+    reportInstagramStatus,
+    SOCIAL_LIMIT,
+    TIKTOK,
+} from '../../support/blocking';
 
 async function openLockedBlocking(options) {
     const { device } = await launchWithRules(options);

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { ALL_PERMISSIONS, INSTAGRAM, pressControl, restartApp, startApp, triggerDeviceEvent } from '../../support/app';
-import { BEDTIME, createRule, launchWithRules, NO_PERMISSIONS, reportInstagramStatus, returnToApp, SERVICE_ONLY } from '../../support/blocking';
+import {
+    BEDTIME,
+    createRule,
+    launchWithRules,
+    NO_PERMISSIONS,
+    reportInstagramStatus,
+    returnToApp,
+    SERVICE_ONLY,
+} from '../../support/blocking';
 import { reportPageState } from '../../support/FakeWebView';
 
 const OFFER = 'Open this version when you tap Instagram';

@@ -32,7 +32,11 @@ export function HandoffOfferCard({ app }: HandoffOfferCardProps): ReactElement {
             message={t('blocking.offer.title', { app: app.label })}
             detail={t('blocking.offer.detail', { app: app.label })}
         >
-            <ActionButton label={t('blocking.offer.decline')} emphasis="text" onPress={() => dispatch(closeOffer('handoff'))} />
+            <ActionButton
+                label={t('blocking.offer.decline')}
+                emphasis="text"
+                onPress={() => dispatch(closeOffer('handoff'))}
+            />
             <ActionButton label={t('blocking.offer.accept')} emphasis="text" onPress={startSetup} />
         </NoticeBanner>
     );

@@ -9,4 +9,3 @@ export function useHandoffOfferApp(): InstalledApp | null {
         app && !onboarding.closedOffers.handoff && !blockRules.byPackageName[app.packageName] ? app : null,
     );
 }
-
