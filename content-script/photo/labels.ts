@@ -1,6 +1,9 @@
-/** Drops what the site varies or inserts to defeat matching: case, spacing, separators and zero-width characters. */
+/** Returns `text` in lower case and NFC, without spaces, separators, apostrophes and zero-width characters. */
 export function normalizeLabel(text: string): string {
-    return text.replace(/[\s\p{Cf}\u034f•·'’]/gu, '').toLowerCase();
+    return text
+        .replace(/[\s\p{Cf}\u034f•·'‘’ʼ]/gu, '')
+        .toLowerCase()
+        .normalize();
 }
 
 export function createLabelSet(labels: string[]): Set<string> {
