@@ -3,7 +3,16 @@ import { isConnectionError } from './database/errors.js';
 import { findEnhancedStatus } from './mailer.js';
 
 /** Diagnostic properties of Node, PostgreSQL and SMTP errors that never hold request data. */
-const LOGGED_ERROR_PROPERTIES = ['code', 'syscall', 'query', 'constraint', 'routine', 'command', 'responseCode'];
+const LOGGED_ERROR_PROPERTIES = [
+    'code',
+    'originalCode',
+    'syscall',
+    'query',
+    'constraint',
+    'routine',
+    'command',
+    'responseCode',
+];
 
 /** Omits most error messages: those of Drizzle, PostgreSQL and SMTP servers quote parameters and addresses. */
 export function serializeError(error: unknown): Record<string, unknown> {

@@ -72,6 +72,7 @@ test.for([
     { kind: 'text', file: Buffer.from('This is not an image.') },
     { kind: 'empty', file: Buffer.alloc(0) },
     { kind: 'truncated', file: jpeg.subarray(0, jpeg.length / 2) },
+    { kind: 'truncated PNG', file: (await createImage().png().toBuffer()).subarray(0, 200) },
     { kind: 'SVG', file: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>') },
     { kind: 'GIF', file: await createImage().gif().toBuffer() },
 ])('a file of kind $kind is rejected', async ({ file }, { member }) => {
