@@ -78,6 +78,15 @@ describe('signed in', () => {
         expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
     });
 
+    test('an unsaved name does not hold up an incoming link', async () => {
+        await enterText('Name', 'Ana Lima');
+        await triggerDeviceEvent(() =>
+            phone.device.sendIntent({ type: 'text', text: 'https://www.instagram.com/ana/' }),
+        );
+
+        expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
+    });
+
     test('an unsaved name is still there after a handoff', async () => {
         await enterText('Name', 'Ana Lima');
         await triggerHandoff();

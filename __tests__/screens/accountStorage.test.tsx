@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { closeApp, createPhone, launchApp, openSetting, pressControl, setAppState } from '../support/app';
+import {
+    ALL_PERMISSIONS,
+    closeApp,
+    createPhone,
+    launchApp,
+    openSetting,
+    pressControl,
+    setAppState,
+} from '../support/app';
 import { PROFILE, ROADMAP_ITEM, THREAD, THREAD_SUMMARY, TOKEN } from '../support/fakeApi';
 import { loseNetwork } from '../support/network';
 import { serializeSlice } from '../support/storedState';
@@ -61,6 +69,16 @@ test('the site tabs and Insights read neither the token nor the API cache', asyn
 
     expect(getToken).not.toHaveBeenCalled();
     expect(readApiCache).not.toHaveBeenCalled();
+});
+
+test('Insights refetches when the app becomes active, without a session', async () => {
+    phone.device.permissionStatus = ALL_PERMISSIONS;
+    await completeOnboarding();
+    await pressControl('Insights', 'tab');
+    const loadUsageReport = jest.spyOn(phone.device, 'loadUsageReport');
+    await setAppState('active');
+
+    expect(loadUsageReport).toHaveBeenCalled();
 });
 
 test('Settings does not wait for the token', async () => {

@@ -9,6 +9,7 @@ import {
     signIn,
     startApp,
     startAppAtSetting,
+    triggerDeviceEvent,
 } from '../support/app';
 import {
     delayResponse,
@@ -21,6 +22,7 @@ import {
     TOKEN,
     waitForAbort,
 } from '../support/fakeApi';
+import { getWebView } from '../support/FakeWebView';
 import { loseNetwork, restoreNetwork } from '../support/network';
 
 const VOTE_ROUTE = 'PUT /roadmap/item-1/vote';
@@ -31,6 +33,18 @@ function pressVote() {
 
 function getVoteMethods(api) {
     return api.requests.filter(({ route }) => route.endsWith('/vote')).map(({ route }) => route.split(' ')[0]);
+}
+
+/** `interruptSignIn` runs before the response of the sign-in arrives. */
+async function voteWithSlowSignIn(interruptSignIn) {
+    const phone = await startAppAtSetting('Roadmap');
+    phone.api.handlers['POST /auth/verify'] = delayResponse(phone.api.handlers['POST /auth/verify']);
+    await pressVote();
+    await signIn();
+    await interruptSignIn(phone);
+    await advanceTime(RESPONSE_DELAY_MS);
+    await flushEffects();
+    return phone;
 }
 
 test('acceptance check 11: a vote opens Account, and registers after sign-in', async () => {
@@ -61,13 +75,7 @@ describe('when the network fails between sign-in and its vote', () => {
     let phone;
 
     beforeEach(async () => {
-        phone = await startAppAtSetting('Roadmap');
-        phone.api.handlers['POST /auth/verify'] = delayResponse(phone.api.handlers['POST /auth/verify']);
-        await pressVote();
-        await signIn();
-        await loseNetwork(phone);
-        await advanceTime(RESPONSE_DELAY_MS);
-        await flushEffects();
+        phone = await voteWithSlowSignIn(loseNetwork);
     });
 
     test('the user is told', () => {
@@ -83,6 +91,23 @@ describe('when the network fails between sign-in and its vote', () => {
 
         expect(screen.getByRole('checkbox')).toBeEnabled();
         expect(getVoteMethods(phone.api)).toEqual([]);
+    });
+});
+
+describe('when an incoming link opens a video during the sign-in', () => {
+    let phone;
+
+    beforeEach(async () => {
+        const intent = { type: 'text', text: 'https://www.instagram.com/reel/C1a2b3c4d5e/' };
+        phone = await voteWithSlowSignIn(({ device }) => triggerDeviceEvent(() => device.sendIntent(intent)));
+    });
+
+    test('the vote is sent at once', () => {
+        expect(getVoteMethods(phone.api)).toEqual(['PUT']);
+    });
+
+    test('the video stays open', () => {
+        expect(getWebView('viewer')).toBeDefined();
     });
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../api/account';
 import { useSession } from '../api/SessionContext';
@@ -8,6 +8,7 @@ import { ProfileGroup } from '../components/account/ProfileGroup';
 import { SessionGate } from '../components/account/SessionGate';
 import { SignInFlow } from '../components/account/SignInFlow';
 import { SignOutRow } from '../components/account/SignOutRow';
+import { useCloseScreen } from '../components/account/useCloseScreen';
 import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
@@ -32,16 +33,10 @@ function MemberAccount(): ReactElement {
     );
 }
 
-function AccountContent({ route, navigation }: StackScreenProps<'Account'>): ReactElement {
+function AccountContent({ route }: StackScreenProps<'Account'>): ReactElement {
     const { t } = useTranslation();
     const { isSignedIn } = useSession();
-    const isRequestFulfilled = isSignedIn && route.params?.isSignInRequest;
-
-    useEffect(() => {
-        if (isRequestFulfilled) {
-            navigation.goBack();
-        }
-    }, [isRequestFulfilled, navigation]);
+    useCloseScreen(isSignedIn && route.params?.isSignInRequest === true);
 
     return (
         <ScreenLayout title={t('account.title')} subtitle={t('account.subtitle')}>

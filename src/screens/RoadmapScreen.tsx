@@ -29,7 +29,7 @@ function RoadmapContent(): ReactElement {
         }
     }
 
-    // On the return from Account, the vote that led there is sent at once or dropped.
+    // The vote that led to Account is sent at sign-in, and dropped on a return without one.
     const submitAwaitingVote = useEffectEvent(() => {
         if (isSignedIn && itemIdAwaitingSignIn.current !== null) {
             submitVote({ itemId: itemIdAwaitingSignIn.current, hasVoted: true });
@@ -37,10 +37,10 @@ function RoadmapContent(): ReactElement {
         itemIdAwaitingSignIn.current = null;
     });
     useEffect(() => {
-        if (isFocused) {
+        if (isSignedIn || isFocused) {
             submitAwaitingVote();
         }
-    }, [isFocused]);
+    }, [isSignedIn, isFocused]);
 
     return (
         <ScreenLayout title={t('roadmap.title')} subtitle={t('roadmap.subtitle')} isScrollable={items === undefined}>

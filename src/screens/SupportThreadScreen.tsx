@@ -1,10 +1,10 @@
-import { StackActions } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useSession } from '../api/SessionContext';
 import { hasNewerMessages, useThread } from '../api/supportQueries';
 import { SessionGate } from '../components/account/SessionGate';
+import { useCloseScreen } from '../components/account/useCloseScreen';
 import { ApiPlaceholder, OfflineNote } from '../components/ApiQueryStatus';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { MessageList } from '../components/support/MessageList';
@@ -44,16 +44,9 @@ function MemberThread({ threadId }: { threadId: string }): ReactElement {
     );
 }
 
-function ThreadContent({ route, navigation }: StackScreenProps<'SupportThread'>): ReactElement | null {
+function ThreadContent({ route }: StackScreenProps<'SupportThread'>): ReactElement | null {
     const { isSignedIn } = useSession();
-
-    useEffect(() => {
-        if (!isSignedIn) {
-            // With `target`, the action removes this screen and not Account, which a 401 has opened above it.
-            navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
-        }
-    }, [isSignedIn, navigation]);
-
+    useCloseScreen(!isSignedIn);
     return isSignedIn ? <MemberThread threadId={route.params.threadId} /> : null;
 }
 

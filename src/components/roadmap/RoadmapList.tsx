@@ -23,32 +23,33 @@ export function RoadmapList({ items, isReadOnly, onToggleVote, onRefresh }: Road
     const refreshControl = useRefreshControl(onRefresh);
 
     return (
-        <FlatList
-            data={items}
-            keyExtractor={item => item.id}
-            renderItem={({ item }) => (
-                <View style={styles.cell}>
-                    <RoadmapItemPanel item={item} isReadOnly={isReadOnly} onToggleVote={() => onToggleVote(item)} />
-                </View>
-            )}
-            ListEmptyComponent={
-                <StatePanel
-                    icon={MapIcon}
-                    title={t('roadmap.empty.title')}
-                    description={t('roadmap.empty.description')}
-                />
-            }
-            windowSize={WINDOW_SIZE}
-            refreshControl={refreshControl}
-            style={styles.list}
-            contentContainerStyle={styles.content}
-        />
+        <View style={styles.container}>
+            <FlatList
+                data={items}
+                keyExtractor={item => item.id}
+                renderItem={({ item }) => (
+                    <View style={styles.cell}>
+                        <RoadmapItemPanel item={item} isReadOnly={isReadOnly} onToggleVote={() => onToggleVote(item)} />
+                    </View>
+                )}
+                ListEmptyComponent={
+                    <StatePanel
+                        icon={MapIcon}
+                        title={t('roadmap.empty.title')}
+                        description={t('roadmap.empty.description')}
+                    />
+                }
+                windowSize={WINDOW_SIZE}
+                refreshControl={refreshControl}
+                contentContainerStyle={styles.content}
+            />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     // Extends over the page margin, so that the scroll bar is at the edge of the screen.
-    list: { marginHorizontal: -SPACING.lg },
+    container: { flex: 1, marginHorizontal: -SPACING.lg },
     content: { paddingHorizontal: SPACING.lg },
     cell: { paddingBottom: SPACING.lg },
 });
