@@ -144,6 +144,14 @@ test.describe('with the default switches', () => {
         await expect(page.locator('#friend')).toBeVisible();
     });
 
+    test('prunes a feed page whose key is renamed', async ({ photoSite }) => {
+        const connection = createFeedResponse([createSuggestedNode('suggested'), FRIEND_NODE]).data[FEED_KEY];
+
+        const { data } = await parseInPage(photoSite, { data: { renamed: connection } });
+
+        expect(data.renamed.edges).toEqual([{ node: FRIEND_NODE }]);
+    });
+
     test('drops story ads', async ({ photoSite }) => {
         const { data } = await parseInPage(photoSite, { data: { xdt_injected_story_units: { ad_media_items: [{}] } } });
 

@@ -62,6 +62,8 @@ const elementRuleSchema = v.strictObject({
 const feedSchema = v.strictObject({
     /** Holds a page of the feed. Its first key may be at any depth of a response. */
     connectionPath: jsonPathSchema,
+    /** Keys that only a feed item has. They identify a page of the feed that is not at `connectionPath`. */
+    itemKeys: v.optional(v.array(jsonPathSchema)),
     /** The key of the feed item that separates followed posts from suggestions. */
     dividerKey: jsonPathSchema,
     /** Values of `inventory_source`. */

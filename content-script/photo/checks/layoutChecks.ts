@@ -6,6 +6,7 @@ import { ITEM_ROUTES, type PhotoRouteName, UNLISTED_URL_ROUTES } from '../routes
 
 const EXPLORE_TAB_SELECTOR = 'a[href="/explore/"]';
 const HOME_TAB_SELECTOR = 'a[href="/"]';
+const UNTITLED_SEARCH_FIELD_SELECTOR = 'main:not(:has(header,h1)) nav input';
 const GRID_COLUMN_COUNT = 3;
 /** A tile is a third of the viewport's width, and an avatar about a tenth. */
 const MIN_TILE_WIDTH_RATIO = 0.25;
@@ -39,8 +40,21 @@ function checkReelsTab(context: PhotoContext): CheckOutcome {
     return candidateTabs.every(isVisible) ? 'failed' : 'passed';
 }
 
+/** At an unlisted URL, the search page is a signed-in page with an empty search field, no query and no title. */
+function isSearchPage({ route, state }: PhotoContext): boolean {
+    const { name, url } = route.current;
+    if (name === 'explore' || name === 'search') {
+        return true;
+    }
+    const field = document.querySelector<HTMLInputElement>(UNTITLED_SEARCH_FIELD_SELECTOR);
+    return state.current.isSignedIn && url.search === '' && field?.value === '';
+}
+
 /** Fails for a clickable picture of a tile's size, or for a row of pictures that link to no account or search. */
 function checkSearchGrid(context: PhotoContext): CheckOutcome {
+    if (!isSearchPage(context)) {
+        return 'inconclusive';
+    }
     const pictures = findAll(':is(a,[role=link],[role=button]) :is(img,video):not(article *)').filter(isVisible);
     const itemPictures = pictures.filter(picture => {
         const routeName = getLinkRouteName(context, picture);
@@ -72,7 +86,7 @@ export function createLayoutChecks(context: PhotoContext): PageCheck<PhotoRouteN
             id: 'explore-grid',
             settingKey: 'hideExplore',
             cause: 'leak',
-            routes: ['explore', 'search'],
+            routes: ['explore', 'search', 'results', ...UNLISTED_URL_ROUTES],
             evaluate: () => checkSearchGrid(context),
         },
         {

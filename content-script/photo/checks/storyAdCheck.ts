@@ -2,7 +2,7 @@ import type { EventChannel } from '../../shared/context/eventChannel';
 import { createElementObserver } from '../../shared/dom/elementObserver';
 import { isVisible } from '../../shared/dom/tree';
 import type { RuleIdentity } from '../../shared/rules/activeRules';
-import { prepareSelector } from '../../shared/rules/selectors';
+import { EMPTY_SELECTOR, prepareSelector } from '../../shared/rules/selectors';
 import type { PhotoContext } from '../context';
 import { hasLabel } from '../feed/authorRow';
 import type { PostMatcher } from '../feed/postClassifier';
@@ -24,7 +24,8 @@ export function startStoryAdCheck(
     const { config, route, failures } = context;
     const postSelector = prepareSelector(context, 'post-selectors', config.rules.feed.postSelectors);
 
-    for (const { selector, labels } of matchers.filter(matcher => matcher.settingKey === CHECK.settingKey)) {
+    for (const matcher of matchers.filter(({ settingKey }) => settingKey === CHECK.settingKey)) {
+        const selector = matcher.selector ?? EMPTY_SELECTOR;
         const setObserving = createElementObserver(context, {
             id: 'story-ad-check',
             selector: `${selector},${LABEL_SELECTOR}`,
@@ -35,7 +36,10 @@ export function startStoryAdCheck(
                 if (element.closest(postSelector)) {
                     return;
                 }
-                if ((element.matches(selector) || hasLabel(readLabels(element), labels)) && isVisible(element)) {
+                if (
+                    (element.matches(selector) || hasLabel(readLabels(element), matcher.labels)) &&
+                    isVisible(element)
+                ) {
                     failures.setRuleFailure(CHECK, 'leak', true);
                 }
             },

@@ -1,4 +1,4 @@
-import { findHighestAncestor } from '../../shared/dom/tree';
+import { findAll, findHighestAncestor } from '../../shared/dom/tree';
 import { normalizeLabel, readLabels, type TextLabel } from '../labels';
 
 /** The media and the action bar. An avatar is an image too, but the direct child of a link. */
@@ -13,9 +13,18 @@ function isUserChosenName({ label, node }: TextLabel): boolean {
     return NAME_LINK_PATTERN.test(path) || normalizeLabel(path) === `/${label}/`;
 }
 
+/** Yields each match of `ROW_END_SELECTOR`. The first usually suffices, and costs no search of the whole post. */
+function* findRowEnds(post: Element): Generator<Element> {
+    const firstMatch = post.querySelector(ROW_END_SELECTOR);
+    if (firstMatch) {
+        yield firstMatch;
+        yield* findAll(ROW_END_SELECTOR, post).slice(1);
+    }
+}
+
 /** Returns the texts above a post's media. The caption and the comments come later, so they are never matched. */
 export function readAuthorRow(post: Element): TextLabel[] {
-    for (const rowEnd of post.querySelectorAll(ROW_END_SELECTOR)) {
+    for (const rowEnd of findRowEnds(post)) {
         const row = readLabels(post, rowEnd);
         if (row.length > 0) {
             return row;
@@ -42,9 +51,9 @@ export function hasFollowButton(post: Element, row: TextLabel[], neutralLabels: 
         .slice(1)
         .some(
             ({ label, node }) =>
-                node.parentElement?.matches('div[role=button]:not(:has(*))') &&
                 FOLLOW_LABEL_PATTERN.test(label) &&
-                !neutralLabels.has(label),
+                !neutralLabels.has(label) &&
+                node.parentElement?.matches('div[role=button]:not(:has(*))'),
         );
     // The logged-out landing page is an article with a "Log in" button, but with no timestamp or action bar.
     return hasTextButton && post.matches(':has(time,section)');

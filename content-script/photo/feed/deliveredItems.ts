@@ -25,23 +25,32 @@ export function createDeliveredItems(context: PhotoContext, feedPages: FeedPageE
     });
     const uninterceptedCodes = new Set<string>();
     const matchedRuleIds = new Set<string>();
-    let latestItems: FeedItem[] = [];
+    /** In order of delivery. */
+    const itemsByCode = new Map<string, FeedItem>();
+    /** Once true, an unknown code can be an old post that was mounted again. */
+    let hasEvictedItems = false;
     let hasFirstPage = false;
     let hasUnknownItem = false;
 
     function getItem(code: string | null): FeedItem | undefined {
-        return code === null ? undefined : latestItems.find(item => item.code === code);
+        return code === null ? undefined : itemsByCode.get(code);
     }
 
-    /** Once items have been evicted, an unknown code can be an old post that was mounted again. */
-    function hasEvictedItems(): boolean {
-        return latestItems.length === MAX_ITEM_COUNT;
+    function storeItem(item: FeedItem): void {
+        if (item.code !== null) {
+            itemsByCode.delete(item.code);
+            itemsByCode.set(item.code, item);
+        }
+        const [oldestCode] = itemsByCode.keys();
+        if (itemsByCode.size > MAX_ITEM_COUNT && oldestCode !== undefined) {
+            itemsByCode.delete(oldestCode);
+            hasEvictedItems = true;
+        }
     }
 
     feedPages.addListener('delivered-items', ({ items, isFirstPage, hasKnownSchema }) => {
         // Only a first page can render a filtered item.
-        const renderableItems = items.filter(item => isFirstPage || item.ruleId === null);
-        latestItems = [...renderableItems, ...latestItems].slice(0, MAX_ITEM_COUNT);
+        items.filter(item => isFirstPage || item.ruleId === null).forEach(storeItem);
         hasFirstPage ||= isFirstPage;
         hasUnknownItem ||= items.some(item => !item.isKnownKind);
         items.forEach(({ ruleId }) => ruleId !== null && matchedRuleIds.add(ruleId));
@@ -51,14 +60,14 @@ export function createDeliveredItems(context: PhotoContext, feedPages: FeedPageE
 
     return {
         getItem,
-        isFromUnknownItem: code => hasUnknownItem && hasFirstPage && !hasEvictedItems() && !getItem(code),
+        isFromUnknownItem: code => hasUnknownItem && hasFirstPage && !hasEvictedItems && !getItem(code),
         hasPrunedItem: settingKey =>
             !hasUnknownItem &&
             context.config.rules.feedItemRules.some(
                 rule => rule.settingKey === settingKey && matchedRuleIds.has(rule.id),
             ),
         recordUninterceptedPost(code): void {
-            if (!hasEvictedItems() && uninterceptedCodes.size <= MAX_UNINTERCEPTED_POST_COUNT) {
+            if (!hasEvictedItems && uninterceptedCodes.size <= MAX_UNINTERCEPTED_POST_COUNT) {
                 uninterceptedCodes.add(code);
                 checks.recordUninterceptedCount(uninterceptedCodes.size);
             }

@@ -1,6 +1,6 @@
 import { findAll } from '../../shared/dom/tree';
 import type { RuleIdentity } from '../../shared/rules/activeRules';
-import { joinSelectors, prepareRules } from '../../shared/rules/selectors';
+import { prepareRules } from '../../shared/rules/selectors';
 import type { PhotoContext } from '../context';
 import { createLabelSet, type TextLabel } from '../labels';
 import type { FeedItem } from '../responses/feedPage';
@@ -24,12 +24,13 @@ export type PostClassifier = (
 
 /** An active rule of `postRules`, prepared for matching. */
 export interface PostMatcher extends RuleIdentity {
-    selector: string;
+    /** Null for a rule that has only labels. */
+    selector: string | null;
     labels: Set<string>;
 }
 
 function matchesMarkup(post: Element, authorRow: TextLabel[], { selector, labels }: PostMatcher): boolean {
-    return post.querySelector(selector) !== null || hasLabel(authorRow, labels);
+    return (selector !== null && post.querySelector(selector) !== null) || hasLabel(authorRow, labels);
 }
 
 /** True if `post` has media links to several items. `elementRules` mask the reels among such tiles one by one. */
@@ -41,7 +42,7 @@ function hasTileGrid(post: Element): boolean {
 export function createPostMatchers(context: PhotoContext): PostMatcher[] {
     return prepareRules(context, context.config.rules.postRules).map(rule => ({
         ...rule,
-        selector: joinSelectors(rule.selectors),
+        selector: rule.selectors.join() || null,
         labels: createLabelSet(rule.labels),
     }));
 }

@@ -1,5 +1,6 @@
 import { setMark } from '../../shared/dom/marks';
 import type { PhotoContext } from '../context';
+import type { FeedItem } from '../responses/feedPage';
 import { MOUNTED_FEED_ROUTES, type PhotoRouteName } from '../routes';
 import type { MessageSession } from '../viewer/messageSession';
 import type { DeliveredItems } from './deliveredItems';
@@ -32,12 +33,11 @@ export function createPostFilter(
         return LISTING_ROUTES.includes(name) ? 'listed' : 'site';
     }
 
-    function findRuleId(post: Element, code: string | null): string | null {
+    function findRuleId(post: Element, code: string | null, item: FeedItem | undefined): string | null {
         const origin = getOrigin(post);
         if (origin === 'opened' && session.isOnAllowedItem()) {
             return null;
         }
-        const item = deliveredItems.getItem(code);
         const markupRuleId = classifyPost(post, item, origin)?.id ?? null;
         if (origin !== 'site') {
             return markupRuleId;
@@ -48,10 +48,11 @@ export function createPostFilter(
 
     return (post, isNew) => {
         const code = getPostCode(post);
-        setMark(post, 'masked', findRuleId(post, code));
+        const item = deliveredItems.getItem(code);
+        setMark(post, 'masked', findRuleId(post, code, item));
         const isNewFeedPost =
             isNew && document.readyState === 'complete' && MOUNTED_FEED_ROUTES.includes(route.current.name);
-        if (isNewFeedPost && code !== null && !deliveredItems.getItem(code)) {
+        if (isNewFeedPost && code !== null && !item) {
             deliveredItems.recordUninterceptedPost(code);
         }
     };

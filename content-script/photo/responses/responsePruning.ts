@@ -1,3 +1,4 @@
+import type { FeedRules } from '../../../src/filters/photoRuleSchema';
 import type { EventChannel } from '../../shared/context/eventChannel';
 import { interceptJson, type JsonSource } from '../../shared/responses/jsonHook';
 import { getJsonValue, isJsonObject } from '../../shared/responses/jsonPaths';
@@ -14,13 +15,33 @@ function findObjectsWithKey(value: unknown, key: string): unknown[] {
     return getJsonValue(value, key) ? [value] : Object.values(value).flatMap(child => findObjectsWithKey(child, key));
 }
 
+function canContainKey(source: JsonSource, key: string): boolean {
+    return typeof source !== 'string' || source.includes(key);
+}
+
 /** Returns the value at `path` of each object in `root` that has the first key of `path`. */
 function findValues(root: unknown, source: JsonSource, path: string): unknown[] {
     const [key = ''] = path.split('.');
-    if (typeof source === 'string' && !source.includes(key)) {
+    if (!canContainKey(source, key)) {
         return [];
     }
     return findObjectsWithKey(root, key).map(object => getJsonValue(object, path));
+}
+
+/** Returns the values at `connectionPath`, or else each connection that has a node with one of `itemKeys`. */
+function findFeedConnections(
+    root: unknown,
+    source: JsonSource,
+    { connectionPath, itemKeys = [] }: FeedRules,
+): unknown[] {
+    const connections = findValues(root, source, connectionPath);
+    if (connections.length > 0 || !itemKeys.some(key => canContainKey(source, key))) {
+        return connections;
+    }
+    return findObjectsWithKey(root, 'edges').filter(connection => {
+        const edges = [getJsonValue(connection, 'edges')].flat();
+        return edges.some(edge => itemKeys.some(key => getJsonValue(edge, `node.${key}`) !== undefined));
+    });
 }
 
 /** Removes filtered items from the site's JSON before they render. Other JSON text costs one substring search per key. */
@@ -48,7 +69,7 @@ export function startResponsePruning(
                 findValues(value, source, rule.path).forEach(list => emptyList(rule, list)),
             );
         }
-        for (const connection of findValues(value, source, config.rules.feed.connectionPath)) {
+        for (const connection of findFeedConnections(value, source, config.rules.feed)) {
             feedPages.emit(pruneFeedPage(context, connection, !isCursorResponse(source)));
         }
     });

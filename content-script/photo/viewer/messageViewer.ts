@@ -21,7 +21,7 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
     const reelItemSelector = prepareSelector(context, 'reel-item-selectors', config.rules.reelItemSelectors);
     const setObservingPlayers = createPlayerObserver(context, reelItemSelector, updateViewer);
     const updateReelLock = createReelLock(closeViewer);
-    const dismissOverlay = createOverlayDismissal();
+    const dismissOverlay = createOverlayDismissal(context);
     let viewerKind: ViewerKind | null = null;
     /** The open overlay. It can stay mounted while another route is shown. */
     let overlay: Element | undefined;

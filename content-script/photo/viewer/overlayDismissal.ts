@@ -1,6 +1,6 @@
 import { isMarked, setMark } from '../../shared/dom/marks';
 import { findMedia, pauseMedia } from '../../shared/dom/media';
-import { findAll } from '../../shared/dom/tree';
+import type { PhotoContext } from '../context';
 import { findCloseControl } from './closeControl';
 import { COMPOSER_SELECTOR } from './reelDetection';
 
@@ -9,16 +9,11 @@ const CLOSE_TIMEOUT_MS = 800;
 /** The time that a message gets to be sent, after the user's last action. */
 const RELOAD_DELAY_MS = 3000;
 
-/** Tests only whether a field is empty. */
-function hasDraft(): boolean {
-    return findAll(COMPOSER_SELECTOR).some(field => ('value' in field ? field.value : field.textContent.trim()));
-}
-
 /**
  * Returns a function that closes a reel overlay with the site's own control. If there is none, or it has no effect, the
  * overlay is hidden and the chat reloads as soon as it has no draft.
  */
-export function createOverlayDismissal(): (overlay: Element) => void {
+export function createOverlayDismissal({ state }: PhotoContext): (overlay: Element) => void {
     /** An overlay that is hidden by a mark, while the site's state has it open. */
     let hiddenOverlay: Element | undefined;
     /** The videos of the overlay whose close control was clicked last, until `CLOSE_TIMEOUT_MS` or the next click. */
@@ -28,7 +23,7 @@ export function createOverlayDismissal(): (overlay: Element) => void {
     let closeTimerId: number | undefined;
 
     function reloadWithoutDraft(): void {
-        if (hiddenOverlay?.isConnected && isMarked(hiddenOverlay) && !hasDraft()) {
+        if (hiddenOverlay?.isConnected && isMarked(hiddenOverlay) && !state.current.hasDraft) {
             location.reload();
         }
     }

@@ -3,6 +3,9 @@ import type { PageContext } from '../context/pageContext';
 import { type RuleIdentity, selectActiveRules, selectRouteRules } from './activeRules';
 import { createSignInModel } from './signInModel';
 
+/** Matches nothing. */
+export const EMPTY_SELECTOR = ':not(*)';
+
 /** `querySelector` alone accepts an unclosed bracket, quote or comment, which consumes the next selector of a list. */
 function isValidSelector(selector: string, protectedTree: ParentNode): boolean {
     try {
@@ -46,9 +49,8 @@ export function prepareHidingRules<Rule extends SelectorRule>(context: PageConte
     });
 }
 
-/** Returns a selector list, or a selector that matches nothing if `selectors` is empty. */
 export function joinSelectors(selectors: string[]): string {
-    return selectors.join() || ':not(*)';
+    return selectors.join() || EMPTY_SELECTOR;
 }
 
 /** Joins the valid `selectors` of a rule file's field that belongs to no switch. `id` names the field's check. */

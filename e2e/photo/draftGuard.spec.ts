@@ -1,0 +1,40 @@
+import { expect, test } from '../support/site';
+import { CHAT_PATH, openRoutedChat } from './fixtures/chat';
+
+test.describe('in a chat with a draft', () => {
+    const CHAT = `<p><a href="/reel/sent/">Link</a></p>
+        <p><button onclick="for (const _ of [1, 2]) history.pushState(null, '', '/reel/sent/'); if (location.pathname !== '${CHAT_PATH}') render()">Button</button></p>
+        <p><button onclick="location.assign('/reel/sent/')">New document</button></p>
+        <p><a href="/maya/">Profile</a></p>
+        <div role="textbox" contenteditable="true"></div>`;
+
+    test.beforeEach(async ({ photoSite, page }) => {
+        await openRoutedChat(photoSite, { [CHAT_PATH]: CHAT });
+        await page.getByRole('textbox').fill('See you at');
+    });
+
+    for (const name of ['Link', 'Button', 'New document']) {
+        test(`a reel behind "${name}" opens in the single-video viewer`, async ({ photoSite, page }) => {
+            await page.getByText(name, { exact: true }).tap();
+
+            expect(await photoSite.readMessages('openSingleVideo')).toMatchObject([
+                { url: `${photoSite.origin}/reel/sent/` },
+            ]);
+            await expect(page.getByRole('textbox')).toHaveText('See you at');
+        });
+    }
+
+    test('a profile opens in the tab', async ({ photoSite, page }) => {
+        await page.getByText('Profile').tap();
+
+        await expect(page).toHaveURL(`${photoSite.origin}/maya/`);
+    });
+
+    test('a reel opens in the tab once the draft is deleted', async ({ photoSite, page }) => {
+        await page.getByRole('textbox').clear();
+
+        await page.getByText('Link').tap();
+
+        await expect(page).toHaveURL(`${photoSite.origin}/reel/sent/`);
+    });
+});
