@@ -128,6 +128,14 @@ describe('a restriction that begins during a video', () => {
     });
 });
 
+test('a restriction covers a Video feed at once', async () => {
+    await pressControl('Video', 'tab');
+    await showPage('video', 'https://m.youtube.com/');
+    await setRestriction('video');
+
+    expect(screen.queryByTestId('video-webview')).toBeNull();
+});
+
 test('a Short from a chat plays while the Video tab is restricted', async () => {
     await setRestriction('video');
     await openShortFromChat();

@@ -12,7 +12,7 @@ import {
 } from '../support/app';
 
 const MINUTE_MS = 60_000;
-const TEMPORARY_CHOICE = 'Just for 10 minutes, with a short wait';
+const TEMPORARY_CHOICE = 'Off for 10 minutes (short wait)';
 const TEMPORARY_CONFIRMATION = 'Turn off for 10 minutes';
 
 let phone;
@@ -114,7 +114,7 @@ describe('the short wait', () => {
         await completeShortWait();
         await pressControl('Keep it off');
 
-        expect(screen.getByRole('button', { name: 'Start the wait' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Start the long wait' })).toBeOnTheScreen();
         expect(screen.queryByText(TEMPORARY_CHOICE)).toBeNull();
     });
 });
@@ -123,7 +123,7 @@ describe('the long wait', () => {
     beforeEach(async () => {
         await pressControl('Filters');
         await pressControl('Hide Reels', 'switch');
-        await pressControl('Start the wait');
+        await pressControl('Start the long wait');
     });
 
     test('shows the time left', async () => {
@@ -156,14 +156,14 @@ describe('the long wait', () => {
     test('expires when it is not confirmed', async () => {
         await retryChangeAfter(15 * MINUTE_MS);
 
-        expect(screen.getByRole('button', { name: 'Start the wait' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Start the long wait' })).toBeOnTheScreen();
     });
 
     test('is cancelled by "Keep it on"', async () => {
         await pressControl('Keep it on');
         await retryChangeAfter(5 * MINUTE_MS);
 
-        expect(screen.getByRole('button', { name: 'Start the wait' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Start the long wait' })).toBeOnTheScreen();
     });
 
     test('can be confirmed on the lock’s own screen', async () => {

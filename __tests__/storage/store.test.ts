@@ -1,5 +1,7 @@
 import { DEFAULT_SWITCHES } from '../../src/filters/settings';
 import { loadAppStore } from '../../src/storage/store';
+import photoRules from '../filters/fixtures/photoRulesVersion1.json';
+import videoRules from '../filters/fixtures/videoRulesVersion1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { serializeSlice } from '../support/storedState';
 
@@ -32,6 +34,7 @@ const VERSION_1_STATE = {
         photo: { service: 'photo', ...SWITCHES, updatedAt: TIMESTAMP },
         video: { service: 'video', ...SWITCHES, updatedAt: TIMESTAMP },
     },
+    importedRules: { photo: { ...photoRules, version: 20270108 }, video: { ...videoRules, version: 20270108 } },
     onboarding: { isComplete: true },
     permissionState: {
         accessibilityEnabled: true,
@@ -51,7 +54,7 @@ function createVersion1Storage(overrides = {}) {
 }
 
 async function loadStore(storage) {
-    const loading = loadAppStore({ storage, getMonotonicMs: () => 0 });
+    const loading = loadAppStore({ storage, onAllSaved: jest.fn() });
     await Promise.all([loading, jest.runAllTimersAsync()]);
     await jest.runAllTimersAsync();
     const { store, damagedSliceNames } = await loading;

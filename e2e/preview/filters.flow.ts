@@ -47,10 +47,40 @@ for (const [opening, contactName] of [
 test('a swipe returns from a Short to the chat that linked it', async ({ page }) => {
     const site = await openChat(page, 'Theo');
     await site.getByRole('link', { name: 'youtube.com/shorts' }).click();
-    await expect(getSiteFrame(page, 'video').locator('video').first()).toHaveJSProperty('paused', false);
+    await expect(getSiteFrame(page, 'viewer').locator('video').first()).toHaveJSProperty('paused', false);
 
     await swipeUp(page);
 
     await expect(page.getByRole('tab', { name: 'Photo' })).toBeVisible();
     await expect(site.getByRole('heading', { name: 'Theo' })).toBeVisible();
+});
+
+test.describe('a draft in a chat', () => {
+    const DRAFT_TEXT = 'Half a message';
+
+    test.beforeEach(async ({ page }) => {
+        const site = await openChat(page, 'Jonas');
+        await site.getByRole('textbox').pressSequentially(DRAFT_TEXT);
+    });
+
+    test('outlasts a reel that opens as its own page', async ({ page }) => {
+        const site = getSiteFrame(page, 'photo');
+        await site.getByRole('button', { name: 'Clip' }).click();
+        await expect(getSiteFrame(page, 'viewer').locator('video').first()).toBeVisible();
+        await tapControl(page, 'Back to chat');
+
+        await expect(site.getByRole('textbox')).toHaveText(DRAFT_TEXT);
+    });
+
+    test('delays a changed switch until the chat is left', async ({ page }) => {
+        await tapControl(page, 'Open filters');
+        await tapControl(page, 'Hide Reels', 'switch');
+        await tapControl(page, 'Close');
+        await expect(page.getByText('Your filters change once')).toBeVisible();
+        const documentRequest = page.waitForRequest(request => request.isNavigationRequest());
+
+        await getSiteFrame(page, 'photo').getByLabel('Back').click();
+
+        expect((await documentRequest).url()).toContain('/direct/inbox/');
+    });
 });

@@ -1,26 +1,29 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowSnackbar } from '../context/SnackbarContext';
+import { useSnackbar } from '../context/SnackbarContext';
 import { useStoreControls } from '../context/StoreContext';
 import { useAppStateEffect } from '../hooks/useAppStateEffect';
 import { AppDialog } from './AppDialog';
 import { Typography } from './Typography';
 
+const SNACKBAR_TOPIC = 'storageWrite';
+
 /** Tells the user about a failed write, and about the settings that were found damaged at start. */
 export function StorageAlerts(): ReactElement | null {
     const { t } = useTranslation();
-    const showSnackbar = useShowSnackbar();
+    const { showSnackbar, hideSnackbar } = useSnackbar();
     const { damagedSliceNames, writeFailureCount, flushWrites } = useStoreControls();
     const [isAcknowledged, setIsAcknowledged] = useState(false);
 
     useAppStateEffect('background', flushWrites);
 
-    const reportWriteFailure = useEffectEvent(() => showSnackbar(t('storage.writeFailed')));
     useEffect(() => {
-        if (writeFailureCount > 0) {
-            reportWriteFailure();
+        if (writeFailureCount === 0) {
+            return undefined;
         }
-    }, [writeFailureCount]);
+        showSnackbar(t('storage.writeFailed'), SNACKBAR_TOPIC);
+        return () => hideSnackbar(SNACKBAR_TOPIC);
+    }, [writeFailureCount, showSnackbar, hideSnackbar, t]);
 
     if (damagedSliceNames.length === 0 || isAcknowledged) {
         return null;

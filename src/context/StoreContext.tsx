@@ -13,6 +13,7 @@ export interface HeldChange {
 
 interface StoreControls extends Omit<AppStore, 'store'> {
     heldChange: HeldChange | null;
+    /** The number of failed writes since everything was last saved. */
     writeFailureCount: number;
 }
 
@@ -36,6 +37,7 @@ export function StoreProvider({ renderReadFailure, children }: StoreProviderProp
                 storage,
                 getMonotonicMs: () => clock.getMonotonicMs(),
                 onWriteFailure: () => setWriteFailureCount(count => count + 1),
+                onAllSaved: () => setWriteFailureCount(0),
                 confirmChange: async action => {
                     const result = await new Promise<Action | null>(resolve => setHeldChange({ action, resolve }));
                     setHeldChange(null);

@@ -23,7 +23,7 @@ const pageStateSchema = v.object({
     /** The switch that blocks the current route, or the link that was just tapped. */
     blockedBy: v.nullable(v.picklist(SETTING_KEYS)),
     /** True when `blockedBy` is about the current route. */
-    isRouteBlocked: v.optional(v.boolean()),
+    isRouteBlocked: v.boolean(),
     isChatOpen: v.boolean(),
     /** True while a video that was opened from a chat is on screen. */
     isViewerOpen: v.boolean(),

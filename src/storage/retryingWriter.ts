@@ -1,5 +1,11 @@
 import type { KeyValueStorage } from './storedSlice';
 
+export interface WriteListeners {
+    onWriteFailure: () => void;
+    /** Called after each write that leaves no value unsaved. */
+    onAllSaved: () => void;
+}
+
 interface RetryingWriter {
     /** Reports a failure through `onWriteFailure` and keeps the value for `retryFailedWrites`. */
     setItem: (key: string, value: string) => Promise<void>;
@@ -7,7 +13,10 @@ interface RetryingWriter {
     retryFailedWrites: () => Promise<void>;
 }
 
-export function createRetryingWriter(storage: KeyValueStorage, onWriteFailure: () => void): RetryingWriter {
+export function createRetryingWriter(
+    storage: KeyValueStorage,
+    { onWriteFailure, onAllSaved }: WriteListeners,
+): RetryingWriter {
     const unsavedValues = new Map<string, string>();
 
     async function setItem(key: string, value: string): Promise<void> {
@@ -20,6 +29,9 @@ export function createRetryingWriter(storage: KeyValueStorage, onWriteFailure: (
         }
         if (unsavedValues.get(key) === value) {
             unsavedValues.delete(key);
+        }
+        if (unsavedValues.size === 0) {
+            onAllSaved();
         }
     }
 

@@ -1,13 +1,12 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 import { createLockGuard, type LockGuardOptions } from './lock/lockGuard';
-import { createRetryingWriter } from './retryingWriter';
+import { createRetryingWriter, type WriteListeners } from './retryingWriter';
 import { createRootReducer, SLICE_NAMES, SLICES, type RootState, type SliceName } from './rootReducer';
 import { getFormatVersion, getStorageKey, readSlice, type KeyValueStorage } from './storedSlice';
 
-interface AppStoreOptions extends LockGuardOptions {
+interface AppStoreOptions extends LockGuardOptions, WriteListeners {
     storage: KeyValueStorage;
-    onWriteFailure: () => void;
 }
 
 export interface AppStore {
@@ -21,11 +20,11 @@ export interface AppStore {
 }
 
 /** Rejects when a slice cannot be read. No store exists then, so no default can overwrite a stored value. */
-export async function loadAppStore({ storage, onWriteFailure, ...guardOptions }: AppStoreOptions): Promise<AppStore> {
+export async function loadAppStore(options: AppStoreOptions): Promise<AppStore> {
     const readResults = await Promise.all(
-        SLICE_NAMES.map(async name => ({ name, ...(await readSlice(SLICES[name], storage)) })),
+        SLICE_NAMES.map(async name => ({ name, ...(await readSlice(SLICES[name], options.storage)) })),
     );
-    const writer = createRetryingWriter(storage, onWriteFailure);
+    const writer = createRetryingWriter(options.storage, options);
     // redux-persist only writes: it would treat a failed read as an empty value.
     const writeOnlyStorage = { getItem: async () => null, setItem: writer.setItem, removeItem: writer.removeItem };
 
@@ -39,7 +38,7 @@ export async function loadAppStore({ storage, onWriteFailure, ...guardOptions }:
         preloadedState: Object.fromEntries(readResults.map(({ name, state }) => [name, state])) as RootState,
         middleware: getDefaultMiddleware =>
             getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }).concat(
-                createLockGuard(guardOptions),
+                createLockGuard(options),
             ),
     });
     const persistor = persistStore(store);

@@ -19,7 +19,8 @@ export function useVideoTabClosing({ service, state: { page }, isVisible, sendCo
     const [hasFinished, setHasFinished] = useState(false);
 
     const isRestricted = service === 'video' && restriction !== null;
-    const isClosed = isRestricted && (hasFinished || page === null || !isVisible);
+    const isWatching = isVisible && page !== null && new URL(page.url).pathname === '/watch';
+    const isClosed = isRestricted && (hasFinished || !isWatching);
     const isFinishing = isRestricted && !isClosed;
     if (hasFinished !== isClosed) {
         setHasFinished(isClosed);
