@@ -38,7 +38,7 @@ export function createLaunchableApps(minCount: number): LaunchableApp[] {
 
 /** Draws the first two letters of `label` on a colour that is derived from it. */
 export function createSampleIcon(label: string): string {
-    const hue = [...label].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 360, 0);
+    const hue = [...label].reduce((hash, character) => (hash * 82 + character.charCodeAt(0)) % 360, 0);
     const svg =
         `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48"><rect width="48" height="48" fill="hsl(${hue} 55% 42%)"/>` +
         `<text x="24" y="32" font-family="sans-serif" font-size="22" font-weight="700" fill="white" text-anchor="middle">${label.slice(0, 2)}</text></svg>`;

@@ -5,7 +5,7 @@ import { CHART_COLORS } from '../theme/palette';
 import { DAYS_PER_WEEK, sumLastDays } from '../utils/usageStatistics';
 import { sumDurations } from '../utils/usageTime';
 
-export type SectionName = keyof UsageReport['sections'];
+type SectionName = keyof UsageReport['sections'];
 
 export interface UsageSeries {
     label: string;

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { ActionButton } from '../components/ActionButton';
 import { AppCheckboxRow } from '../components/blocking/AppCheckboxRow';
 import { LaunchableAppList } from '../components/blocking/LaunchableAppList';
+import { DiscardDraftDialog } from '../components/DiscardDraftDialog';
 import { ScreenLayout } from '../components/ScreenLayout';
 import type { StackScreenProps } from '../constants/routes';
 
@@ -25,6 +27,7 @@ export function ChooseAppsScreen({ route, navigation }: StackScreenProps<'Choose
             <LaunchableAppList
                 renderRow={app => <AppCheckboxRow app={app} packageNames={packageNames} onChange={setPackageNames} />}
             />
+            <DiscardDraftDialog hasDraft={!shallowEqual(packageNames, route.params.chosenPackageNames)} />
         </ScreenLayout>
     );
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import InfoIcon from 'lucide-react-native/icons/info';
-import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import LinkIcon from 'lucide-react-native/icons/link';
 import MapIcon from 'lucide-react-native/icons/map';
 import PaletteIcon from 'lucide-react-native/icons/palette';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
-import TimerIcon from 'lucide-react-native/icons/timer';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BlockingSettingsRow } from '../components/blocking/BlockingSettingsRow';
+import { PermissionsSettingsRow } from '../components/blocking/PermissionsSettingsRow';
 import { ClearLocalDataRow } from '../components/ClearLocalDataRow';
 import { LinkRow } from '../components/LinkRow';
 import { LockSettingsRow } from '../components/lock/LockSettingsRow';
@@ -21,19 +21,14 @@ import { SERVICES } from '../filters/settings';
 import { useLinkHandling } from '../hooks/useLinkHandling';
 import { selectFilterFailures } from '../storage/filterSelectors';
 import { useAppSelector } from '../storage/hooks';
-import { selectBlockingStatus } from '../storage/selectors';
-
-const BLOCKING_TONES = { unused: 'neutral', running: 'accent', stopped: 'warning', disabled: 'warning' } as const;
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
     const { navigate } = useNavigation();
     const isSignedIn = useIsSignedIn();
-    const blockingStatus = useAppSelector(selectBlockingStatus);
     const failingService = useAppSelector(state =>
         SERVICES.find(service => selectFilterFailures(state, service).length > 0),
     );
-    const { accessibilityEnabled, usageAccess } = useAppSelector(state => state.permissionState);
     const handledLinks = useLinkHandling().data;
 
     return (
@@ -47,13 +42,7 @@ export function SettingsScreen(): ReactElement {
                         description={t(failingService ? 'filters.health.failing' : 'filters.summary')}
                         onPress={() => navigate('Filters', { service: failingService ?? 'photo' })}
                     />
-                    <LinkRow
-                        icon={TimerIcon}
-                        tone={BLOCKING_TONES[blockingStatus]}
-                        title={t('blocking.title')}
-                        description={t(`blocking.status.${blockingStatus}`)}
-                        onPress={() => navigate('Blocking')}
-                    />
+                    <BlockingSettingsRow />
                     <LockSettingsRow />
                     <LinkRow
                         icon={LinkIcon}
@@ -62,14 +51,7 @@ export function SettingsScreen(): ReactElement {
                         description={t(handledLinks ? `links.status.${handledLinks}` : 'links.subtitle')}
                         onPress={() => navigate('Links')}
                     />
-                    <LinkRow
-                        icon={KeyRoundIcon}
-                        title={t('permissions.title')}
-                        description={t('permissions.summary', {
-                            grantedCount: Number(accessibilityEnabled) + Number(usageAccess),
-                        })}
-                        onPress={() => navigate('Permissions')}
-                    />
+                    <PermissionsSettingsRow />
                 </RowGroup>
             </Section>
             <Section title={t('settings.sections.community')}>

@@ -32,9 +32,3 @@ export function selectProtectionState(state: RootState, installedApps: Installed
     const hasTabRule = Object.values(state.groupRules.byId).some(rule => rule.isEnabled && rule.services.length > 0);
     return hasTabRule ? 'running' : 'unused';
 }
-
-/** The state of the accessibility service matters only while a rule needs it. */
-export function selectBlockingStatus(state: RootState): AccessibilityServiceState | 'unused' {
-    const hasActiveRule = Object.values(state.blockRules.byPackageName).some(isRuleActive);
-    return hasActiveRule ? getAccessibilityServiceState(state.permissionState) : 'unused';
-}

@@ -25,7 +25,7 @@ export function createGroupRuleFormSchema(t: TFunction): v.GenericSchema<GroupRu
             v.nonEmpty(t('blocking.group.errors.noName')),
             v.check(
                 label => countCharacters(label) <= MAX_LABEL_LENGTH,
-                t('blocking.group.errors.longName', { maxLength: MAX_LABEL_LENGTH }),
+                t('blocking.group.errors.longName', { count: MAX_LABEL_LENGTH }),
             ),
         ),
         isoWeekdays: v.pipe(v.array(v.number()), v.nonEmpty(t('blocking.group.errors.noWeekday'))),

@@ -23,6 +23,6 @@ export function formatMinutes(totalMinutes: number, t: TFunction): string {
 
 export function formatDuration(durationMs: number, t: TFunction): string {
     return durationMs > 0 && durationMs < MINUTE_MS
-        ? t('insights.underOneMinute')
+        ? t('common.duration.underOneMinute')
         : formatMinutes(convertToMinutes(durationMs), t);
 }

@@ -10,6 +10,7 @@ import {
 import {
     BEDTIME,
     createRule,
+    launchWithRules,
     NO_PERMISSIONS,
     openBlocking,
     reportInstagramStatus,
@@ -66,6 +67,17 @@ describe('the rule of an uninstalled app', () => {
 
         expect(screen.getByRole('radio', { name: 'Always' })).toBeChecked();
     });
+});
+
+test.each([
+    ['On', {}],
+    ['Partly on – usage access off', { permissionStatus: SERVICE_ONLY }],
+    ['Block apps, or set limits and schedules', { installedApps: [], launchableApps: [] }],
+])('Settings reads "%s" for a rule on a phone with %j', async (expectedText, deviceFields) => {
+    await launchWithRules({ rules, ...deviceFields });
+    await pressControl('Settings', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Blocking' })).toHaveTextContent(`Blocking${expectedText}`);
 });
 
 describe('the card', () => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSummary, useRuleState } from '../../hooks/blocking/useAppSummary';
+import { useAppSummary } from '../../hooks/blocking/useAppSummary';
 import { useBlockRule } from '../../hooks/blocking/useBlockRule';
+import { useRuleState } from '../../hooks/blocking/useRuleState';
 import type { InstalledApp } from '../../native/NativeBlocking';
 import { InfoRow } from '../InfoRow';
 import { InstalledAppIcon } from '../InstalledAppIcon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RuleState } from '../../hooks/blocking/useAppSummary';
+import type { RuleState } from '../../hooks/blocking/useRuleState';
 import type { Tone } from '../../theme/palette';
 import { StatusBadge } from '../StatusBadge';
 

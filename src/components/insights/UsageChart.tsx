@@ -111,8 +111,7 @@ export function UsageChart({ bars }: UsageChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    // Skia's coordinates are not mirrored in a right-to-left layout.
-    chart: { flexDirection: 'row', direction: 'ltr' },
+    chart: { flexDirection: 'row' },
     axis: { width: AXIS_WIDTH },
     tick: { position: 'absolute', right: SPACING.xs, transform: [{ translateY: '-50%' }] },
     plot: { flex: 1, flexDirection: 'row' },

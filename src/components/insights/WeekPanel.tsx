@@ -34,7 +34,7 @@ export function WeekPanel({ report, series }: WeekPanelProps): ReactElement {
             label: formatWeekday(date, 'short'),
             accessibilityLabel: t('insights.chart.day', {
                 weekday: formatWeekday(date, 'long'),
-                values: segmentLabels.join(t('blocking.listSeparator')) || emptyLabel,
+                values: segmentLabels.join(t('common.listSeparator')) || emptyLabel,
             }),
             hasData: isMeasured || segments.length > 0,
             segments,

@@ -1,35 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { BlockRule, Restriction } from '../../native/NativeBlocking';
 import { useAppSelector } from '../../storage/hooks';
-import { selectHasActiveRule, selectIsServiceRunning } from '../../storage/selectors';
 import { isAppCovered } from '../../utils/blockRule';
 import { formatDuration, formatMinutes } from '../../utils/usageTime';
 import { useDateFormat } from '../useDateFormat';
 import { useAppStatus } from './useAppStatus';
-
-export type RuleState = 'active' | 'partial' | 'blocked' | 'handoff' | 'unlocked' | 'paused' | 'appsPaused';
-
-/** Returns the state for the app's badge, or null when nothing applies to the app now. */
-export function useRuleState(rule: BlockRule): RuleState | null {
-    const status = useAppStatus(rule.packageName);
-    const hasActiveRule = useAppSelector(state => selectHasActiveRule(state, rule.packageName));
-    const isServiceRunning = useAppSelector(selectIsServiceRunning);
-    const hasUsageAccess = useAppSelector(state => state.permissionState.usageAccess);
-
-    if (!isServiceRunning) {
-        return hasActiveRule ? 'paused' : null;
-    }
-    if (status?.exemptionEndsAt) {
-        return 'unlocked';
-    }
-    if (status?.restriction && status.restriction.reason !== 'handoff') {
-        return 'blocked';
-    }
-    if (rule.mode !== 'off') {
-        return hasUsageAccess ? 'active' : 'partial';
-    }
-    return rule.handoff ? 'handoff' : null;
-}
 
 /** Returns up to two lines: today's time, and what restricts the app or may do so later. */
 export function useAppSummary(rule: BlockRule): string | undefined {
@@ -70,7 +45,7 @@ export function useAppSummary(rule: BlockRule): string | undefined {
         const names = Object.values(groupRules)
             .filter(groupRule => isAppCovered(groupRule, rule.packageName))
             .map(groupRule => groupRule.label)
-            .join(t('blocking.listSeparator'));
+            .join(t('common.listSeparator'));
         return names === '' ? null : t('blocking.summary.groups', { names });
     }
 

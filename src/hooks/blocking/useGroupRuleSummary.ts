@@ -4,8 +4,8 @@ import { useAppSelector } from '../../storage/hooks';
 import { selectIsServiceRunning } from '../../storage/selectors';
 import { formatDuration, formatMinutes } from '../../utils/usageTime';
 import { useBlockingStatus } from '../useBlockingStatus';
-import type { RuleState } from './useAppSummary';
 import { useInstalledApps } from './useInstalledApps';
+import type { RuleState } from './useRuleState';
 import { useScheduleFormat } from './useScheduleFormat';
 
 interface GroupRuleSummary {
@@ -22,13 +22,14 @@ export function useGroupRuleSummary({ id, isEnabled, packageNames, services, con
     const { t } = useTranslation();
     const { formatSchedule } = useScheduleFormat();
     const statusQuery = useBlockingStatus({ isPolling: true });
-    const apps = useInstalledApps().data?.filter(app => packageNames.includes(app.packageName)) ?? [];
+    const apps = useInstalledApps().data?.filter(app => packageNames.includes(app.packageName));
+    const appCount = (apps ?? packageNames).length;
     const isServiceRunning = useAppSelector(selectIsServiceRunning);
     const hasUsageAccess = useAppSelector(state => state.permissionState.usageAccess);
 
     function describeLimit({ limitMinutes }: LimitCondition): string {
         const limit = formatMinutes(limitMinutes, t);
-        const isMeasured = apps.length === 0 || isServiceRunning || hasUsageAccess;
+        const isMeasured = appCount === 0 || isServiceRunning || hasUsageAccess;
         const status = statusQuery.isSuccess && statusQuery.data.sharedLimits.find(entry => entry.groupRuleId === id);
         if (!status || !isMeasured || !isEnabled) {
             return t('blocking.summary.limit', { limit });
@@ -40,15 +41,15 @@ export function useGroupRuleSummary({ id, isEnabled, packageNames, services, con
 
     function describeTargets(): string {
         const appNames =
-            apps.length > MAX_NAMED_APP_COUNT
-                ? [t('blocking.group.appCount', { count: apps.length })]
+            !apps || appCount > MAX_NAMED_APP_COUNT
+                ? [t('blocking.group.appCount', { count: appCount })]
                 : apps.map(app => app.label);
         const tabNames = services.map(service => t(`blocking.group.tabNames.${service}`));
-        return [...appNames, ...tabNames].join(t('blocking.listSeparator')) || t('blocking.group.noTargets');
+        return [...appNames, ...tabNames].join(t('common.listSeparator')) || t('blocking.group.noTargets');
     }
 
     const conditionText = condition.type === 'schedule' ? formatSchedule(condition) : describeLimit(condition);
-    const isPaused = isEnabled && apps.length > 0 && !isServiceRunning;
+    const isPaused = isEnabled && appCount > 0 && !isServiceRunning;
     const pausedState = services.length > 0 ? 'appsPaused' : 'paused';
     return { description: `${conditionText}\n${describeTargets()}`, ruleState: isPaused ? pausedState : null };
 }

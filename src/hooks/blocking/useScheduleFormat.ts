@@ -37,7 +37,7 @@ export function useScheduleFormat(): ScheduleFormat {
         const isConsecutive = Math.max(...indexes) - Math.min(...indexes) < indexes.length;
         return isConsecutive && names.length >= MIN_RANGE_LENGTH
             ? t('blocking.schedule.weekdayRange', { first: names[0], last: names.at(-1) })
-            : names.join(t('blocking.listSeparator'));
+            : names.join(t('common.listSeparator'));
     }
 
     function formatSchedule(schedule: ScheduleCondition): string {
