@@ -7,20 +7,19 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { RestrictedSettingsHelp } from '../components/blocking/RestrictedSettingsHelp';
-import { InfoRow } from '../components/InfoRow';
+import { TopicGroup, type Topic } from '../components/blocking/TopicGroup';
 import { NoticeBanner } from '../components/NoticeBanner';
-import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Typography } from '../components/Typography';
 import type { StackScreenProps } from '../constants/routes';
 import { useDisclosure } from '../hooks/blocking/useDisclosure';
 import { useAppSelector } from '../storage/hooks';
 
-const TOPICS = [
-    { id: 'received', icon: AppWindowIcon },
-    { id: 'notReceived', icon: EyeOffIcon },
-    { id: 'stored', icon: SmartphoneIcon },
-] as const;
+const TOPICS: Topic[] = [
+    { textKey: 'received', icon: AppWindowIcon },
+    { textKey: 'notReceived', icon: EyeOffIcon },
+    { textKey: 'stored', icon: SmartphoneIcon },
+];
 
 export function DisclosureScreen({ route, navigation }: StackScreenProps<'Disclosure'>): ReactElement {
     const { t } = useTranslation();
@@ -57,17 +56,7 @@ export function DisclosureScreen({ route, navigation }: StackScreenProps<'Disclo
                 </>
             )}
             <Typography>{t('disclosure.purpose')}</Typography>
-            <RowGroup>
-                {TOPICS.map(({ id, icon }) => (
-                    <InfoRow
-                        key={id}
-                        icon={icon}
-                        tone="accent"
-                        title={t(`disclosure.${id}.title`)}
-                        description={t(`disclosure.${id}.description`)}
-                    />
-                ))}
-            </RowGroup>
+            <TopicGroup topics={TOPICS} />
             {!accessibilityEnabled && (
                 <Typography variant="caption" color="mutedText">
                     {t('disclosure.nextStep')}

@@ -5,19 +5,18 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/ActionButton';
 import { RestrictedSettingsHelp } from '../components/blocking/RestrictedSettingsHelp';
-import { InfoRow } from '../components/InfoRow';
-import { RowGroup } from '../components/RowGroup';
+import { TopicGroup, type Topic } from '../components/blocking/TopicGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Typography } from '../components/Typography';
 import { createFinishSetupAction, type StackScreenProps } from '../constants/routes';
 import { useDependencies } from '../context/DependenciesContext';
 import { useAppSelector } from '../storage/hooks';
 
-const TOPICS = [
-    { id: 'blocking', icon: ShieldCheckIcon },
-    { id: 'insights', icon: ChartColumnIcon },
-    { id: 'privacy', icon: SmartphoneIcon },
-] as const;
+const TOPICS: Topic[] = [
+    { textKey: 'usageAccess.blocking', icon: ShieldCheckIcon },
+    { textKey: 'usageAccess.insights', icon: ChartColumnIcon },
+    { textKey: 'usageAccess.privacy', icon: SmartphoneIcon },
+];
 
 /** The second, optional step of the setup. It closes once usage access is granted. */
 export function UsageAccessScreen({ route, navigation }: StackScreenProps<'UsageAccess'>): ReactElement {
@@ -57,17 +56,7 @@ export function UsageAccessScreen({ route, navigation }: StackScreenProps<'Usage
         >
             {hasOpenedSettings && <RestrictedSettingsHelp />}
             <Typography>{t('disclosure.usageAccess.purpose')}</Typography>
-            <RowGroup>
-                {TOPICS.map(({ id, icon }) => (
-                    <InfoRow
-                        key={id}
-                        icon={icon}
-                        tone="accent"
-                        title={t(`disclosure.usageAccess.${id}.title`)}
-                        description={t(`disclosure.usageAccess.${id}.description`)}
-                    />
-                ))}
-            </RowGroup>
+            <TopicGroup topics={TOPICS} />
             <Typography variant="caption" color="mutedText">
                 {t('disclosure.usageAccess.nextStep')}
             </Typography>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { isFilterActive } from '../../filters/settings';
 import { useHandoffOfferApp } from '../../hooks/blocking/useHandoffOfferApp';
 import { useIsBlockingPaused } from '../../hooks/blocking/useProtectionState';
@@ -8,7 +7,6 @@ import type { Browser } from '../../hooks/browser/useBrowser';
 import { useTabRestriction } from '../../hooks/useTabRestriction';
 import { selectFilterSwitches } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
-import { SPACING } from '../../theme/metrics';
 import { BlockingPausedBanner } from '../blocking/BlockingPausedBanner';
 import { HandoffOfferCard } from '../blocking/HandoffOfferCard';
 import { HideHomeOffer } from '../filters/HideHomeOffer';
@@ -21,7 +19,7 @@ interface TabBannerProps {
     isClosed: boolean;
 }
 
-/** Adds the banners and cards that only a tab shows to `BrowserBanner`. None of them replaces the paused banner. */
+/** Adds the banners and cards that only a tab shows to `BrowserBanner`. */
 export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement | null {
     const { service, state } = browser;
     const restriction = useTabRestriction(service);
@@ -32,16 +30,19 @@ export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement |
             !appState.onboarding.closedOffers.hideVideoHome &&
             !isFilterActive(selectFilterSwitches(appState, 'video'), 'hideHomeFeed'),
     );
-    const isInChat = state.page?.isChatOpen || state.page?.pageKind === 'messageItem';
 
     function selectBanner(): ReactElement | null {
-        if (!isPageUsable(state) || isClosed || isInChat) {
+        if (state.page?.isChatOpen || state.page?.pageKind === 'messageItem') {
             return null;
         }
-        if (restriction) {
+        const isPageVisible = isPageUsable(state) && !isClosed;
+        if (restriction && isPageVisible) {
             return <TabRestrictionBanner service={service} restriction={restriction} />;
         }
         if (isBlockingPaused) {
+            return <BlockingPausedBanner />;
+        }
+        if (!isPageVisible) {
             return null;
         }
         if (service === 'photo' && state.page?.isSignedIn && handoffOfferApp) {
@@ -53,18 +54,5 @@ export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement |
         return null;
     }
 
-    return (
-        <>
-            <BrowserBanner browser={browser} fallback={selectBanner()} />
-            {isBlockingPaused && !isInChat && (
-                <View style={styles.banner}>
-                    <BlockingPausedBanner />
-                </View>
-            )}
-        </>
-    );
+    return <BrowserBanner browser={browser} fallback={selectBanner()} />;
 }
-
-const styles = StyleSheet.create({
-    banner: { padding: SPACING.sm },
-});
