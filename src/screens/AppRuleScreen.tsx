@@ -41,11 +41,11 @@ export function AppRuleScreen({ route, navigation }: StackScreenProps<'AppRule'>
                     description={t('blocking.apps.uninstalled.description', { app: label })}
                 />
             )}
-            {app?.service === null && (
+            {(isUninstalled || app?.service === null) && (
                 <DeleteButton
                     label={t('blocking.apps.remove.action')}
                     question={t('blocking.apps.remove.question', { app: label })}
-                    description={t('blocking.apps.remove.description')}
+                    description={t(`blocking.apps.remove.${app ? 'description' : 'uninstalledDescription'}`)}
                     confirmLabel={t('blocking.apps.remove.confirm')}
                     onConfirm={removeAndClose}
                 />

@@ -8,6 +8,7 @@ import { GroupRuleRow } from '../components/blocking/GroupRuleRow';
 import { InstalledAppList } from '../components/blocking/InstalledAppList';
 import { ProtectionBanner } from '../components/blocking/ProtectionBanner';
 import { StopAlertOffer } from '../components/blocking/StopAlertOffer';
+import { UninstalledAppList } from '../components/blocking/UninstalledAppList';
 import { LinkRow } from '../components/LinkRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
@@ -77,6 +78,7 @@ export function BlockingScreen({ navigation }: StackScreenProps<'Blocking'>): Re
                 />
             </RowGroup>
             <StopAlertOffer />
+            <UninstalledAppList />
         </ScreenLayout>
     );
 }

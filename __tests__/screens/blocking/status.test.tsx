@@ -61,6 +61,15 @@ describe('the rule of an uninstalled app', () => {
         expect(screen.queryByText(/Paused/)).toBeNull();
     });
 
+    test('can be removed', async () => {
+        const { device } = await openBlocking({ rules, installedApps: [], launchableApps: [] });
+        await pressControl('Instagram');
+        await pressControl('Remove app');
+        await pressControl('Remove');
+
+        expect(device.rules).toEqual([]);
+    });
+
     test('returns with the app', async () => {
         const { device } = await openBlocking({ rules, installedApps: [], launchableApps: [] });
         await returnToApp(device, { installedApps: [INSTAGRAM] });
