@@ -1,11 +1,13 @@
 import { isFilterActive } from '../../src/filters/settings';
 import { createElementObserver } from '../shared/dom/elementObserver';
+import { getLinkUrl } from '../shared/navigation/links';
 import { prepareSelector } from '../shared/rules/selectors';
 import type { PhotoContext } from './context';
 import { isOpenedPost } from './feed/postCode';
 import type { PostSources } from './feed/postFilter';
 
 const REEL_LINK_SELECTOR = '[href*="/reel"]';
+const TIMESTAMP_SELECTOR = 'a time';
 const REEL_CODE_PATTERN = /\/reels?\/([\w-]+)/;
 
 /** A `/p/` URL also serves reels. Blocks the page once its content shows a reel, unless a message opened it. */
@@ -23,6 +25,16 @@ export function startReelPostGuard(
         return element.getAttribute('href')?.match(REEL_CODE_PATTERN)?.[1] === route.current.id;
     }
 
+    /** An ordinary post's timestamp links to a `post` route, so a link with its code to an unlisted path is a reel's. */
+    function isOwnUnlistedLink(element: Element): boolean {
+        const url = getLinkUrl(element);
+        return (
+            url !== null &&
+            url.pathname.split('/').some(segment => segment === route.current.id) &&
+            route.matchUrl(url).name === 'other'
+        );
+    }
+
     /** The feed can still be mounted, with reels that are not this post. */
     function isOpenedReel(post: Element | null): boolean {
         const code = route.current.id;
@@ -34,9 +46,9 @@ export function startReelPostGuard(
 
     const setObserving = createElementObserver(context, {
         id: 'reel-post-guard',
-        selector: `${postSelector},${REEL_LINK_SELECTOR}`,
+        selector: `${postSelector},${REEL_LINK_SELECTOR},${TIMESTAMP_SELECTOR}`,
         onElement(element): void {
-            if (isOwnReelLink(element) || isOpenedReel(element.closest(postSelector))) {
+            if (isOwnReelLink(element) || isOwnUnlistedLink(element) || isOpenedReel(element.closest(postSelector))) {
                 pageBlock.blockPage('hideShortVideo');
             }
         },

@@ -44,6 +44,14 @@ for (const path of ['/noor/feed/', '/explore/search/keyword/?q=cats']) {
     });
 }
 
+test("a suggestion stays hidden while a profile loads in its feed's place", async ({ photoSite, page }) => {
+    await openMain(photoSite, '/', buildPost('friend') + buildSuggestedPost('stranger'));
+
+    await photoSite.pushState('/maya/');
+
+    expect(await getVisiblePostIds(page)).toEqual(['friend']);
+});
+
 for (const path of [CHAT_PATH, '/direct/inbox/', '/accounts/login/']) {
     test(`hides no post or tile at ${path}`, async ({ photoSite, page }) => {
         await openMain(photoSite, path, buildAd('ad') + buildReel('reel') + GRID);

@@ -79,6 +79,7 @@ test('leaving a blocked route with no history opens Home', async ({ photoSite, p
 test.describe('a /p/ page', () => {
     const REEL_SIGNALS = {
         'its timestamp link': '<a href="/maya/reel/abc/"><time>2h</time></a>',
+        'a timestamp link to an unlisted path': `${VIDEO}<a href="/maya/clip/abc/"><time>2h</time></a>`,
         'its canonical link': '<link rel="canonical" href="https://www.instagram.com/reel/abc/">',
         'the link around its video': buildPost('abc', { media: `<a href="/clips/abc/">${VIDEO}</a>` }),
     };

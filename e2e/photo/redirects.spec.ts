@@ -44,7 +44,7 @@ test.describe('when the site keeps undoing a redirect', () => {
         await expect(page.locator('img')).toBeHidden();
     });
 
-    for (const [name, script] of Object.entries({ keeps: '', clears: STORAGE_SCRIPTS.clears })) {
+    for (const [name, script] of Object.entries({ keeps: '', ...STORAGE_SCRIPTS })) {
         test(`Home is blocked on a site that ${name} sessionStorage`, async ({ photoSite }) => {
             await photoSite.serve('*', buildDocument(`<script>${script} history.replaceState(null, '', '/')</script>`));
 

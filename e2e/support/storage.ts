@@ -1,8 +1,8 @@
 /** What a site can do to `sessionStorage`, as page scripts. */
 export const STORAGE_SCRIPTS = {
     clears: 'sessionStorage.clear();',
-    fills: `sessionStorage.clear();
-        for (let length = 2 ** 23, index = 0; length >= 1; ) {
+    fills: `let index = sessionStorage.length;
+        for (let length = 2 ** 23; length >= 1; ) {
             try {
                 sessionStorage.setItem(index++, 'x'.repeat(length));
             } catch {

@@ -1,4 +1,4 @@
-import { setMark } from '../../shared/dom/marks';
+import { isMarked, setMark } from '../../shared/dom/marks';
 import type { PhotoContext } from '../context';
 import type { FeedItem } from '../responses/feedPage';
 import { MOUNTED_FEED_ROUTES, type PhotoRouteName } from '../routes';
@@ -47,6 +47,10 @@ export function createPostFilter(
     }
 
     return (post, isNew) => {
+        // The feed stays on screen until the listing that replaces it has loaded.
+        if (!isNew && LISTING_ROUTES.includes(route.current.name) && isMarked(post)) {
+            return;
+        }
         const code = getPostCode(post);
         const item = deliveredItems.getItem(code);
         setMark(post, 'masked', findRuleId(post, code, item));
