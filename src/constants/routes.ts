@@ -81,3 +81,8 @@ export const SERVICE_TABS = { photo: 'Photo', video: 'Video' } as const;
 export function createFinishSetupAction(handoffApp: InstalledApp | undefined): NavigationAction {
     return handoffApp ? StackActions.replace('HandoffReady', { handoffApp }) : CommonActions.goBack();
 }
+
+/** False for a handoff or an incoming link, which close screens with another action type. */
+export function isBackAction({ type }: NavigationAction): boolean {
+    return type === 'GO_BACK' || type === 'POP';
+}

@@ -15,6 +15,7 @@ import { FormField } from '../components/FormField';
 import { NoticeBanner } from '../components/NoticeBanner';
 import { ScreenLayout } from '../components/ScreenLayout';
 import type { StackScreenProps } from '../constants/routes';
+import { useInterruptedDraft } from '../hooks/blocking/useInterruptedDraft';
 import { useRuleChanges } from '../hooks/blocking/useRuleChanges';
 import type { GroupRule } from '../native/NativeBlocking';
 import { deleteGroupRule } from '../storage/groupRules';
@@ -54,6 +55,9 @@ export function GroupRuleScreen({ route, navigation }: StackScreenProps<'GroupRu
             navigation.goBack();
         }
     }, [isFinished, isFocused, navigation]);
+
+    const hasDraft = formState.isDirty && !isFinished;
+    useInterruptedDraft(form, isNew ? conditionType : ruleId, hasDraft);
 
     function submitRule(values: GroupRuleValues): void {
         const rule = applyFormValues(initialRule, values);
@@ -102,7 +106,7 @@ export function GroupRuleScreen({ route, navigation }: StackScreenProps<'GroupRu
                     onConfirm={() => dispatch(deleteGroupRule(ruleId))}
                 />
             )}
-            <DiscardDraftDialog hasDraft={formState.isDirty && !isFinished} />
+            <DiscardDraftDialog hasDraft={hasDraft} />
         </ScreenLayout>
     );
 }

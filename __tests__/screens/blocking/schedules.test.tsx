@@ -3,6 +3,7 @@ import { TimePickerModal } from 'react-native-paper-dates';
 import {
     enterText,
     INSTAGRAM,
+    openSetting,
     pressControl,
     pressSystemBack,
     ALL_PERMISSIONS,
@@ -58,6 +59,31 @@ describe('a new schedule', () => {
         await pressSystemBack();
 
         expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    });
+
+    describe('that a handoff has closed', () => {
+        beforeEach(async () => {
+            await enterText('Name', 'Lectures');
+            await pressControl('Choose more apps');
+            await pressControl('Chrome', 'checkbox');
+            await pressControl('Done');
+            await triggerDeviceEvent(() => device.requestHandoff({ service: 'photo' }));
+            await openSetting('Blocking');
+            await pressControl('Add a schedule');
+        });
+
+        test('reopens with its values', () => {
+            expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lectures');
+            expect(screen.getByRole('checkbox', { name: 'Chrome' })).toBeChecked();
+        });
+
+        test('does not return after it is discarded', async () => {
+            await pressSystemBack();
+            await pressControl('Discard');
+            await pressControl('Add a schedule');
+
+            expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bedtime');
+        });
     });
 
     describe('that covers an app', () => {

@@ -138,13 +138,23 @@ test('the offer of a notification goes once it is allowed', async () => {
     expect(screen.queryByText('Tell me if blocking stops')).toBeNull();
 });
 
-test('rules that could not be copied to the service are copied on the next return', async () => {
-    const { device } = await openBlocking();
-    jest.spyOn(device.dependencies.blocking, 'setRules').mockRejectedValueOnce(new Error('write failure'));
-    await pressControl('Always', 'radio');
-    await returnToApp(device);
+describe('a return after the rules could not be copied to the service', () => {
+    let device;
 
-    expect(device.rules).toEqual(rules);
+    beforeEach(async () => {
+        ({ device } = await openBlocking());
+        jest.spyOn(device.dependencies.blocking, 'setRules').mockRejectedValueOnce(new Error('write failure'));
+        await pressControl('Always', 'radio');
+        await returnToApp(device);
+    });
+
+    test('copies them', () => {
+        expect(device.rules).toEqual(rules);
+    });
+
+    test('removes the error message', () => {
+        expect(screen.queryByText(/rules couldn’t be saved/)).toBeNull();
+    });
 });
 
 test('a failed read of the permissions at start is logged, and the app opens', async () => {

@@ -29,10 +29,10 @@ export function TargetFields({ control }: TargetFieldsProps): ReactElement {
     const { field, fieldState } = useController({ control, name: 'targets' });
     const { packageNames, services } = field.value;
     const listedApps = useInstalledApps().data ?? [];
+    const chosenPackageNames = [...packageNames, ...(params.chosenPackageNames ?? [])];
     const chosenApps = (useLaunchableApps().data ?? []).filter(
         ({ packageName }) =>
-            params.chosenPackageNames?.includes(packageName) &&
-            !listedApps.some(app => app.packageName === packageName),
+            chosenPackageNames.includes(packageName) && !listedApps.some(app => app.packageName === packageName),
     );
 
     function changeTargets(change: Partial<GroupRuleValues['targets']>): void {

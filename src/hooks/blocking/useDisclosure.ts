@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { createFinishSetupAction, type RuleChange, type StackScreenProps } from '../../constants/routes';
+import { createFinishSetupAction, isBackAction, type RuleChange, type StackScreenProps } from '../../constants/routes';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useStoreControls } from '../../context/StoreContext';
 import { useAppSelector, useChangeSettings } from '../../storage/hooks';
@@ -16,9 +16,6 @@ interface Disclosure {
     /** How often the user has returned from system settings with the service still off. */
     failedReturnCount: number;
 }
-
-/** A handoff or an incoming link closes the screen with another action type, and must keep the rule. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** The first step of the setup. Back restores the previous rule until the service is on; then the next step opens. */
 export function useDisclosure({ route, navigation }: StackScreenProps<'Disclosure'>): Disclosure {
@@ -52,7 +49,7 @@ export function useDisclosure({ route, navigation }: StackScreenProps<'Disclosur
     useEffect(
         () =>
             navigation.addListener('beforeRemove', event => {
-                if (revertibleChangeRef.current && BACK_ACTION_TYPES.includes(event.data.action.type)) {
+                if (revertibleChangeRef.current && isBackAction(event.data.action)) {
                     dispatch(bypassSettingsLock(revertibleChangeRef.current.revertAction));
                 }
             }),
