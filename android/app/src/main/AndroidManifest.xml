@@ -6,6 +6,10 @@
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <uses-permission android:name="android.permission.PACKAGE_USAGE_STATS" tools:ignore="ProtectedPermissions" />
 
+    <!-- For the notification that blocking has stopped. Its periodic check needs the second to outlast a reboot. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+
     <!-- For photos and voice messages. The WebView asks the user when a site first needs them. -->
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
@@ -22,11 +26,15 @@
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <queries>
-        <!-- The keys of SUPPORTED_APPS. -->
-        <package android:name="com.instagram.android" />
-        <package android:name="com.instagram.lite" />
-        <package android:name="com.google.android.youtube" />
-
+        <!-- The apps that the user can choose to block. -->
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.LAUNCHER" />
+        </intent>
+        <!-- The default SMS app, launchers and keyboards, which are never blocked. -->
+        <intent>
+            <action android:name="android.provider.Telephony.SMS_DELIVER" />
+        </intent>
         <intent>
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.HOME" />
@@ -111,5 +119,18 @@
             </intent-filter>
             <meta-data android:name="android.accessibilityservice" android:resource="@xml/foreground_app_service" />
         </service>
+
+        <service
+            android:name=".blocking.ServiceCheckJob"
+            android:exported="false"
+            android:permission="android.permission.BIND_JOB_SERVICE" />
+
+        <!-- Both broadcasts are exempt from Android's limits on implicit broadcasts. -->
+        <receiver android:name=".clock.ClockChangeReceiver" android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.TIME_SET" />
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+            </intent-filter>
+        </receiver>
     </application>
 </manifest>

@@ -49,14 +49,21 @@
                 android:fontFamily="@font/inter_regular"
                 android:lineSpacingMultiplier="1.2"
                 android:textSize="15sp" />
+
+            <TextView
+                android:id="@+id/overlay_permission_hint"
+                style="@style/OverlayText"
+                android:layout_marginTop="12dp"
+                android:fontFamily="@font/inter_regular"
+                android:lineSpacingMultiplier="1.2"
+                android:textSize="15sp" />
         </LinearLayout>
     </ScrollView>
 
     <Button
-        android:id="@+id/overlay_open_viewer"
+        android:id="@+id/overlay_open_plainfeed"
         style="@style/OverlayButton"
-        android:layout_marginTop="12dp"
-        android:text="@string/overlay_open_viewer" />
+        android:layout_marginTop="12dp" />
 
     <Button
         android:id="@+id/overlay_go_home"
