@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useAppTheme } from '../context/AppThemeContext';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { getToneColors, type Palette } from '../theme/palette';
@@ -24,7 +23,7 @@ interface ActionButtonProps {
 }
 
 const PRESSED_SCALE = 0.98;
-const PRESS_TIMING = { duration: 100 };
+const PRESS_DURATION_MS = 100;
 
 function getButtonColors(palette: Palette, emphasis: Emphasis): { color: string; backgroundColor: string } {
     switch (emphasis) {
@@ -51,9 +50,13 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
     const { color, backgroundColor } = getButtonColors(useAppTheme().palette, emphasis);
     const [isPending, setIsPending] = useState(false);
-    const scale = useSharedValue(1);
-    const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    const [scale] = useState(() => new Animated.Value(1));
+    const scaleStyle = { transform: [{ scale }] };
     const isBusy = isLoading || isPending;
+
+    function animateScale(toValue: number): void {
+        Animated.timing(scale, { toValue, duration: PRESS_DURATION_MS, useNativeDriver: true }).start();
+    }
 
     function handlePress(): void {
         playHapticTick();
@@ -72,8 +75,8 @@ export function ActionButton({
                 aria-busy={isBusy}
                 disabled={disabled || isBusy}
                 onPress={handlePress}
-                onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
-                onPressOut={() => scale.set(withTiming(1, PRESS_TIMING))}
+                onPressIn={() => animateScale(PRESSED_SCALE)}
+                onPressOut={() => animateScale(1)}
             >
                 <View style={styles.content}>
                     {isBusy ? <ActivityIndicator size={18} color={color} /> : Icon && <Icon size={18} color={color} />}

@@ -2,7 +2,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -49,7 +49,7 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
         });
 
     return (
-        <View style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
+        <GestureHandlerRootView style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
             <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
             <Animated.View
                 style={[styles.sheet, { backgroundColor: palette.background, borderColor: palette.border }, slideStyle]}
@@ -67,7 +67,7 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
                     {children}
                 </ScrollView>
             </Animated.View>
-        </View>
+        </GestureHandlerRootView>
     );
 }
 

@@ -1,15 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, type ViewProps } from 'react-native';
 import { TRANSITION_DURATION_MS } from '../theme/metrics';
 
 export function FadeInView({ style, ...viewProps }: ViewProps): ReactElement {
-    const opacity = useSharedValue(0);
-    const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+    const [opacity] = useState(() => new Animated.Value(0));
 
     useEffect(() => {
-        opacity.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
+        Animated.timing(opacity, { toValue: 1, duration: TRANSITION_DURATION_MS, useNativeDriver: true }).start();
     }, [opacity]);
 
-    return <Animated.View {...viewProps} style={[style, opacityStyle]} />;
+    return <Animated.View {...viewProps} style={[style, { opacity }]} />;
 }

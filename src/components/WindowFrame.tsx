@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../context/AppThemeContext';
 import { DialogProvider } from '../context/DialogContext';
@@ -17,12 +16,10 @@ export function WindowFrame({ children }: WindowFrameProps): ReactElement {
 
     return (
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, frameStyle]}>
-            <GestureHandlerRootView style={styles.fill}>
-                {/* Measures the insets again, because there is no navigation bar to avoid above the keyboard. */}
-                <SafeAreaProvider>
-                    <DialogProvider>{children}</DialogProvider>
-                </SafeAreaProvider>
-            </GestureHandlerRootView>
+            {/* Measures the insets again, because there is no navigation bar to avoid above the keyboard. */}
+            <SafeAreaProvider>
+                <DialogProvider>{children}</DialogProvider>
+            </SafeAreaProvider>
         </KeyboardAvoidingView>
     );
 }

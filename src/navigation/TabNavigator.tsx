@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Typography } from '../components/Typography';
 import type { TabParamList } from '../constants/routes';
 import { useAppTheme } from '../context/AppThemeContext';
+import { usePrefetchBlockingStatus } from '../hooks/useBlockingStatus';
 import { useEntryRequests } from '../hooks/useEntryRequests';
 import { useFilterRestoration } from '../hooks/useFilterRestoration';
 import { useLeaveAppOnBack } from '../hooks/useLeaveAppOnBack';
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactElement | null {
     const isEntryHandled = useEntryRequests();
     const tabBarStyle = useTabBarStyle();
 
+    usePrefetchBlockingStatus();
     useNativeSync();
     useFilterRestoration();
     useLeaveAppOnBack();

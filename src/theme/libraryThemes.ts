@@ -1,15 +1,16 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 import { BACKDROP_COLOR, getToneColors, type ColorScheme, type Palette } from './palette';
 import { FONT_FAMILY } from './typography';
 
+/** Sets every colour that the app's Paper components read, because Paper's default theme is a light one. */
 export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD3Theme {
-    const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
     return {
-        ...baseTheme,
+        ...PaperDefaultTheme,
+        dark: colorScheme === 'dark',
         fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
         colors: {
-            ...baseTheme.colors,
+            ...PaperDefaultTheme.colors,
             primary: palette.accent,
             onPrimary: palette.onAccent,
             background: palette.background,
@@ -17,6 +18,9 @@ export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD
             onSurface: palette.text,
             surfaceVariant: palette.raisedSurface,
             onSurfaceVariant: palette.mutedText,
+            // 12% and 38% opaque, as in Material Design.
+            surfaceDisabled: `${palette.text}1F`,
+            onSurfaceDisabled: `${palette.text}61`,
             outline: palette.controlBorder,
             outlineVariant: palette.border,
             error: palette.danger,
@@ -28,7 +32,7 @@ export function createPaperTheme(colorScheme: ColorScheme, palette: Palette): MD
             onPrimaryContainer: palette.accent,
             tertiaryContainer: palette.accent,
             onTertiaryContainer: palette.onAccent,
-            elevation: { ...baseTheme.colors.elevation, level3: palette.surface },
+            elevation: { ...PaperDefaultTheme.colors.elevation, level3: palette.surface },
         },
     };
 }
