@@ -12,6 +12,7 @@ export function createUsageReport({ apps = {}, sections = {}, measuredDayCount =
         apps: Object.entries(apps).map(([label, minutes]) => ({
             packageName: label,
             label,
+            measuredDates: DATES.slice(DATES.length - measuredDayCount),
             foregroundMs: convertToDailyMs(minutes),
         })),
         sections: Object.fromEntries(

@@ -32,6 +32,13 @@ describe('getWeeklyChange', () => {
         expect(getWeeklyChange(report)).toEqual({ averageMs: -20 * 60_000, dayCount: 1 });
     });
 
+    test('excludes an app that was added this week', () => {
+        const report = createUsageReport({ apps: { Instagram: Array(14).fill(60), TikTok: [90, 90] } });
+        report.apps[1].measuredDates = report.dates.slice(-2);
+
+        expect(getWeeklyChange(report)).toEqual({ averageMs: 0, dayCount: 6 });
+    });
+
     test('is null when only this week was measured', () => {
         expect(getWeeklyChange(createUsageReport({ apps: { Instagram: [60, 60] }, measuredDayCount: 7 }))).toBeNull();
     });

@@ -42,10 +42,15 @@ export function createSampleUsageReport(apps: InstalledApp[], variant: string | 
         dailyMinutes.map((minutes, dayIndex) =>
             variant === 'none' || dayIndex < firstMeasuredIndex ? 0 : minutes * MINUTE_MS,
         );
+    const measuredDates = dates.slice(firstMeasuredIndex);
     return {
         dates,
-        measuredDates: dates.slice(firstMeasuredIndex),
-        apps: apps.map((app, appIndex) => ({ ...app, foregroundMs: convertToMs(getAppMinutes(appIndex)) })),
+        measuredDates,
+        apps: apps.map((app, appIndex) => ({
+            ...app,
+            measuredDates,
+            foregroundMs: convertToMs(getAppMinutes(appIndex)),
+        })),
         sections: {
             messages: convertToMs(DAILY_MINUTES.messages),
             photo: convertToMs(DAILY_MINUTES.photo),

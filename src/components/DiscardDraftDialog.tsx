@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isBackAction } from '../utils/navigationActions';
 import { ActionButton } from './ActionButton';
 import { AppDialog } from './AppDialog';
 
@@ -9,8 +10,6 @@ interface DiscardDraftDialogProps {
     onDiscard?: () => void;
 }
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
 /** Asks before Back closes the screen with unsaved text. A handoff or an incoming link closes it without asking. */
 export function DiscardDraftDialog({ hasDraft, onDiscard }: DiscardDraftDialogProps): ReactElement {
     const { t } = useTranslation();
@@ -18,7 +17,7 @@ export function DiscardDraftDialog({ hasDraft, onDiscard }: DiscardDraftDialogPr
     const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
 
     usePreventRemove(hasDraft, ({ data: { action } }) => {
-        if (BACK_ACTION_TYPES.includes(action.type)) {
+        if (isBackAction(action)) {
             setPreventedAction(action);
         } else {
             navigation.dispatch(action);

@@ -1,10 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import {
-    CommonActions,
-    StackActions,
-    type NavigationAction,
-    type NavigatorScreenParams,
-} from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Action } from '@reduxjs/toolkit';
 import type { SingleVideo } from '../filters/links/singleVideo';
@@ -76,13 +71,3 @@ export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScr
 export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
 
 export const SERVICE_TABS = { photo: 'Photo', video: 'Video' } as const;
-
-/** Closes the last permission step of the blocking setup. */
-export function createFinishSetupAction(handoffApp: InstalledApp | undefined): NavigationAction {
-    return handoffApp ? StackActions.replace('HandoffReady', { handoffApp }) : CommonActions.goBack();
-}
-
-/** False for a handoff or an incoming link, which close screens with another action type. */
-export function isBackAction({ type }: NavigationAction): boolean {
-    return type === 'GO_BACK' || type === 'POP';
-}

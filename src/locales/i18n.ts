@@ -1,6 +1,9 @@
 import { createInstance } from 'i18next';
 import { APP_NAME } from '../constants/app';
-import { en } from './en';
+import enApp from './en/app.json';
+import enPage from './en/page.json';
+
+const en = { ...enApp, page: enPage };
 
 declare module 'i18next' {
     interface CustomTypeOptions {

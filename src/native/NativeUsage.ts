@@ -4,6 +4,8 @@ type AppUsage = {
     packageName: string;
     label: string;
     foregroundMs: number[];
+    /** The entries of `UsageReport.measuredDates` on which this app was already being measured. */
+    measuredDates: string[];
 };
 
 /** Plainfeed's own time. Its other screens are not counted. `unclassified` is the one total of format version 1. */

@@ -8,9 +8,10 @@ import { RestrictedSettingsHelp } from '../components/blocking/RestrictedSetting
 import { TopicGroup, type Topic } from '../components/blocking/TopicGroup';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Typography } from '../components/Typography';
-import { createFinishSetupAction, type StackScreenProps } from '../constants/routes';
+import type { StackScreenProps } from '../constants/routes';
 import { useDependencies } from '../context/DependenciesContext';
 import { useAppSelector } from '../storage/hooks';
+import { createFinishSetupAction } from '../utils/navigationActions';
 
 const TOPICS: Topic[] = [
     { textKey: 'usageAccess.blocking', icon: ShieldCheckIcon },

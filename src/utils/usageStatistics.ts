@@ -36,13 +36,18 @@ export function getDailyAverage(report: UsageReport): DailyAverage | null {
 
 /**
  * Averages the difference between each day of this week and the same weekday of the last, where both were measured.
- * Today is excluded, because an incomplete day would always count as a decrease.
+ * Today is excluded, because an incomplete day would always count as a decrease. So is an app that was added after
+ * the earlier day, because it would always count as an increase.
  */
 export function getWeeklyChange(report: UsageReport): DailyAverage | null {
-    const totalsMs = listMeasuredTotals(report);
-    const differencesMs = totalsMs.map((totalMs, daysAgo) => {
+    const differencesMs = Array.from({ length: DAYS_PER_WEEK - 1 }, (_, index) => {
+        const daysAgo = index + 1;
+        const earlierDate = report.dates.at(-1 - daysAgo - DAYS_PER_WEEK);
+        const apps = report.apps.filter(app => app.measuredDates.some(date => date === earlierDate));
+        const totalsMs = listMeasuredTotals({ ...report, apps });
+        const totalMs = totalsMs[daysAgo] ?? null;
         const earlierMs = totalsMs[daysAgo + DAYS_PER_WEEK] ?? null;
         return totalMs === null || earlierMs === null ? null : totalMs - earlierMs;
     });
-    return getAverage(differencesMs.slice(1, DAYS_PER_WEEK));
+    return getAverage(differencesMs);
 }

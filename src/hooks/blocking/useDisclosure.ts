@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { createFinishSetupAction, isBackAction, type RuleChange, type StackScreenProps } from '../../constants/routes';
+import type { RuleChange, StackScreenProps } from '../../constants/routes';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useStoreControls } from '../../context/StoreContext';
 import { useAppSelector, useChangeSettings } from '../../storage/hooks';
 import { bypassSettingsLock } from '../../storage/lock/lockGuard';
 import { setDisclosureAcceptedAt } from '../../storage/permissionState';
+import { createFinishSetupAction, isBackAction } from '../../utils/navigationActions';
 import { useAppStateEffect } from '../useAppStateEffect';
 import { useRefreshPermissions } from '../useRefreshPermissions';
 import { useSyncRules } from './useSyncRules';

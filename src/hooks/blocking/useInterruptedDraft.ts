@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { isBackAction } from '../../constants/routes';
 import type { GroupRuleValues } from '../../utils/groupRuleForm';
+import { isBackAction } from '../../utils/navigationActions';
 
 const DRAFT_QUERY_NAME = 'groupRuleDraft';
 
