@@ -25,7 +25,7 @@ export function startReelPostGuard(
         return element.getAttribute('href')?.match(REEL_CODE_PATTERN)?.[1] === route.current.id;
     }
 
-    /** An ordinary post's timestamp links to a `post` route, so a link with its code to an unlisted path is a reel's. */
+    /** An ordinary post's timestamp links to a `post` route, so one that links to an unlisted path is a reel's. */
     function isOwnUnlistedLink(element: Element): boolean {
         const url = getLinkUrl(element);
         return (

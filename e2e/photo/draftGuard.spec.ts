@@ -1,9 +1,13 @@
 import { expect, test } from '../support/site';
 import { CHAT_PATH, openRoutedChat } from './fixtures/chat';
 
+const PUSH_TWICE_SCRIPT = `history.pushState(null, '', '/reel/sent/');
+    history.pushState(null, '', '/reel/sent/');
+    if (location.pathname !== '${CHAT_PATH}') render();`;
+
 test.describe('in a chat with a draft', () => {
     const CHAT = `<p><a href="/reel/sent/">Link</a></p>
-        <p><button onclick="for (const _ of [1, 2]) history.pushState(null, '', '/reel/sent/'); if (location.pathname !== '${CHAT_PATH}') render()">Button</button></p>
+        <p><button onclick="${PUSH_TWICE_SCRIPT}">Button</button></p>
         <p><button onclick="location.assign('/reel/sent/')">New document</button></p>
         <p><a href="/maya/">Profile</a></p>
         <div role="textbox" contenteditable="true"></div>`;

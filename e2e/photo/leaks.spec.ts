@@ -102,6 +102,14 @@ test.describe('the feed', () => {
         await expectFailuresAfterChecks(photoSite, []);
     });
 
+    test('is not reported for an unknown item when no post has a permalink', async ({ photoSite, page }) => {
+        await openFeed(photoSite, [[FRIEND_NODE, { birthday_unit: {} }]]);
+
+        await page.locator('a:has(time)').evaluateAll(links => links.forEach(link => link.removeAttribute('href')));
+
+        await expectFailuresAfterChecks(photoSite, []);
+    });
+
     test('passes when an ad was pruned', async ({ photoSite }) => {
         await openFeed(photoSite, [[FRIEND_NODE, AD_NODE]]);
 

@@ -53,7 +53,7 @@ test('user input allows further loads', async ({ photoSite, page }) => {
 });
 
 const TAB_HIDING_SCRIPTS = {
-    'the document is hidden': `Object.defineProperties(document, { visibilityState: { value: 'hidden' }, hidden: { value: true } });
+    'the document is hidden': `Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
         document.dispatchEvent(new Event('visibilitychange'));`,
     'the app covers the tab': buildCommandScript('suspendMedia'),
 };

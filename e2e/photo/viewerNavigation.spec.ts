@@ -4,7 +4,7 @@ import { buildDocument, expect, type Site, test } from '../support/site';
 import { STORAGE_SCRIPTS } from '../support/storage';
 import { swipeUp } from '../support/touch';
 import { buildScroller, CHAT_PATH, openRoutedChat } from './fixtures/chat';
-import { AUDIO_LINK, buildPost, buildSuggestedPost, VIDEO } from './fixtures/markup';
+import { appendHtml, AUDIO_LINK, buildPost, buildSuggestedPost, VIDEO } from './fixtures/markup';
 
 const PAGES = {
     [CHAT_PATH]: `<h1>Chat</h1>
@@ -153,6 +153,21 @@ test.describe('while a reel from a chat plays', () => {
         await page.evaluate(buildCommandScript('closeViewer').repeat(2));
 
         await expectChat(photoSite);
+    });
+
+    test("a second closeViewer does not press Back on a reel's page that is still rendered", async ({
+        photoSite,
+        page,
+    }) => {
+        await appendHtml(page, '#app', '<button onclick="window.hasPressedBack = true">Back</button>');
+        await page.evaluate(`removeEventListener('popstate', render)`);
+
+        await page.evaluate(`new Promise(resolve => {
+            addEventListener('popstate', () => resolve(${buildCommandScript('closeViewer').replace(';', '')}));
+            ${buildCommandScript('closeViewer')}
+        })`);
+
+        expect(await page.evaluate('window.hasPressedBack')).toBeUndefined();
     });
 
     test("closeViewer over a blocked link's notice returns to the chat", async ({ photoSite }) => {

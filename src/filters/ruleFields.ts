@@ -56,7 +56,7 @@ export function createCommonRulesSchema<RouteName extends string>(
         selectors: selectorsSchema,
     });
 
-    /** Fails on a rendered page that matches none of `selectors`, provided that it matches one of `contextSelectors`. */
+    /** Fails on a rendered page that matches none of `selectors`, if it matches one of `contextSelectors`. */
     const requirementSchema = v.strictObject({
         ...selectorRuleSchema.entries,
         contextSelectors: v.optional(selectorsSchema),

@@ -7,22 +7,30 @@ import type { DeliveredItems } from '../feed/deliveredItems';
 import { getPostCode } from '../feed/postCode';
 import { FEED_ROUTES, type PhotoRouteName } from '../routes';
 
+function hasMedia(post: Element): boolean {
+    return post.querySelector('img,video') !== null;
+}
+
 /** An ad is the only complete post without a timestamp and a permalink. */
 function hasAdStructure(post: Element): boolean {
-    return !post.querySelector('time') && getPostCode(post) === null && post.matches(':has(section):has(img,video)');
+    return !post.querySelector('time') && getPostCode(post) === null && post.matches(':has(section)') && hasMedia(post);
 }
 
 /** Returns the checks for an ad or a suggestion that passed both pruning and the `postRules`. */
 export function createFeedChecks(context: PhotoContext, deliveredItems: DeliveredItems): PageCheck<PhotoRouteName>[] {
     const postSelector = prepareSelector(context, 'post-selectors', context.config.rules.feed.postSelectors);
 
-    function isFromUnknownItem(post: Element): boolean {
-        return deliveredItems.isFromUnknownItem(getPostCode(post));
+    /** Unless some post matches a delivered item, a post without one shows only that the markup has no codes. */
+    function findPostsOfUnknownItems(posts: Element[]): Element[] {
+        const hasMatchingCodes = posts.some(post => deliveredItems.getItem(getPostCode(post)));
+        return posts.filter(
+            post => hasMatchingCodes && deliveredItems.isFromUnknownItem(getPostCode(post)) && hasMedia(post),
+        );
     }
 
     function findLeakedAds(posts: Element[]): Element[] {
         const hasTimestamps = posts.some(post => post.querySelector('time'));
-        return posts.filter(post => isFromUnknownItem(post) || (hasTimestamps && hasAdStructure(post)));
+        return [...findPostsOfUnknownItems(posts), ...posts.filter(post => hasTimestamps && hasAdStructure(post))];
     }
 
     /** The feed unmounts a leaked post off screen, so a pass also requires that pruning for `settingKey` works. */
@@ -42,6 +50,6 @@ export function createFeedChecks(context: PhotoContext, deliveredItems: Delivere
 
     return [
         createCheck('feed-ads', 'hideAds', findLeakedAds),
-        createCheck('feed-suggestions', 'hideSuggested', posts => posts.filter(isFromUnknownItem)),
+        createCheck('feed-suggestions', 'hideSuggested', findPostsOfUnknownItems),
     ];
 }

@@ -40,7 +40,7 @@ function hideAccounts(title: Element, block: Element): void {
     }
 }
 
-/** Returns a function that hides the accounts in `block` if `title` is a suggestions heading or their "See all" link. */
+/** Returns a function that hides the accounts in `block` if `title` is their heading or "See all" link. */
 export function createAccountsFilter(
     { config, failures }: PhotoContext,
     linkSelector: string,

@@ -2,7 +2,7 @@ import { addCommandListener } from '../../shared/context/bridge';
 
 /**
  * Returns a function that tells whether the user can see the page, and calls `onChange` when that may have changed.
- * The app sends `suspendMedia` when it covers a tab, which does not always set `document.hidden`.
+ * The app sends `suspendMedia` when it covers a tab, which does not always change `visibilityState`.
  */
 export function observeTabVisibility(onChange: () => void): () => boolean {
     let isSuspended = false;

@@ -3,7 +3,7 @@ import { getJsonString, getJsonValue, hasJsonValue } from '../../shared/response
 
 const VIEWER_ID_COOKIE_PATTERN = /\bds_user_id=(\w+)/;
 
-/** True for a post by a followed account or by the user, alone or in a collaboration. Null when `media` does not say. */
+/** True for a post by a followed account or by the user, alone or in a collaboration. Null if `media` does not say. */
 export function isFollowedMedia(media: unknown, feed: FeedRules): boolean | null {
     const authors = [getJsonValue(media, 'user'), getJsonValue(media, 'coauthor_producers')].flat();
     const followingFlags = authors.map(author => getJsonValue(author, 'friendship_status.following'));

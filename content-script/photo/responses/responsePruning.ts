@@ -44,7 +44,7 @@ function findFeedConnections(
     });
 }
 
-/** Removes filtered items from the site's JSON before they render. Other JSON text costs one substring search per key. */
+/** Removes filtered items from the site's JSON before they render. Other text costs one substring search per key. */
 export function startResponsePruning(
     context: PhotoContext,
     feedPages: FeedPageEvents,

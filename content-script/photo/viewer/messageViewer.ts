@@ -8,11 +8,14 @@ import { createPlayerObserver } from './playerObserver';
 import { findReelOverlay, isPagePlayer } from './reelDetection';
 import { createReelLock } from './reelLock';
 
+/** For this long after a return, the item's page can still be rendered at the chat's URL and pass for an overlay. */
+const RETURN_RENDER_TIMEOUT_MS = 1500;
+
 /** Where a video from a message plays: in an overlay of the messages, or on the item's own page. */
 type ViewerKind = 'overlay' | 'page';
 
 /**
- * Maintains `isViewerOpen` and, under `hideShortVideo` or in the single-video viewer, keeps the next video from playing.
+ * Maintains `isViewerOpen` and, under `hideShortVideo` or in the single-video viewer, plays no next video.
  * Returns the function that closes the viewer.
  */
 export function createMessageViewer(context: PhotoContext, session: MessageSession): () => void {
@@ -27,6 +30,7 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
     let overlay: Element | undefined;
     /** An overlay that was open when the user asked for the chat from another route. */
     let staleOverlay: Element | undefined;
+    let returnedAt = -Infinity;
 
     function getViewerKind(): ViewerKind | null {
         const { name } = route.current;
@@ -65,14 +69,16 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
     function closeViewer(): void {
         if (viewerKind !== 'overlay') {
             staleOverlay = overlay;
+            returnedAt = performance.now();
             session.returnToChat();
-        } else if (overlay) {
+        } else if (overlay && performance.now() - returnedAt > RETURN_RENDER_TIMEOUT_MS) {
             dismissOverlay(overlay);
         }
     }
 
-    // After a tap, the same element can be a newly opened overlay.
+    // After user input, an overlay is a newly opened one.
     addUserInputListener(() => {
+        returnedAt = -Infinity;
         staleOverlay = undefined;
     });
     route.subscribe('message-viewer-route', ({ url }) => {

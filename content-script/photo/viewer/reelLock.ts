@@ -20,8 +20,8 @@ function findOtherSlides(videos: Element[], sentVideo: Element): Element[] {
 }
 
 /**
- * Returns a function to call with the viewer's `videos` whenever they change. It unmutes the sent one, masks the others,
- * and calls `onLeave` when the user swipes or the site scrolls to the next.
+ * Returns a function to call with the viewer's `videos` whenever they change. It unmutes the sent one, masks the
+ * others, and calls `onLeave` when the user swipes or the site scrolls to the next.
  */
 export function createReelLock(onLeave: () => void): (videos: HTMLVideoElement[], isViewerOpen: boolean) => void {
     const setSwipeCaptured = createSwipeCapture({ shouldIgnore: isInPanel, onSwipe: onLeave });

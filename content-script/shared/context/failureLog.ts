@@ -11,8 +11,8 @@ const DOCUMENT_WIDE_CAUSES: FailureCause[] = ['invalidSelector', 'scriptError'];
 
 export interface FailureLog {
     /**
-     * Records the result of the check (`rule.id`, `cause`). The app stores a failure until the same check passes, across
-     * documents, so pass `isFailing: false` only when the check ran and found the filter working.
+     * Records the result of the check (`rule.id`, `cause`). The app stores a failure until the same check passes,
+     * across documents, so pass `isFailing: false` only when the check ran and found the filter working.
      */
     setRuleFailure(rule: RuleIdentity, cause: FailureCause, isFailing: boolean): void;
     /** Runs `action`, and records an error as a `scriptError` of `rule` instead of throwing it into the site's code. */

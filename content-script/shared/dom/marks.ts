@@ -5,7 +5,7 @@ import { pauseMedia, preventPlayback } from './media';
 const HIDDEN_SELECTOR = `[${MARK_ATTRIBUTES.hidden}]`;
 const MASKED_SELECTOR = `[${MARK_ATTRIBUTES.masked}]`;
 
-/** Marks `element` with `ruleId` and pauses its media; a null `ruleId` removes the mark. React's nodes stay attached. */
+/** Marks `element` with `ruleId` and pauses its media; a null `ruleId` removes the mark. It detaches nothing. */
 export function setMark(element: Element, kind: MarkKind, ruleId: string | null): void {
     const attribute = MARK_ATTRIBUTES[kind];
     if (ruleId === null) {

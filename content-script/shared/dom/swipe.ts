@@ -53,7 +53,7 @@ export function createSwipeCapture({ shouldIgnore, onSwipe }: SwipeOptions): (is
         }
     }
 
-    /** Calls `onSwipe` on `touchend`, because an earlier call would let the rest of the gesture scroll the next page. */
+    /** Calls `onSwipe` on `touchend`, so that the rest of the gesture cannot scroll the next page. */
     function handleTouchEnd(event: TouchEvent): void {
         if (measureGesture(event.changedTouches[0]) >= MIN_SWIPE_DISTANCE_PX) {
             cancelEvent(event);
