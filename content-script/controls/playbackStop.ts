@@ -64,7 +64,7 @@ export function startPlaybackStop({ route }: PageContext): void {
     preventPlayback(isForbidden);
     addPageChangeListener(route, 'playback-stop', finishPlayback);
     addMediaListener('ended', media => {
-        if (media === allowedStream?.media && !isShowingAd(media)) {
+        if (!isForbidden(media) && !isShowingAd(media)) {
             finishPlayback();
         }
     });

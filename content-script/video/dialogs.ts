@@ -13,7 +13,7 @@ const OPEN_APP_IMAGE = '[style*="static/open-app."],[src*="static/open-app."]';
 
 const OPEN_APP_CLOSE_BUTTONS = [
     `${MESSAGE_DIALOG}:has(${APP_LINK}) .enforcementMessageViewModelDismissButton button`,
-    `${BOTTOM_SHEET}:has(${OPEN_APP_IMAGE}) :is(.icon-close button,button.icon-close)`,
+    `${BOTTOM_SHEET}:has(${OPEN_APP_IMAGE}) :is(.icon-close button,.icon-close:not(:has(button)))`,
 ];
 
 /** Returns a function that updates `isAdBlockerDialogOpen`, now and when the dialog closes. */

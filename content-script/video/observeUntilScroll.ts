@@ -1,8 +1,11 @@
 import { createElementObserver, type ElementObserverOptions } from '../shared/dom/elementObserver';
 import type { VideoContext } from './context';
 
+/** A dialog that the site opens by itself takes the focus or pauses the video. */
+const RESTART_EVENTS = ['click', 'focusin', 'pause'];
+
 /**
- * Observes elements after a navigation, a tap or a pause of the video, until the user scrolls down. Scrolling inserts
+ * Observes elements after a navigation or one of `RESTART_EVENTS`, until the user scrolls down. Scrolling inserts
  * thousands of nodes, which CSS filters at a fraction of an observer's cost.
  */
 export function observeUntilScroll(context: VideoContext, options: ElementObserverOptions): void {
@@ -22,6 +25,5 @@ export function observeUntilScroll(context: VideoContext, options: ElementObserv
     }
 
     context.route.subscribe(`${options.id}-route`, startObserving);
-    window.addEventListener('click', startObserving, true);
-    window.addEventListener('pause', startObserving, true);
+    RESTART_EVENTS.forEach(type => window.addEventListener(type, startObserving, true));
 }
