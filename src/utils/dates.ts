@@ -10,6 +10,16 @@ export interface DateFormat {
     formatWeekday: (date: string, weekday: 'narrow' | 'short' | 'long') => string;
 }
 
+const utcFormatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Formatters are slow to create. Only UTC ones are cached, because a local one would miss a change of time zone. */
+function getUtcFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const key = JSON.stringify([locale, options]);
+    const formatter = utcFormatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    utcFormatters.set(key, formatter);
+    return formatter;
+}
+
 /** With a null `uses24HourClock`, the locale decides. */
 export function createDateFormat(locale: string, uses24HourClock: boolean | null): DateFormat {
     const hourCycle = uses24HourClock ? 'h23' : 'h12';
@@ -28,8 +38,8 @@ export function createDateFormat(locale: string, uses24HourClock: boolean | null
         formatUpcomingTime: epochMs =>
             formatDate(epochMs, epochMs - Date.now() < DAY_MS ? timeOptions : { weekday: 'short', ...timeOptions }),
         // These two values parse as UTC, so they are formatted in UTC.
-        formatMinuteOfDay: minuteOfDay => formatDate(minuteOfDay * MINUTE_MS, { ...timeOptions, timeZone: 'UTC' }),
-        formatWeekday: (date, weekday) => formatDate(date, { weekday, timeZone: 'UTC' }),
+        formatMinuteOfDay: minuteOfDay => getUtcFormatter(locale, timeOptions).format(minuteOfDay * MINUTE_MS),
+        formatWeekday: (date, weekday) => getUtcFormatter(locale, { weekday }).format(new Date(date)),
     };
 }
 
