@@ -155,10 +155,7 @@ test.describe('while a reel from a chat plays', () => {
         await expectChat(photoSite);
     });
 
-    test("a second closeViewer does not press Back on a reel's page that is still rendered", async ({
-        photoSite,
-        page,
-    }) => {
+    test("a second closeViewer does not press Back on a reel's page that is still rendered", async ({ page }) => {
         await appendHtml(page, '#app', '<button onclick="window.hasPressedBack = true">Back</button>');
         await page.evaluate(`removeEventListener('popstate', render)`);
 
