@@ -4,6 +4,7 @@ import { appendHtml, buildPost, getVisiblePostIds, openMain, STORIES_TRAY } from
 const DIVIDERS = {
     image: '<div id="divider"><img src="/illo-confirm-refresh-light.png"><span>完了</span><a href="/">…</a></div>',
     label: '<div id="divider"><span>You’re all caught up</span><h3>Suggested Posts</h3></div>',
+    heading: '<div id="divider"><span>That’s all</span><h3>Suggested Posts</h3></div>',
     structure: '<div id="divider"><img alt=""><span>Olet ajan tasalla</span><h3>Ehdotukset</h3></div>',
 };
 const ACCOUNTS = '<ul id="accounts"><li><img alt=""><a href="/noor/">noor</a><button>Follow</button></li></ul>';

@@ -61,6 +61,15 @@ test('a leak check that has passed fails for later content', async ({ photoSite,
     await photoSite.expectCheckHistory('test', 'leak', ['passed', 'failed']);
 });
 
+test('a leak check does not pass on a page without its context', async ({ photoSite, page }) => {
+    await openWithRules(photoSite, TARGET, { leakChecks: [{ ...RULE, contextSelectors: ['#context'] }] });
+
+    await page.locator('#target').evaluate(target => target.remove());
+    await photoSite.runChecks();
+
+    await photoSite.expectCheckHistory('test', 'leak', ['failed']);
+});
+
 test('a leak check passes for a hidden match', async ({ photoSite }) => {
     await openWithRules(photoSite, TARGET, { leakChecks: [RULE], styleRules: [RULE] });
 

@@ -56,8 +56,8 @@ export function createCommonRulesSchema<RouteName extends string>(
         selectors: selectorsSchema,
     });
 
-    /** Fails on a rendered page that matches none of `selectors`, if it matches one of `contextSelectors`. */
-    const requirementSchema = v.strictObject({
+    /** A page that matches none of `contextSelectors` lacks what the check is about. */
+    const checkSchema = v.strictObject({
         ...selectorRuleSchema.entries,
         contextSelectors: v.optional(selectorsSchema),
     });
@@ -87,12 +87,12 @@ export function createCommonRulesSchema<RouteName extends string>(
         routeRules: v.array(v.strictObject({ id: nameSchema, settingKey: settingKeySchema, routes: routeNamesSchema })),
         /** Each rule hides the matches of its `selectors`. */
         styleRules: v.array(selectorRuleSchema),
-        /** Elements that a filter depends on. */
-        requiredElements: v.array(requirementSchema),
+        /** Elements that a filter depends on. Each check fails on a page with its context and no match. */
+        requiredElements: v.array(checkSchema),
         /** Targets of a filter that the site always shows. */
-        expectedMatches: v.optional(v.array(requirementSchema)),
-        /** Each check fails while a match of its `selectors` is visible. */
-        leakChecks: v.optional(v.array(selectorRuleSchema)),
+        expectedMatches: v.optional(v.array(checkSchema)),
+        /** Each check fails while a match of its `selectors` is visible, and passes only on a page with its context. */
+        leakChecks: v.optional(v.array(checkSchema)),
         /** While one of these matches, the page is still loading and no check runs. */
         loadingSelectors: v.array(selectorSchema),
     });
@@ -101,4 +101,4 @@ export function createCommonRulesSchema<RouteName extends string>(
 export type CommonRules = v.InferOutput<ReturnType<typeof createCommonRulesSchema<string>>>;
 export type RouteRule = CommonRules['routeRules'][number];
 export type SelectorRule = CommonRules['styleRules'][number];
-export type ElementRequirement = CommonRules['requiredElements'][number];
+export type SelectorCheck = CommonRules['requiredElements'][number];

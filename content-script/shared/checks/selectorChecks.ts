@@ -1,25 +1,38 @@
 import type { FailureCause } from '../../../src/filters/ruleChecks';
-import type { ElementRequirement, SelectorRule } from '../../../src/filters/ruleFields';
+import type { SelectorCheck } from '../../../src/filters/ruleFields';
 import type { PageContext } from '../context/pageContext';
 import { findAll, isVisible } from '../dom/tree';
 import { joinSelectors, prepareRules, selectValidSelectors } from '../rules/selectors';
 import { type CheckOutcome, type PageCheck, startPageChecks } from './pageChecks';
 
-function createRequirementCheck(context: PageContext, rule: ElementRequirement, cause: FailureCause): PageCheck {
-    const contextSelectors = rule.contextSelectors && selectValidSelectors(context, rule, rule.contextSelectors);
+/** Returns a function that tells whether the page matches one of the `contextSelectors` of `rule`, if it has any. */
+function createContextTest(context: PageContext, rule: SelectorCheck): () => boolean {
+    const selectors = rule.contextSelectors && selectValidSelectors(context, rule, rule.contextSelectors);
+    return () => !selectors || document.querySelector(joinSelectors(selectors)) !== null;
+}
+
+function createRequirementCheck(context: PageContext, rule: SelectorCheck, cause: FailureCause): PageCheck {
+    const hasContext = createContextTest(context, rule);
 
     function evaluate(): CheckOutcome {
         if (document.querySelector(joinSelectors(rule.selectors))) {
             return 'passed';
         }
-        return !contextSelectors || document.querySelector(joinSelectors(contextSelectors)) ? 'failed' : 'inconclusive';
+        return hasContext() ? 'failed' : 'inconclusive';
     }
     return { ...rule, cause, evaluate };
 }
 
-function createLeakCheck(rule: SelectorRule): PageCheck {
-    const selector = joinSelectors(rule.selectors);
-    return { ...rule, cause: 'leak', evaluate: () => (findAll(selector).some(isVisible) ? 'failed' : 'passed') };
+function createLeakCheck(context: PageContext, rule: SelectorCheck): PageCheck {
+    const hasContext = createContextTest(context, rule);
+
+    function evaluate(): CheckOutcome {
+        if (findAll(joinSelectors(rule.selectors)).some(isVisible)) {
+            return 'failed';
+        }
+        return hasContext() ? 'passed' : 'inconclusive';
+    }
+    return { ...rule, cause: 'leak', evaluate };
 }
 
 /** Runs the rule file's `requiredElements`, `expectedMatches` and `leakChecks`. */
@@ -28,6 +41,6 @@ export function startSelectorChecks(context: PageContext): void {
     startPageChecks(context, [
         ...prepareRules(context, requiredElements).map(rule => createRequirementCheck(context, rule, 'missingElement')),
         ...prepareRules(context, expectedMatches).map(rule => createRequirementCheck(context, rule, 'missingMatch')),
-        ...prepareRules(context, leakChecks).map(createLeakCheck),
+        ...prepareRules(context, leakChecks).map(rule => createLeakCheck(context, rule)),
     ]);
 }
