@@ -8,6 +8,7 @@ import { AppThemeProvider } from './src/context/AppThemeContext';
 import { DependenciesContext, type Dependencies } from './src/context/DependenciesContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
 import { StoreProvider } from './src/context/StoreContext';
+import { useLocaleSync } from './src/hooks/useLocaleSync';
 import { i18n } from './src/locales/i18n';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { DEFAULT_APPEARANCE } from './src/storage/appearance';
@@ -45,6 +46,7 @@ function ThemedApp(): ReactElement {
 }
 
 export function App({ dependencies }: AppProps): ReactElement {
+    useLocaleSync();
     return (
         <DependenciesContext value={dependencies}>
             <I18nextProvider i18n={i18n}>

@@ -44,4 +44,7 @@
     <string name="service_notification_channel">Blocking status</string>
     <string name="service_notification_title">Blocking has stopped</string>
     <string name="service_notification_text">Plainfeed’s accessibility service is not running, so your rules for other apps do not apply. Tap to turn it back on.</string>
+
+    <string name="shortcut_messages">Messages</string>
+    <string name="shortcut_video_search">Search YouTube</string>
 </resources>

@@ -1,0 +1,4 @@
+import app from './app.json';
+import page from './page.json';
+
+export const hi = { ...app, page };
