@@ -1,21 +1,28 @@
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useLocales } from 'expo-localization';
+import { useSyncExternalStore } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { closeApp, createPhone, launchApp, pressControl, startApp, triggerDeviceEvent } from '../support/app';
 import { getWebView } from '../support/FakeWebView';
 import { showInbox } from '../support/pages';
 
-const localizationModule = requireNativeModule('ExpoLocalization');
+jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), useLocales: jest.fn() }));
 
-function setPhoneLanguage(languageTag) {
-    localizationModule.getLocales.mockReturnValue([{ languageTag }]);
-    return triggerDeviceEvent(() => DeviceEventEmitter.emit('onLocaleSettingsChanged'));
+let phoneLocales;
+
+function subscribeToLocales(listener) {
+    const subscription = DeviceEventEmitter.addListener('localesChanged', listener);
+    return () => subscription.remove();
 }
 
-beforeEach(async () => {
-    // The preset's mock of the native module emits no events.
-    localizationModule.addListener = (eventName, listener) => DeviceEventEmitter.addListener(eventName, listener);
-    await setPhoneLanguage('en-US');
+function setPhoneLanguage(languageTag) {
+    phoneLocales = [{ languageTag }];
+    return triggerDeviceEvent(() => DeviceEventEmitter.emit('localesChanged'));
+}
+
+beforeEach(() => {
+    phoneLocales = [{ languageTag: 'en-US' }];
+    useLocales.mockImplementation(() => useSyncExternalStore(subscribeToLocales, () => phoneLocales));
 });
 
 test('a Spanish phone starts in Spanish', async () => {
