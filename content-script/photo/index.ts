@@ -32,15 +32,16 @@ declare const SCRIPT_CONFIG: ScriptConfig<PhotoRuleFile>;
 
 function createPhotoFeatures(context: PhotoContext): Features<PhotoContext> {
     const session = context.config.isSingleVideoViewer ? createSingleItemSession(context) : createChatSession(context);
-    const returnToChat = createMessageViewer(context, session);
+    const viewer = createMessageViewer(context, session);
     const feedPages = createEventChannel<FeedPage>(context.failures);
     const prunedLists = createEventChannel<RuleIdentity>(context.failures);
     const deliveredItems = createDeliveredItems(context, feedPages);
     const postMatchers = createPostMatchers(context);
     const postSources = { session, deliveredItems, classifyPost: createPostClassifier(context, postMatchers) };
     return {
-        'navigation-guard': () => startNavigationGuard(context, { decideRoute: session.decideRoute, returnToChat }),
-        'page-kind': () => startPageKind(context, session),
+        'navigation-guard': () =>
+            startNavigationGuard(context, { decideRoute: session.decideRoute, returnToChat: viewer.close }),
+        'page-kind': () => startPageKind(context, session, viewer),
         'sign-in-status': startSignInStatus,
         'draft-guard': startDraftGuard,
         'response-pruning': () => startResponsePruning(context, feedPages, prunedLists),

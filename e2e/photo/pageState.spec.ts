@@ -1,5 +1,6 @@
-import { buildDocument, test } from '../support/site';
-import { CHAT_PATH } from './fixtures/chat';
+import { buildDocument, expect, test } from '../support/site';
+import { swipeUp } from '../support/touch';
+import { buildScroller, CHAT_PATH, CLOSE_BUTTON, openOverlayChat } from './fixtures/chat';
 import { openMain, TAB_BAR } from './fixtures/markup';
 
 const PAGE_KINDS = [
@@ -56,3 +57,34 @@ for (const { name, body, isSignedIn } of SIGN_IN_PAGES) {
         await photoSite.expectState({ isSignedIn });
     });
 }
+
+test.describe("in a chat's overlay with hideShortVideo off", () => {
+    test.beforeEach(async ({ photoSite, page }) => {
+        await openOverlayChat(photoSite, buildScroller() + CLOSE_BUTTON, { switches: { hideShortVideo: false } });
+        await page.getByRole('button', { name: 'Shared reel' }).tap();
+        await expect(page.locator('#sent')).toBeInViewport();
+    });
+
+    test('the first reel counts as messages, also when it is mounted again', async ({ photoSite, page }) => {
+        await page.locator('#overlay').evaluate((overlay, html) => (overlay.innerHTML = html), buildScroller());
+        await expect(page.locator('#sent')).not.toHaveJSProperty('currentTime', 0);
+        await expect(page.locator('#sent')).toBeInViewport();
+
+        await photoSite.expectState({ isViewerOpen: true, pageKind: 'messages' });
+    });
+
+    test('the next reel does not count as messages', async ({ photoSite, page }) => {
+        await swipeUp(page);
+
+        await photoSite.expectState({ pageKind: 'other' });
+    });
+
+    test('the chat counts as messages again after the next reel', async ({ photoSite, page }) => {
+        await swipeUp(page);
+        await photoSite.expectState({ pageKind: 'other' });
+
+        await photoSite.sendCommand('closeViewer');
+
+        await photoSite.expectState({ pageKind: 'messages' });
+    });
+});

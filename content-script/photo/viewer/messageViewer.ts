@@ -1,10 +1,12 @@
 import { isFilterActive } from '../../../src/filters/settings';
+import { createEventChannel, type EventChannel } from '../../shared/context/eventChannel';
 import { addUserInputListener } from '../../shared/dom/events';
 import { prepareSelector } from '../../shared/rules/selectors';
 import type { PhotoContext } from '../context';
 import type { MessageSession } from './messageSession';
 import { createOverlayDismissal } from './overlayDismissal';
 import { createPlayerObserver } from './playerObserver';
+import { createReelAdvanceObserver } from './reelAdvance';
 import { findReelOverlay, isPagePlayer } from './reelDetection';
 import { createReelLock } from './reelLock';
 
@@ -14,16 +16,21 @@ const RETURN_RENDER_TIMEOUT_MS = 1500;
 /** Where a video from a message plays: in an overlay of the messages, or on the item's own page. */
 type ViewerKind = 'overlay' | 'page';
 
-/**
- * Maintains `isViewerOpen` and, under `hideShortVideo` or in the single-video viewer, plays no next video.
- * Returns the function that closes the viewer.
- */
-export function createMessageViewer(context: PhotoContext, session: MessageSession): () => void {
+export interface MessageViewer {
+    close(): void;
+    /** Fires with true when the user moves past the first reel, and with false when the viewer has closed. */
+    reelAdvances: EventChannel<boolean>;
+}
+
+/** Maintains `isViewerOpen` and, under `hideShortVideo` or in the single-video viewer, plays no next video. */
+export function createMessageViewer(context: PhotoContext, session: MessageSession): MessageViewer {
     const { config, route, state } = context;
     const isLockEnabled = config.isSingleVideoViewer || isFilterActive(config.switches, 'hideShortVideo');
     const reelItemSelector = prepareSelector(context, 'reel-item-selectors', config.rules.reelItemSelectors);
     const setObservingPlayers = createPlayerObserver(context, reelItemSelector, updateViewer);
     const updateReelLock = createReelLock(closeViewer);
+    const reelAdvances = createEventChannel<boolean>(context.failures);
+    const observeReelAdvance = createReelAdvanceObserver(reelAdvances.emit);
     const dismissOverlay = createOverlayDismissal(context);
     let viewerKind: ViewerKind | null = null;
     /** The open overlay. It can stay mounted while another route is shown. */
@@ -60,6 +67,8 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
         if (isLockEnabled) {
             updateReelLock(videos, isViewerOpen);
             session.setVideoLocked(isViewerOpen);
+        } else {
+            observeReelAdvance(videos);
         }
         if (viewerKind === 'overlay') {
             updateOverlay(videos);
@@ -88,5 +97,5 @@ export function createMessageViewer(context: PhotoContext, session: MessageSessi
             setObservingPlayers(viewerKind !== null);
         }
     });
-    return closeViewer;
+    return { close: closeViewer, reelAdvances };
 }
