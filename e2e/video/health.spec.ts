@@ -3,7 +3,7 @@ import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import type { VideoRuleFile } from '../../src/filters/videoRuleSchema';
 import { buildDocument, expect, test } from '../support/site';
 import { buildPivotItem } from './elementCases';
-import { buildGrid, buildGridCard, buildList, buildListCard, buildPage, WATCH_PATH } from './markup';
+import { AD_CLICK_URL, buildGrid, buildGridCard, buildList, buildListCard, buildPage, WATCH_PATH } from './markup';
 import { appendHtml, scrollToEnd } from './pageActions';
 import { buildNextPageResponse, buildSearchResponse, parseInPage, SHORTS_SHELF_ITEM, VIDEO_ITEM } from './responses';
 
@@ -146,5 +146,28 @@ test.describe('a tab bar with an unknown tab and no Shorts tab', () => {
         await videoSite.runChecks();
 
         await videoSite.expectCheckHistory('shorts-tab', 'missingMatch', ['passed']);
+    });
+});
+
+test.describe('the report of a visible ad', () => {
+    test.beforeEach(async ({ videoSite }) => {
+        await videoSite.serve('/', `${HOME_PAGE}<a href="${AD_CLICK_URL}">Visit</a>`);
+        await videoSite.open('/');
+        await videoSite.runChecks();
+        await videoSite.load('/feed/subscriptions');
+    });
+
+    test('outlasts a page that has no ad', async ({ videoSite }) => {
+        await videoSite.runChecks();
+
+        await videoSite.expectCheckHistory('ad-links', 'leak', ['failed']);
+    });
+
+    test('ends on a page whose ad was pruned', async ({ videoSite, page }) => {
+        await parseInPage(page, buildNextPageResponse([VIDEO_ITEM, { adSlotRenderer: {} }]));
+
+        await videoSite.runChecks();
+
+        await videoSite.expectCheckHistory('ad-links', 'leak', ['failed', 'passed']);
     });
 });
