@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SETTING_KEYS } from '../../src/filters/settings';
 import { openSetting, pressControl, restartApp, startApp, triggerDeviceEvent } from '../support/app';
-import { getWebView } from '../support/FakeWebView';
+import { getSentCommands, getWebView } from '../support/FakeWebView';
+import { PROFILE_URL, showPage, WATCH_URL } from '../support/pages';
 
 let phone;
 
@@ -30,11 +32,32 @@ test('a change reaches the injected script', async () => {
     expect(getWebView('photo').injectedJavaScriptBeforeContentLoaded).toContain('"hideStories":true');
 });
 
-test('a change reloads only the tab of its service', async () => {
-    await pressControl('Hide stories', 'switch');
+describe('the reload after a change', () => {
+    function countReloads(service) {
+        return getSentCommands(service).filter(command => command === 'reloadPage').length;
+    }
 
-    expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
-    expect(getWebView('video').reload).not.toHaveBeenCalled();
+    beforeEach(async () => {
+        await showPage('photo', PROFILE_URL);
+        await showPage('video', WATCH_URL);
+        await pressControl('Messages only', 'switch');
+    });
+
+    test('affects only the tab of its service', () => {
+        expect([countReloads('photo'), countReloads('video')]).toEqual([1, 0]);
+    });
+
+    test('is repeated when a navigation has cancelled it', async () => {
+        await showPage('photo', 'https://www.instagram.com/');
+
+        expect(countReloads('photo')).toBe(2);
+    });
+
+    test('is not repeated once the page reports the new filters', async () => {
+        await showPage('photo', PROFILE_URL, { activeSettingKeys: SETTING_KEYS });
+
+        expect(countReloads('photo')).toBe(1);
+    });
 });
 
 test('acceptance check 5: "Messages only" greys out and overrides the other switches', async () => {

@@ -13,7 +13,7 @@ import {
     startApp,
     triggerDeviceEvent,
 } from '../support/app';
-import { getLoadedUrls, getWebView, postPageMessage } from '../support/FakeWebView';
+import { emitWebViewEvent, getLoadedUrls, getWebView, postPageMessage } from '../support/FakeWebView';
 import {
     INBOX_URL,
     PROFILE_URL,
@@ -52,6 +52,13 @@ describe('a shared reel', () => {
         await leaveViewer();
 
         expect(phone.device.onSystemCall.mock.calls).toEqual([['leaveApp']]);
+    });
+
+    test('is loaded again when it is shared again after an error', async () => {
+        await emitWebViewEvent('viewer', 'onHttpError', { statusCode: 500, url: REEL_URL });
+        await sendIntent('text', REEL_URL);
+
+        expect(getWebView('viewer').reload).toHaveBeenCalledTimes(1);
     });
 
     test('is replaced by the next shared video', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { flushEffects, pressControl, pressSystemBack, startApp } from '../support/app';
+import { flushEffects, pressControl, pressSystemBack, startApp, triggerDeviceEvent } from '../support/app';
 import {
     emitWebViewEvent,
     getLoadedUrls,
@@ -8,7 +8,16 @@ import {
     reportNavigation,
     requestLoad,
 } from '../support/FakeWebView';
-import { CHAT_URL, PROFILE_URL, SHORT_URL, showChat, showPage, tapPhotoLink, WATCH_URL } from '../support/pages';
+import {
+    CHAT_URL,
+    PROFILE_URL,
+    REEL_URL,
+    SHORT_URL,
+    showChat,
+    showPage,
+    tapPhotoLink,
+    WATCH_URL,
+} from '../support/pages';
 
 let phone;
 
@@ -122,6 +131,24 @@ describe('an ordinary video link in a chat', () => {
         await pressSystemBack();
 
         expect(getWebView('video').goBack).toHaveBeenCalledTimes(1);
+    });
+
+    test('Back returns to the chat while the link waits for a connection', async () => {
+        await showPage('video', 'https://m.youtube.com/');
+        await pressSystemBack();
+        await triggerDeviceEvent(() => phone.device.setConnected(false));
+        await tapPhotoLink(WATCH_URL);
+        await pressSystemBack();
+
+        expect(getSelectedTabName()).toBe('Photo');
+    });
+
+    test('a reel that the video links is not taken for a link in the chat', async () => {
+        await showPage('video', WATCH_URL);
+        await requestLoad('video', REEL_URL);
+        await flushEffects();
+
+        expect(await requestLoad('photo', REEL_URL)).toBe(true);
     });
 
     test('"Go back" from a blocked link on that video stays on the video', async () => {

@@ -63,18 +63,17 @@ describe('a failed load', () => {
         expect(getWebView('photo').reload).toHaveBeenCalledTimes(1);
     });
 
-    test('gives way to the previous page on Back', async () => {
+    test('goes to the previous page on Back', async () => {
         await pressSystemBack();
-        await showPage('photo', 'https://www.instagram.com/');
 
-        expect(screen.getByTestId('photo-webview')).toBeOnTheScreen();
+        expect(getWebView('photo').goBack).toHaveBeenCalledTimes(1);
     });
 
-    test('offers Retry again when Back loads nothing', async () => {
+    test('ends in an error, not an endless spinner, when Back loads nothing', async () => {
         await pressSystemBack();
         await advanceTime(30_000);
 
-        expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+        expect(screen.getByText('No answer')).toBeOnTheScreen();
     });
 });
 
@@ -196,7 +195,7 @@ describe('a dead renderer', () => {
         expect(getWebView('photo')).toBeDefined();
     });
 
-    test('remounts again when it dies a minute later', async () => {
+    test('does not wait for Retry when it dies again a minute later', async () => {
         await emitWebViewEvent('photo', 'onRenderProcessGone');
         await advanceTime(60_000);
         await emitWebViewEvent('photo', 'onRenderProcessGone');

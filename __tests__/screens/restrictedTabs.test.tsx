@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
 import { advanceTime, pressControl, restartApp, startApp, triggerDeviceEvent } from '../support/app';
-import { getSentCommands, getWebView, postPageMessage, reportPageState } from '../support/FakeWebView';
+import { getLoadedUrls, getSentCommands, getWebView, postPageMessage, reportPageState } from '../support/FakeWebView';
 import {
     INBOX_URL,
     PROFILE_URL,
@@ -75,6 +75,28 @@ describe('a restricted Photo tab', () => {
         expect(screen.getByRole('switch', { name: 'Messages only' })).not.toBeChecked();
     });
 
+    test('covers a feed that cannot be reloaded yet', async () => {
+        await showPage('photo', PROFILE_URL, { hasDraft: true });
+        await setRestriction('photo');
+
+        expect(screen.queryByTestId('photo-webview')).toBeNull();
+    });
+
+    test('offers the inbox on a covered page', async () => {
+        await showPage('photo', PROFILE_URL, { hasDraft: true });
+        await setRestriction('photo');
+        await pressControl('Open messages');
+
+        expect(getLoadedUrls('photo')).toEqual([INBOX_URL]);
+    });
+
+    test('does not reload a sign-in page', async () => {
+        await showPage('photo', 'https://www.instagram.com/accounts/login/two_factor', { pageKind: 'signIn' });
+        await setRestriction('photo');
+
+        expect(getSentCommands('photo')).not.toContain('reloadPage');
+    });
+
     test('reloads only once an open chat is left', async () => {
         await showChat();
         await setRestriction('photo');
@@ -142,6 +164,14 @@ test('a Short from a chat plays while the Video tab is restricted', async () => 
 
     expect(screen.getByTestId('viewer-webview')).toBeOnTheScreen();
     expect(getSentCommands('viewer')).toEqual([]);
+});
+
+test('an ordinary video that a Shorts link redirects to is covered while the Video tab is restricted', async () => {
+    await setRestriction('video');
+    await openShortFromChat();
+    await reportPageState('viewer', { url: WATCH_URL }, SERVICE_ORIGINS.video);
+
+    expect(screen.queryByTestId('viewer-webview')).toBeNull();
 });
 
 describe('the visible section', () => {

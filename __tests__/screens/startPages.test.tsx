@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, pressControl, restartApp, startApp, startAppAtSetting, triggerDeviceEvent } from '../support/app';
-import { getLoadedUrls, getWebView } from '../support/FakeWebView';
+import { emitWebViewEvent, getLoadedUrls, getWebView } from '../support/FakeWebView';
 import { CHAT_URL, PROFILE_URL, showPage } from '../support/pages';
 
 const FOLLOWING_URL = 'https://www.instagram.com/?variant=following';
@@ -30,10 +30,30 @@ describe('the start page', () => {
         expect(getLoadedUrls('photo')).toEqual([FOLLOWING_URL]);
     });
 
-    test.each([{ isChatOpen: true }, { pageKind: 'signIn' }])('is not loaded by a handoff with %j', async pageState => {
-        await showPage('photo', CHAT_URL, pageState);
+    test.each([{ pageKind: 'messages', isChatOpen: true }, { pageKind: 'signIn' }])(
+        'is not loaded by a handoff with %j',
+        async pageState => {
+            await showPage('photo', CHAT_URL, pageState);
+            await requestHandoff();
+            await advanceTime(5000);
+
+            expect(getLoadedUrls('photo')).toEqual([]);
+        },
+    );
+
+    test('is loaded by a handoff after Android has reclaimed the page', async () => {
+        await showPage('photo', PROFILE_URL);
+        await emitWebViewEvent('photo', 'onRenderProcessGone');
         await requestHandoff();
-        await advanceTime(5000);
+
+        expect(getWebView('photo').source).toEqual({ uri: FOLLOWING_URL });
+    });
+
+    test('is not loaded later for a handoff that came while offline', async () => {
+        await showPage('photo', PROFILE_URL);
+        await triggerDeviceEvent(() => phone.device.setConnected(false));
+        await requestHandoff();
+        await triggerDeviceEvent(() => phone.device.setConnected(true));
 
         expect(getLoadedUrls('photo')).toEqual([]);
     });

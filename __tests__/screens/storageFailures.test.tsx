@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createPhone, launchApp, openSetting, pressControl, restartApp, setAppState } from '../support/app';
+import {
+    ALL_PERMISSIONS,
+    createPhone,
+    launchApp,
+    openSetting,
+    pressControl,
+    restartApp,
+    setAppState,
+} from '../support/app';
 import { getWebView } from '../support/FakeWebView';
 import { serializeSlice } from '../support/storedState';
 
@@ -126,4 +134,15 @@ test.each([
     errorLog.mockRestore();
 
     expect(getWebView('photo')).toBeDefined();
+});
+
+test('blocking is not shown as on when its status cannot be read', async () => {
+    phone.device.permissionStatus = ALL_PERMISSIONS;
+    await launchApp(phone);
+    const errorLog = jest.spyOn(console, 'error').mockImplementation();
+    phone.device.dependencies.permissions.getStatus = () => Promise.reject(new Error('DeadObjectException'));
+    await restartApp(phone);
+    errorLog.mockRestore();
+
+    expect(screen.getByText('Your apps aren’t being blocked')).toBeOnTheScreen();
 });

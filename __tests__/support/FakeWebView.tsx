@@ -3,6 +3,7 @@ import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { BUILT_IN_RULES } from '../../src/filters/builtInRules';
 import { SERVICE_ORIGINS } from '../../src/filters/origins';
+import { DEFAULT_SWITCHES, listActiveSettingKeys } from '../../src/filters/settings';
 
 /** Exposes its props and its ref methods on a host view, where `getWebView` finds them. */
 export function FakeWebView({ ref, ...props }) {
@@ -46,9 +47,12 @@ export function postPageMessage(service, message, senderUrl = SERVICE_ORIGINS[se
     return emitWebViewEvent(service, 'onMessage', { url: senderUrl, data: JSON.stringify(message) });
 }
 
+/** Without overrides, reports a page that was loaded with the default filters. */
 export function reportPageState(service, overrides = {}, senderUrl = SERVICE_ORIGINS[service]) {
     const state = {
         url: `${SERVICE_ORIGINS[service]}/`,
+        rulesVersion: BUILT_IN_RULES[service]?.version ?? 0,
+        activeSettingKeys: listActiveSettingKeys(DEFAULT_SWITCHES),
         blockedBy: null,
         isRouteBlocked: false,
         isChatOpen: false,

@@ -88,7 +88,7 @@ export async function startAppAtSetting(title, deviceFields = {}) {
 }
 
 export async function closeApp() {
-    // The query cache is written at most once a second.
+    // Lets the delayed writes of the store and the API cache finish.
     await advanceTime(2000);
     screen.unmount();
 }

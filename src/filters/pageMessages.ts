@@ -19,6 +19,9 @@ const urlSchema = v.pipe(v.string(), v.url());
 
 const pageStateSchema = v.object({
     url: urlSchema,
+    /** The filters that this document was loaded with. */
+    rulesVersion: v.number(),
+    activeSettingKeys: v.array(v.picklist(SETTING_KEYS)),
     pageKind: v.picklist(PAGE_KINDS),
     /** The switch that blocks the current route, or the link that was just tapped. */
     blockedBy: v.nullable(v.picklist(SETTING_KEYS)),
@@ -65,6 +68,11 @@ const serializedMessageSchema = v.pipe(v.string(), v.maxLength(MAX_MESSAGE_LENGT
 export type PageState = v.InferOutput<typeof pageStateSchema>;
 
 export type PageMessage = v.InferOutput<typeof pageMessageSchema>;
+
+/** True in a chat and on the one video that a message opened. False in the inbox. */
+export function isInChat({ pageKind, isChatOpen, isViewerOpen }: PageState): boolean {
+    return pageKind === 'messageItem' || (pageKind === 'messages' && (isChatOpen || isViewerOpen));
+}
 
 function hasOrigin(url: string, origin: string): boolean {
     return url === origin || url.startsWith(`${origin}/`);

@@ -35,3 +35,7 @@ export function isFilterActive(switches: FilterSwitches, settingKey: SettingKey)
 export function areDefaultFiltersActive(switches: FilterSwitches): boolean {
     return SETTING_KEYS.every(settingKey => !DEFAULT_SWITCHES[settingKey] || isFilterActive(switches, settingKey));
 }
+
+export function listActiveSettingKeys(switches: FilterSwitches): SettingKey[] {
+    return SETTING_KEYS.filter(settingKey => isFilterActive(switches, settingKey));
+}

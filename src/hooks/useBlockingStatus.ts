@@ -23,5 +23,8 @@ export function usePrefetchBlockingStatus(): void {
  * `usedMs`, `remainingMs` or `exemptionDurationMs`, which change without an event.
  */
 export function useBlockingStatus({ isPolling = false } = {}): UseQueryResult<BlockingStatus> {
-    return useQuery({ ...useStatusQueryOptions(), refetchInterval: isPolling && POLLING_INTERVAL_MS });
+    return useQuery({
+        ...useStatusQueryOptions(),
+        refetchInterval: query => (isPolling || query.state.status === 'error') && POLLING_INTERVAL_MS,
+    });
 }

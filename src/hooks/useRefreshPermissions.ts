@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
 import type { PermissionStatus } from '../native/NativePermissions';
-import { setPermissionStatus } from '../storage/permissionState';
+import { markServiceUnconfirmed, setPermissionStatus } from '../storage/permissionState';
 import { logError } from '../utils/logger';
 
-/** Returns a function that stores the current status. After a failed read it keeps the last one and resolves to null. */
+/** Returns a function that stores the current status. After a failed read it resolves to null. */
 export function useRefreshPermissions(): () => Promise<PermissionStatus | null> {
     const { permissions } = useDependencies();
     const dispatch = useDispatch();
@@ -17,6 +17,7 @@ export function useRefreshPermissions(): () => Promise<PermissionStatus | null> 
             return status;
         } catch (error) {
             logError('Permissions.getStatus failed.', error);
+            dispatch(markServiceUnconfirmed());
             return null;
         }
     }, [permissions, dispatch]);

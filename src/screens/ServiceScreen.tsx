@@ -7,14 +7,12 @@ import { FilteredWebView } from '../components/browser/FilteredWebView';
 import { TabBanner } from '../components/browser/TabBanner';
 import { ViewerToolbar } from '../components/browser/ViewerToolbar';
 import type { TabScreenProps } from '../constants/routes';
-import { useDependencies } from '../context/DependenciesContext';
-import { getTabSection } from '../hooks/browser/pageStatus';
 import { useCopiedLinkOffer } from '../hooks/browser/useCopiedLinkOffer';
 import { useLinkedShortRedirect } from '../hooks/browser/useLinkedShortRedirect';
+import { usePageRestriction } from '../hooks/browser/usePageRestriction';
 import { useReloadOnFilterChange } from '../hooks/browser/useReloadOnFilterChange';
 import { useTabBack } from '../hooks/browser/useTabBack';
 import { useTabBrowser } from '../hooks/browser/useTabBrowser';
-import { useVideoTabClosing } from '../hooks/browser/useVideoTabClosing';
 import { useVisibleSection } from '../hooks/browser/useVisibleSection';
 import { useBlockingStatus } from '../hooks/useBlockingStatus';
 import { useTabBarStyle } from '../theme/useTabBarStyle';
@@ -23,12 +21,11 @@ type ServiceScreenProps = TabScreenProps<'Photo' | 'Video'>;
 
 function ServiceTab({ route, navigation }: ServiceScreenProps): ReactElement {
     const { t } = useTranslation();
-    const { serviceOrigins } = useDependencies();
     const tabBarStyle = useTabBarStyle();
 
     const service = route.name === 'Photo' ? 'photo' : 'video';
     const { browser, startUrl, lastRequest } = useTabBrowser(service, { route, navigation });
-    const { closedBy, finishPlayback } = useVideoTabClosing(browser);
+    const { closedBy, finishPlayback } = usePageRestriction(browser);
     const isClosed = closedBy !== null;
     const isViewerOpen = browser.state.page?.isViewerOpen ?? false;
     const isCopiedLinkOffered = useCopiedLinkOffer(lastRequest);
@@ -36,7 +33,7 @@ function ServiceTab({ route, navigation }: ServiceScreenProps): ReactElement {
     const redirectLinkedShort = useLinkedShortRedirect(browser, startUrl);
 
     useReloadOnFilterChange(browser);
-    useVisibleSection(isClosed ? 'none' : getTabSection(browser.state, service, serviceOrigins[service]));
+    useVisibleSection(browser, isClosed);
 
     useEffect(() => {
         navigation.setOptions({ tabBarStyle: isViewerOpen ? { display: 'none' } : tabBarStyle });

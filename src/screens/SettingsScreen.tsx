@@ -18,17 +18,15 @@ import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
 import { useIsSignedIn } from '../api/useIsSignedIn';
 import { SERVICES } from '../filters/settings';
+import { useFilterFailures } from '../hooks/useFilterFailures';
 import { useLinkHandling } from '../hooks/useLinkHandling';
-import { selectFilterFailures } from '../storage/filterSelectors';
-import { useAppSelector } from '../storage/hooks';
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
     const { navigate } = useNavigation();
     const isSignedIn = useIsSignedIn();
-    const failingService = useAppSelector(state =>
-        SERVICES.find(service => selectFilterFailures(state, service).length > 0),
-    );
+    const failures = { photo: useFilterFailures('photo'), video: useFilterFailures('video') };
+    const failingService = SERVICES.find(service => failures[service].length > 0);
     const handledLinks = useLinkHandling().data;
 
     return (

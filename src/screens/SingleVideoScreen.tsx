@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,16 +7,24 @@ import { FilteredWebView } from '../components/browser/FilteredWebView';
 import { ViewerToolbar } from '../components/browser/ViewerToolbar';
 import type { StackParamList, StackScreenProps } from '../constants/routes';
 import { getBackSteps, getViewerExitSteps } from '../hooks/browser/backSteps';
-import { isPageUsable } from '../hooks/browser/pageStatus';
+import { isLoadError } from '../hooks/browser/browserState';
 import { useBackSteps } from '../hooks/browser/useBackSteps';
 import { useBrowser } from '../hooks/browser/useBrowser';
+import { usePageRestriction } from '../hooks/browser/usePageRestriction';
 import { useVisibleSection } from '../hooks/browser/useVisibleSection';
 import { useSystemBack } from '../hooks/useSystemBack';
 
-function SingleVideoViewer({ source, ...singleVideo }: StackParamList['SingleVideo']): ReactElement {
+interface SingleVideoViewerProps {
+    link: StackParamList['SingleVideo'];
+}
+
+function SingleVideoViewer({ link }: SingleVideoViewerProps): ReactElement {
+    const { source, ...singleVideo } = link;
     const { t } = useTranslation();
     const browser = useBrowser(singleVideo.service, { url: singleVideo.url });
     const runBackSteps = useBackSteps(browser);
+    // YouTube redirects a `/shorts/` link with an ordinary video's id to that video.
+    const { closedBy, finishPlayback } = usePageRestriction(browser, { isViewer: true });
 
     function goBack(): void {
         runBackSteps(getBackSteps({ ...browser.state, linkSource: source, host: 'singleVideoViewer' }));
@@ -27,7 +35,15 @@ function SingleVideoViewer({ source, ...singleVideo }: StackParamList['SingleVid
     }
 
     useSystemBack(browser.isVisible ? goBack : null);
-    useVisibleSection(isPageUsable(browser.state) ? 'messages' : 'none');
+    useVisibleSection(browser, closedBy !== null);
+
+    // `link` is a new object when the same link is opened again.
+    const retryFailedLoad = useEffectEvent(() => {
+        if (isLoadError(browser.state.status)) {
+            browser.requestLoad({ type: 'reload' });
+        }
+    });
+    useEffect(() => retryFailedLoad(), [link]);
 
     return (
         <SafeAreaView edges={['bottom']} style={styles.screen}>
@@ -37,14 +53,21 @@ function SingleVideoViewer({ source, ...singleVideo }: StackParamList['SingleVid
                 onClose={closeViewer}
             />
             <BrowserBanner browser={browser} />
-            <FilteredWebView browser={browser} singleVideo={singleVideo} onBack={goBack} onReturnToChat={closeViewer} />
+            <FilteredWebView
+                browser={browser}
+                singleVideo={singleVideo}
+                onBack={goBack}
+                closedBy={closedBy}
+                onReturnToChat={closeViewer}
+                onPlaybackFinished={finishPlayback}
+            />
         </SafeAreaView>
     );
 }
 
 /** Shows one reel, post or Short from a message in a WebView of its own. The tabs stay as they are below it. */
 export function SingleVideoScreen({ route }: StackScreenProps<'SingleVideo'>): ReactElement {
-    return <SingleVideoViewer key={route.params.url} {...route.params} />;
+    return <SingleVideoViewer key={route.params.url} link={route.params} />;
 }
 
 const styles = StyleSheet.create({

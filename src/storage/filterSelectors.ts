@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { BUILT_IN_RULES } from '../filters/builtInRules';
 import type { RuleFile } from '../filters/ruleSchema';
-import { isFilterActive, type FilterSwitches, type Service } from '../filters/settings';
+import type { FilterSwitches, Service } from '../filters/settings';
 import { UNCHECKED_HEALTH, type ServiceHealth } from './filterHealth';
 import type { RootState } from './rootReducer';
 
@@ -29,9 +29,4 @@ export const selectFilterSwitches = createSelector(
     ],
     (switches, isMessagesOnlyForNow): FilterSwitches =>
         isMessagesOnlyForNow ? { ...switches, messagesOnly: true } : switches,
-);
-
-/** The failures of the filters that are on. */
-export const selectFilterFailures = createSelector([selectFilterHealth, selectFilterSwitches], (health, switches) =>
-    health.failures.filter(({ settingKey }) => settingKey === null || isFilterActive(switches, settingKey)),
 );

@@ -29,13 +29,17 @@ const slice = createSlice({
             ...state,
             ...action.payload,
         }),
+        /** A status that cannot be read must not leave "Active" from an earlier launch on screen. */
+        markServiceUnconfirmed(state): void {
+            state.serviceRunning = false;
+        },
         setDisclosureAcceptedAt(state, action: PayloadAction<string>): void {
             state.disclosureAcceptedAt = action.payload;
         },
     },
 });
 
-export const { setPermissionStatus, setDisclosureAcceptedAt } = slice.actions;
+export const { setPermissionStatus, markServiceUnconfirmed, setDisclosureAcceptedAt } = slice.actions;
 
 export const permissionStateSlice: StoredSlice<PermissionState> = {
     ...slice,

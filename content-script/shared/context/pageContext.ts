@@ -23,7 +23,7 @@ export function createPageContext<Rules extends CommonRules, RouteName extends s
     config: ScriptConfig<Rules>,
     matchServiceRoute: RouteMatcher<Rules, RouteName>,
 ): PageContext<Rules, RouteName> {
-    const state = createPageStateStore();
+    const state = createPageStateStore(config);
     const failures = createFailureLog(config.rules.version, state);
     const route = createRouteTracker(url => matchServiceRoute(config.rules, url), failures);
     const styleSheets = createStyleSheets();

@@ -1,4 +1,6 @@
 import type { PageState } from '../../../src/filters/pageMessages';
+import type { ScriptConfig } from '../../../src/filters/scriptConfig';
+import { listActiveSettingKeys } from '../../../src/filters/settings';
 import { postPageMessage } from './bridge';
 
 export interface PageStateStore {
@@ -9,9 +11,11 @@ export interface PageStateStore {
     post(): void;
 }
 
-export function createPageStateStore(): PageStateStore {
+export function createPageStateStore({ rules, switches }: ScriptConfig): PageStateStore {
     const state: PageState = {
         url: location.href,
+        rulesVersion: rules.version,
+        activeSettingKeys: listActiveSettingKeys(switches),
         pageKind: 'other',
         blockedBy: null,
         isRouteBlocked: false,

@@ -8,8 +8,9 @@ import { isUnreliableSignInPage } from '../../filters/links/accountPages';
 import { isFilterActive } from '../../filters/settings';
 import { isLoadError } from '../../hooks/browser/browserState';
 import type { Browser } from '../../hooks/browser/useBrowser';
+import { useFilterFailures } from '../../hooks/useFilterFailures';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { selectFilterFailures, selectFilterSwitches } from '../../storage/filterSelectors';
+import { selectFilterSwitches } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
 import { SPACING } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
@@ -28,7 +29,7 @@ export function BrowserBanner({ browser, fallback = null }: BrowserBannerProps):
     const { t } = useTranslation();
     const { service, state } = browser;
     const isOnline = useIsOnline();
-    const failures = useAppSelector(appState => selectFilterFailures(appState, service));
+    const failures = useFilterFailures(service);
     const switches = useAppSelector(appState => selectFilterSwitches(appState, service));
 
     function selectBanner(): ReactElement | null {

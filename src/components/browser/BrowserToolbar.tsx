@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
+import ShieldAlertIcon from 'lucide-react-native/icons/shield-alert';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import ShieldOffIcon from 'lucide-react-native/icons/shield-off';
 import { useCallback, useRef, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { areDefaultFiltersActive } from '../../filters/settings';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { usePageSwitches } from '../../hooks/browser/usePageSwitches';
+import { useFilterFailures } from '../../hooks/useFilterFailures';
 import { ToolbarButton } from '../ToolbarButton';
 import { ShareButton } from './ShareButton';
 import { ToolbarFrame } from './ToolbarFrame';
@@ -32,6 +34,8 @@ export function BrowserToolbar({ browser, isCopiedLinkOffered, isClosed, onBack 
     const navigation = useNavigation();
     const { service } = browser;
     const isFullyFiltered = areDefaultFiltersActive(usePageSwitches(service));
+    const hasFailure = useFilterFailures(service).length > 0;
+    const activeIcon = hasFailure ? ShieldAlertIcon : ShieldCheckIcon;
     const shownAt = useRef(0);
 
     useFocusEffect(
@@ -58,9 +62,9 @@ export function BrowserToolbar({ browser, isCopiedLinkOffered, isClosed, onBack 
                 onPress={() => browser.requestLoad({ type: 'reload' })}
             />
             <ToolbarButton
-                icon={isFullyFiltered ? ShieldCheckIcon : ShieldOffIcon}
+                icon={isFullyFiltered ? activeIcon : ShieldOffIcon}
                 label={t(isFullyFiltered ? 'browser.openFilters' : 'browser.openFiltersSomeOff')}
-                color={isFullyFiltered ? 'accent' : 'warning'}
+                color={isFullyFiltered && !hasFailure ? 'accent' : 'warning'}
                 onPress={() => navigation.navigate('FiltersSheet', { service })}
             />
         </ToolbarFrame>

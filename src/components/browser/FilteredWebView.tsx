@@ -16,7 +16,6 @@ import { useWebViewCallbacks } from '../../hooks/browser/useWebViewCallbacks';
 import type { Restriction } from '../../native/NativeBlocking';
 import { CoveringView } from '../CoveringView';
 import { PageStatusPanel } from './PageStatusPanel';
-import { ClosedTabPanel } from './TabRestrictionNotices';
 
 interface FilteredWebViewProps extends ScreenMessageHandlers {
     browser: Browser;
@@ -84,11 +83,7 @@ export function FilteredWebView({
             </View>
             {isCovered && (
                 <CoveringView>
-                    {closedBy ? (
-                        <ClosedTabPanel service={service} restriction={closedBy} />
-                    ) : (
-                        <PageStatusPanel browser={browser} onBack={onBack} />
-                    )}
+                    <PageStatusPanel browser={browser} closedBy={closedBy} onBack={onBack} />
                 </CoveringView>
             )}
             {progress < 1 && (state.status === 'loading' || state.status === 'loaded') && (

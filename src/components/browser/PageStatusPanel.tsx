@@ -3,9 +3,12 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { START_PAGE_PATHS } from '../../constants/startPages';
+import { useDependencies } from '../../context/DependenciesContext';
 import { isLoadError } from '../../hooks/browser/browserState';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useTabRestriction } from '../../hooks/useTabRestriction';
+import type { Restriction } from '../../native/NativeBlocking';
 import { ActionButton } from '../ActionButton';
 import { LoadingIndicator } from '../LoadingIndicator';
 import { StatePanel } from '../StatePanel';
@@ -13,16 +16,30 @@ import { ClosedTabPanel } from './TabRestrictionNotices';
 
 interface PageStatusPanelProps {
     browser: Browser;
+    closedBy: Restriction | null;
     onBack: () => void;
 }
 
-/** Stands in for a page that is blocked, still loading or failed. */
-export function PageStatusPanel({ browser, onBack }: PageStatusPanelProps): ReactElement {
+/** Stands in for a page that is restricted, blocked, still loading or failed. */
+export function PageStatusPanel({ browser, closedBy, onBack }: PageStatusPanelProps): ReactElement {
     const { t } = useTranslation();
     const { service, state } = browser;
     const { status, page } = state;
     const restriction = useTabRestriction(service);
+    const inboxUrl = useDependencies().serviceOrigins.photo + START_PAGE_PATHS.messages;
 
+    if (closedBy) {
+        return (
+            <ClosedTabPanel service={service} restriction={closedBy}>
+                {service === 'photo' && (
+                    <ActionButton
+                        label={t('browser.restricted.openMessages')}
+                        onPress={() => browser.replaceUrl(inboxUrl)}
+                    />
+                )}
+            </ClosedTabPanel>
+        );
+    }
     if (isLoadError(status)) {
         return (
             <StatePanel

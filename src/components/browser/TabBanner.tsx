@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isInChat } from '../../filters/pageMessages';
 import { isFilterActive } from '../../filters/settings';
 import { useHandoffOfferApp } from '../../hooks/blocking/useHandoffOfferApp';
 import { useIsBlockingPaused } from '../../hooks/blocking/useProtectionState';
@@ -32,11 +33,11 @@ export function TabBanner({ browser, isClosed }: TabBannerProps): ReactElement |
     );
 
     function selectBanner(): ReactElement | null {
-        if (state.page?.isChatOpen || state.page?.pageKind === 'messageItem') {
+        if (state.page && isInChat(state.page)) {
             return null;
         }
         const isPageVisible = isPageUsable(state) && !isClosed;
-        if (restriction && isPageVisible) {
+        if (restriction && isPageVisible && state.page) {
             return <TabRestrictionBanner service={service} restriction={restriction} />;
         }
         if (isBlockingPaused) {

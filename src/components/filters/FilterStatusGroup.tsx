@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Service } from '../../filters/settings';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { selectFilterFailures, selectFilterHealth } from '../../storage/filterSelectors';
+import { useFilterFailures } from '../../hooks/useFilterFailures';
+import { selectFilterHealth } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
 import { InfoRow } from '../InfoRow';
 import { RowGroup } from '../RowGroup';
@@ -18,7 +19,7 @@ export function FilterStatusGroup({ service }: FilterStatusGroupProps): ReactEle
     const { t } = useTranslation();
     const { formatDateTime } = useDateFormat();
     const { checkedAt } = useAppSelector(state => selectFilterHealth(state, service));
-    const failures = useAppSelector(state => selectFilterFailures(state, service));
+    const failures = useFilterFailures(service);
 
     if (failures.length > 0) {
         return <FilterFailureGroup service={service} failures={failures} />;

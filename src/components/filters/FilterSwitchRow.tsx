@@ -62,7 +62,7 @@ export function FilterSwitchRow({ service, settingKey }: FilterSwitchRowProps): 
 
     /** Without `durationMs`, the switch stays off. */
     function setOffDuration(durationMs?: number): void {
-        const restoreTime = durationMs && clock.getMonotonicMs() + durationMs;
+        const restoreTime = durationMs === undefined ? undefined : clock.getMonotonicMs() + durationMs;
         void changeSettings(setFilterSwitch({ service, settingKey, isOn: false, restoresAt: restoreTime }));
     }
 

@@ -1,5 +1,5 @@
 import type { LinkSource } from '../../constants/routes';
-import type { PageState } from '../../filters/pageMessages';
+import { isInChat, type PageState } from '../../filters/pageMessages';
 import { createOpenedLink, followOpenedLink, type OpenedLink } from './openedLink';
 
 /** A renderer that dies twice within this time would die again, so the user decides whether to retry. */
@@ -50,6 +50,8 @@ export interface BrowserState {
     isForeignPage: boolean;
     /** Null when the current document has no content script, as on a sign-in host. */
     page: PageState | null;
+    /** False in a chat, on a video from a message and during sign-in. It outlasts the WebView that showed the page. */
+    isInterruptible: boolean;
     isScriptCheckPending: boolean;
     rendererGoneAt: number | null;
 }
@@ -57,6 +59,8 @@ export interface BrowserState {
 export type BrowserEvent =
     | { type: 'loadQueued'; request: LoadRequest }
     | { type: 'loadStarted'; request: LoadRequest }
+    | { type: 'loadCancelled' }
+    | { type: 'filtersMatched' }
     | { type: 'wentBack' }
     | { type: 'navigated'; url: string; canGoBack: boolean; isAllowed: boolean; isServicePage: boolean }
     | { type: 'loadEnded'; isServicePage: boolean }
@@ -86,6 +90,7 @@ export function createBrowserState({ url, source }: PageLink): BrowserState {
         canGoBack: false,
         isForeignPage: false,
         page: null,
+        isInterruptible: true,
         isScriptCheckPending: false,
         rendererGoneAt: null,
     };
@@ -97,8 +102,8 @@ export function needsNewWebView({ status }: BrowserState, request: LoadRequest):
 }
 
 function replaceWebView(state: BrowserState): BrowserState {
-    const { url, mountIndex, queuedRequest, redirectCount, openedLink, rendererGoneAt } = state;
-    const keptFields = { queuedRequest, redirectCount, openedLink, rendererGoneAt };
+    const { url, mountIndex, queuedRequest, redirectCount, openedLink, isInterruptible, rendererGoneAt } = state;
+    const keptFields = { queuedRequest, redirectCount, openedLink, isInterruptible, rendererGoneAt };
     return { ...createBrowserState({ url }), ...keptFields, mountIndex: mountIndex + 1 };
 }
 
@@ -135,6 +140,15 @@ function isSiteOutage(httpStatus: number | null): boolean {
     return httpStatus !== null && (httpStatus === TOO_MANY_REQUESTS || httpStatus >= FIRST_SERVER_ERROR);
 }
 
+function showPage(state: BrowserState, page: PageState): BrowserState {
+    const isInterruptible = !isInChat(page) && page.pageKind !== 'signIn';
+    return { ...state, status: 'loaded', page, isInterruptible, isScriptCheckPending: false };
+}
+
+function dropQueuedRequest(state: BrowserState, requestType: LoadRequest['type']): BrowserState {
+    return state.queuedRequest?.type === requestType ? { ...state, queuedRequest: null } : state;
+}
+
 function replaceRenderer(state: BrowserState, goneAt: number): BrowserState {
     const isRepeated = state.rendererGoneAt !== null && goneAt - state.rendererGoneAt < RENDERER_RESTART_WINDOW_MS;
     return { ...replaceWebView(state), status: isRepeated ? 'crashed' : 'loading', rendererGoneAt: goneAt };
@@ -146,6 +160,10 @@ export function reduceBrowserState(state: BrowserState, event: BrowserEvent): Br
             return queueLoad(state, event.request);
         case 'loadStarted':
             return startLoad(state, event.request);
+        case 'loadCancelled':
+            return { ...state, url: state.page?.url ?? state.url, isAwaitingResponse: false };
+        case 'filtersMatched':
+            return dropQueuedRequest(state, 'applyFilters');
         case 'wentBack':
             return clearError(state);
         case 'navigated':
@@ -158,6 +176,7 @@ export function reduceBrowserState(state: BrowserState, event: BrowserEvent): Br
                 canGoBack: event.canGoBack,
                 isForeignPage: !event.isAllowed,
                 page: event.isServicePage ? state.page : null,
+                isInterruptible: event.isServicePage && state.isInterruptible,
                 isScriptCheckPending: event.isServicePage && state.isScriptCheckPending,
             };
         case 'loadEnded':
@@ -175,13 +194,11 @@ export function reduceBrowserState(state: BrowserState, event: BrowserEvent): Br
                 ? { ...failLoad(state, 'httpError'), httpStatus: event.httpStatus }
                 : state;
         case 'pageReported':
-            return isSiteOutage(state.httpStatus)
-                ? state
-                : { ...state, status: 'loaded', page: event.page, isScriptCheckPending: false };
+            return isSiteOutage(state.httpStatus) ? state : showPage(state, event.page);
         case 'scriptCheckTimedOut':
             return { ...state, page: null, isScriptCheckPending: false };
         case 'returnedToLinkSource':
-            return { ...state, openedLink: null };
+            return { ...dropQueuedRequest(state, 'link'), openedLink: null };
         case 'rendererGone':
             return event.isVisible
                 ? replaceRenderer(state, event.at)

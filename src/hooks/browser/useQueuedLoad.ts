@@ -14,22 +14,19 @@ export function useQueuedLoad(state: BrowserState, startLoad: (request: LoadRequ
     const isOfflineWithPage = !useIsOnline() && status === 'loaded';
     const draftUrl = page?.hasDraft ? page.url : null;
     const pageUrl = page?.url;
-    const awaitedDraftUrl = useRef<string>(null);
+    const lastDraftUrl = useRef<string>(null);
 
     const startRequest = useEffectEvent((request: LoadRequest) => {
-        awaitedDraftUrl.current = null;
+        lastDraftUrl.current = null;
         startLoad(request);
     });
 
     useEffect(() => {
-        if (!queuedRequest || isOfflineWithPage) {
+        lastDraftUrl.current = draftUrl ?? lastDraftUrl.current;
+        if (!queuedRequest || draftUrl !== null || isOfflineWithPage) {
             return undefined;
         }
-        if (draftUrl !== null) {
-            awaitedDraftUrl.current = draftUrl;
-            return undefined;
-        }
-        const delayMs = awaitedDraftUrl.current === pageUrl ? MESSAGE_SEND_DELAY_MS : PROP_UPDATE_DELAY_MS;
+        const delayMs = lastDraftUrl.current === pageUrl ? MESSAGE_SEND_DELAY_MS : PROP_UPDATE_DELAY_MS;
         const timer = setTimeout(() => startRequest(queuedRequest), delayMs);
         return () => clearTimeout(timer);
     }, [queuedRequest, isOfflineWithPage, draftUrl, pageUrl]);

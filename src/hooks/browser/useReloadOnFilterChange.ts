@@ -1,26 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { isFilterActive, SETTING_KEYS } from '../../filters/settings';
+import { useEffect, useEffectEvent } from 'react';
+import { listActiveSettingKeys } from '../../filters/settings';
 import { selectFilterRules } from '../../storage/filterSelectors';
 import { useAppSelector } from '../../storage/hooks';
 import type { Browser } from './useBrowser';
 import { usePageSwitches } from './usePageSwitches';
 
-/** Reloads the tab when its filters change. A change of language alone does not reload it. */
-export function useReloadOnFilterChange({ service, state: { page }, requestLoad }: Browser): void {
-    const switches = usePageSwitches(service);
-    const rulesVersion = useAppSelector(state => selectFilterRules(state, service).version);
-    const filtersId = [rulesVersion, ...SETTING_KEYS.filter(key => isFilterActive(switches, key))].join();
-    const appliedFiltersId = useRef(filtersId);
-    // The user changes filters on other screens. A change in the focused tab comes from a timer, and interrupts no chat.
-    const isInChat = useIsFocused() && page !== null && (page.isChatOpen || page.pageKind === 'messageItem');
+/** Reloads the tab whenever its page reports other filters than the current ones. */
+export function useReloadOnFilterChange({ service, state, dispatch, requestLoad }: Browser): void {
+    const { page, isInterruptible } = state;
+    const isFocused = useIsFocused();
+    const activeSettingKeys = listActiveSettingKeys(usePageSwitches(service));
+    const rulesVersion = useAppSelector(appState => selectFilterRules(appState, service).version);
 
-    const applyFilters = useEffectEvent(() => requestLoad({ type: 'applyFilters' }));
+    const isOutdated =
+        page !== null &&
+        (page.rulesVersion !== rulesVersion || page.activeSettingKeys.join() !== activeSettingKeys.join());
+    // The user changes filters on other screens. A change in the focused tab comes from a timer or a schedule.
+    const shouldReload = isOutdated && (isInterruptible || !isFocused);
+
+    // Repeats for each reported state, because a navigation can cancel the reload.
+    const requestReload = useEffectEvent(() => requestLoad({ type: 'applyFilters' }));
+    useEffect(() => {
+        if (shouldReload) {
+            requestReload();
+        }
+    }, [shouldReload, page]);
 
     useEffect(() => {
-        if (filtersId !== appliedFiltersId.current && !isInChat) {
-            appliedFiltersId.current = filtersId;
-            applyFilters();
+        if (!isOutdated) {
+            dispatch({ type: 'filtersMatched' });
         }
-    }, [filtersId, isInChat]);
+    }, [isOutdated, dispatch]);
 }

@@ -15,13 +15,15 @@ export function useTabBack(
     isClosed: boolean,
 ): (() => void) | null {
     const runBackSteps = useBackSteps(browser);
-    const { page, url, canGoBack, openedLink } = browser.state;
+    const { page, url, canGoBack, openedLink, queuedRequest } = browser.state;
+    const link = queuedRequest?.type === 'link' && !page?.hasDraft ? queuedRequest : openedLink;
+    // A restriction covers every page of the Video tab, so Back does not move through them.
+    const isHistoryCovered = isClosed && browser.service === 'video';
     const steps = getBackSteps({
-        // Back does not move through pages that a restriction covers.
-        page: isClosed ? null : page,
-        canGoBack: canGoBack && !isClosed,
+        page: isHistoryCovered ? null : page,
+        canGoBack: canGoBack && !isHistoryCovered,
         url,
-        linkSource: openedLink?.source ?? null,
+        linkSource: link?.source ?? null,
         host: isFromOutsideApp(lastRequest) ? 'entryTab' : 'tab',
     });
     const goBack = steps.length > 0 ? (): void => runBackSteps(steps) : null;

@@ -4,8 +4,8 @@ import { START_PAGE_PATHS, type StartPage } from '../../constants/startPages';
 import { useDependencies } from '../../context/DependenciesContext';
 import type { Service } from '../../filters/settings';
 import { useAppSelector } from '../../storage/hooks';
+import { useIsOnline } from '../useIsOnline';
 import type { PageLink } from './browserState';
-import { canInterruptPage } from './pageStatus';
 import { useBrowser, type Browser } from './useBrowser';
 import { usePageSwitches } from './usePageSwitches';
 
@@ -21,6 +21,7 @@ const MESSAGES_ONLY_START_PAGES: Record<Service, StartPage> = { photo: 'messages
 /** The browser of a tab. It opens at the start page, and follows the requests in the tab's route parameters. */
 export function useTabBrowser(service: Service, { route, navigation }: TabScreenProps<'Photo' | 'Video'>): TabBrowser {
     const origin = useDependencies().serviceOrigins[service];
+    const isOnline = useIsOnline();
     const storedStartPage = useAppSelector(state => state.startPages[service]);
     const { messagesOnly } = usePageSwitches(service);
     const startUrl = origin + START_PAGE_PATHS[messagesOnly ? MESSAGES_ONLY_START_PAGES[service] : storedStartPage];
@@ -40,17 +41,11 @@ export function useTabBrowser(service: Service, { route, navigation }: TabScreen
         setLastRequest(pendingRequest);
     }
 
+    /** A link waits until it can load. A start page loads now or never, because later it would interrupt the user. */
     function shouldLoad(request: TabRequest): boolean {
-        const { state } = browser;
-        const isOnOtherPage = state.url !== getLink(request).url;
-        switch (request.type) {
-            case 'link':
-                return true;
-            case 'shortcut':
-                return isOnOtherPage && !state.page?.hasDraft;
-            case 'handoff':
-                return isOnOtherPage && canInterruptPage(state);
-        }
+        const { url, page, isInterruptible } = browser.state;
+        const canLoadStartPage = isOnline && !page?.hasDraft && url !== getLink(request).url;
+        return request.type === 'link' || (canLoadStartPage && (request.type === 'shortcut' || isInterruptible));
     }
 
     const handleRequest = useEffectEvent((request: TabRequest) => {

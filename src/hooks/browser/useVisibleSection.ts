@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
-import type { VisibleSection } from '../../native/NativeBlocking';
+import { getPageSection } from './pageStatus';
+import type { Browser } from './useBrowser';
 
 /** Tells the core which section's time to count, for as long as the calling screen has focus. */
-export function useVisibleSection(section: VisibleSection): void {
-    const { blocking } = useDependencies();
+export function useVisibleSection({ service, state }: Browser, isClosed: boolean): void {
+    const { blocking, serviceOrigins } = useDependencies();
     const isFocused = useIsFocused();
+    const section = isClosed ? 'none' : getPageSection(state, service, serviceOrigins[service]);
 
     useEffect(() => {
         if (!isFocused) {
