@@ -10,7 +10,7 @@ const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 /**
  * A client is one e-mail address on one network. Its daily limits are under half of the address's, because two of
- * its windows can overlap one window of the address, and one network must not be able to lock the owner out.
+ * its windows can overlap one window of the address, and one client must not reach the address's limit.
  */
 const RATE_LIMITS = [
     { name: 'hourlyCodesPerClient', keyPrefix: 'code-client-hour', points: 5, duration: HOUR_SECONDS },

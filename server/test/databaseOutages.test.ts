@@ -46,6 +46,20 @@ describe('PostgreSQL', () => {
         expect(countStatuses(await runTransactions())).toEqual({ 400: 30 });
     });
 
+    test('a code request succeeds if it goes down while the mail is sent', async ({ startApi, database, smtp }) => {
+        const databaseProxy = await startTcpProxy(database.url);
+        const smtpProxy = await startTcpProxy(smtp.url);
+        const api = await startApi({ DATABASE_URL: databaseProxy.url, SMTP_URL: smtpProxy.url });
+        smtpProxy.pause();
+        const pendingResponse = api.postCode(EMAIL).then();
+        await smtpProxy.waitForConnection();
+
+        databaseProxy.stop();
+        smtpProxy.resume();
+
+        expect((await pendingResponse).status).toBe(204);
+    });
+
     test('a query that times out stops waiting for its lock', async ({ member, database }) => {
         const lock = await lockTable(database, 'votes');
 

@@ -86,8 +86,8 @@ describe('requesting a code', () => {
         ]);
     });
 
-    test('shows an invalid address with its error', async ({ api }) => {
-        await postForm(api, { action: 'sendCode', email: 'ana@' }).expect(400, /value="ana@".*Enter a valid e-mail/s);
+    test.for(['sendCode', 'enterCode'])('with %s shows an invalid address and its error', async (action, { api }) => {
+        await postForm(api, { action, email: 'ana@' }).expect(400, /value="ana@".*Enter a valid e-mail/s);
     });
 
     test('shares the rate limit of sign-in, and then still offers the code field', async ({ api }) => {
@@ -96,6 +96,12 @@ describe('requesting a code', () => {
         const { text } = await postForm(api, { action: 'sendCode' }).expect(429, /Try again in 60 minutes/);
 
         expect(text).toContain(CODE_FIELD);
+    });
+
+    test('can be skipped to enter a code from an earlier visit', async ({ api, smtp }) => {
+        await postForm(api, { action: 'enterCode' }).expect(200, new RegExp(CODE_FIELD));
+
+        expect(smtp.mails).toEqual([]);
     });
 
     test('does not ask for a code that could not be sent', async ({ api, smtp }) => {
@@ -154,22 +160,42 @@ describe('confirming', () => {
         expect(await countRows(database, 'profiles')).toBe(0);
     });
 
-    test('twice shows the same result twice', async ({ api, smtp }) => {
-        await api.signIn(EMAIL);
-        const { text } = await postForm(api, { action: 'sendCode' });
-        const fields = {
-            code: smtp.findLatestCode(EMAIL),
-            idempotencyKey: text.match(/name="idempotencyKey" value="(.+?)"/)?.[1],
-        };
-
-        await runConcurrently(2, () => postDeletion(api, fields).expect(200, /Account deleted/));
-    });
-
     test('while the database is down keeps the typed code in the form', async ({ startApi, database }) => {
         const proxy = await startTcpProxy(database.url);
         const api = await startApi({ DATABASE_URL: proxy.url });
         proxy.stop();
 
         await postDeletion(api, { code: '123456' }).expect(503, /We can’t do that right now.*value="123456"/s);
+    });
+});
+
+describe('submitting a form again', () => {
+    /** Creates the account, requests a code on the page and returns the fields of the next form. */
+    async function prepareDeletion(api: ApiClient) {
+        await api.signIn(EMAIL);
+        const { text } = await postForm(api, { action: 'sendCode' });
+        const idempotencyKey = text.match(/name="idempotencyKey" value="(.+?)"/)?.[1];
+        return { idempotencyKey, code: await api.requestCode(EMAIL) };
+    }
+
+    test('concurrently shows the same result twice', async ({ api }) => {
+        const fields = await prepareDeletion(api);
+
+        await runConcurrently(2, () => postDeletion(api, fields).expect(200, /Account deleted/));
+    });
+
+    test('does not report the deletion of an account that was created since', async ({ api }) => {
+        const fields = await prepareDeletion(api);
+        await postDeletion(api, fields).expect(200);
+        await api.signIn(EMAIL);
+
+        await postDeletion(api, fields).expect(400, /That code is wrong/);
+    });
+
+    test('does not report a deletion for another address', async ({ api }) => {
+        const fields = await prepareDeletion(api);
+        await postDeletion(api, fields).expect(200);
+
+        await postDeletion(api, { ...fields, email: 'ben@example.com' }).expect(400, /That code is wrong/);
     });
 });

@@ -90,7 +90,7 @@ describe('retention', () => {
     });
 
     test('expired results of the deletion page are deleted', async ({ database, startApi }) => {
-        await database.runQuery('insert into deletion_results values (gen_random_uuid(), true, now())');
+        await database.runQuery(`insert into deletion_results values ('hmac', true, now())`);
 
         await startApi();
 

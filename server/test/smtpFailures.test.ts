@@ -73,6 +73,40 @@ describe('a slow SMTP server', () => {
         await pendingResponse;
     });
 
+    test('sends a valid code after the mail of a later request', async ({ api, startApi, smtp }) => {
+        const proxy = await startTcpProxy(smtp.url);
+        const slowApi = await startApi({ SMTP_URL: proxy.url });
+        proxy.pause();
+        const delayedCode = slowApi.requestCode(EMAIL);
+        await proxy.waitForConnection();
+
+        await api.requestCode(EMAIL);
+        proxy.resume();
+
+        await api.verifyCode(EMAIL, await delayedCode).expect(200);
+    });
+
+    test('leaves the code of a later request valid if it acknowledges last', async ({ api, smtp }) => {
+        smtp.behavior.acknowledgementDelayMs = 3_000;
+        const pendingResponse = api.postCode(EMAIL).then();
+        await expect.poll(() => smtp.mails).toHaveLength(1);
+        smtp.behavior.acknowledgementDelayMs = 0;
+
+        const laterCode = await api.requestCode(EMAIL);
+        await pendingResponse;
+
+        await api.verifyCode(EMAIL, laterCode).expect(200);
+    });
+
+    test('leaves the previous code valid if it never acknowledges', async ({ api, smtp }) => {
+        const previousCode = await api.requestCode(EMAIL);
+        smtp.behavior.acknowledgementDelayMs = 12_000;
+
+        await api.postCode(EMAIL).expect(204);
+
+        await api.verifyCode(EMAIL, previousCode).expect(200);
+    });
+
     test('uses up the rate limit if it disconnects before the acknowledgement', async ({ startApi, smtp }) => {
         const proxy = await startTcpProxy(smtp.url);
         const api = await startApi({ SMTP_URL: proxy.url });

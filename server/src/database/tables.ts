@@ -47,14 +47,17 @@ export const signInCodes = pgTable(
         codeHmac: bytea('code_hmac').notNull(),
         /** Of the address and network that requested the code. Null for a code from before migration 0002. */
         clientHmac: bytea('client_hmac'),
+        /** False while the SMTP session is in progress. The code is already valid then. */
+        isSent: boolean('is_sent').notNull().default(false),
         expiresAt,
     },
     table => [index().on(table.email)],
 );
 
-/** The results of the deletion page, by the random key of the submitted form. */
+/** The results of the deletion page, for forms that are submitted again. */
 export const deletionResults = pgTable('deletion_results', {
-    idempotencyKey: uuid('idempotency_key').primaryKey(),
+    /** Of the form's e-mail address and idempotency key. */
+    requestHmac: bytea('request_hmac').primaryKey(),
     hadAccount: boolean('had_account').notNull(),
     expiresAt,
 });

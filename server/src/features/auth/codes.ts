@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
-import { getFirstRow, type QueryRunner, type Transaction } from '../../database/connection.js';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { getFirstRow, type Database, type QueryRunner, type Transaction } from '../../database/connection.js';
 import { signInCodes } from '../../database/tables.js';
 import { computeHmac } from '../../hashing.js';
 import { CODE_LENGTH } from './schemas.js';
@@ -36,6 +36,18 @@ export async function insertCode(runner: QueryRunner, newCode: NewCode): Promise
     return getFirstRow(rows).id;
 }
 
+export async function markCodeSent(database: Database, codeId: number): Promise<void> {
+    await database.update(signInCodes).set({ isSent: true }).where(eq(signInCodes.id, codeId));
+}
+
+export async function listSentCodeIds(runner: QueryRunner, email: string, clientHmac: Buffer): Promise<number[]> {
+    const rows = await runner
+        .select()
+        .from(signInCodes)
+        .where(and(eq(signInCodes.email, email), eq(signInCodes.clientHmac, clientHmac), eq(signInCodes.isSent, true)));
+    return rows.map(row => row.id);
+}
+
 /** Returns the unexpired codes of `email`, newest first. The row locks serialise concurrent guesses. */
 export function lockPendingCodes(transaction: Transaction, email: string): Promise<{ id: number; codeHmac: Buffer }[]> {
     return transaction
@@ -48,14 +60,6 @@ export function lockPendingCodes(transaction: Transaction, email: string): Promi
 
 export async function deleteCode(runner: QueryRunner, codeId: number): Promise<void> {
     await runner.delete(signInCodes).where(eq(signInCodes.id, codeId));
-}
-
-/** Deletes the codes that the client of `newCode` requested before the one with `codeId`. */
-export async function deleteReplacedCodes(runner: QueryRunner, newCode: NewCode, codeId: number): Promise<void> {
-    const { email, clientHmac } = newCode;
-    await runner
-        .delete(signInCodes)
-        .where(and(eq(signInCodes.email, email), eq(signInCodes.clientHmac, clientHmac), lt(signInCodes.id, codeId)));
 }
 
 export async function deleteAllCodes(transaction: Transaction, email: string): Promise<void> {

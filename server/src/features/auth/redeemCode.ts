@@ -10,16 +10,20 @@ export interface CodeGuess {
     network: string;
 }
 
-/** Uses up the code and calls `runQueries` in one transaction, so that a failure leaves the code valid. */
+/** Deletes the code and calls `runQueries` in one transaction, so that a failure leaves the code valid. */
 export async function redeemCode<Result>(
     context: AppContext,
     guess: CodeGuess,
     runQueries: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-    const redemption = await runTransaction(context.database, async transaction =>
-        (await deleteMatchingCode(context, transaction, guess)) ? { result: await runQueries(transaction) } : undefined,
-    );
-    // Throwing within the transaction would roll back the count of wrong guesses.
+    const redemption = await runTransaction(context.database, async transaction => {
+        const isCodeValid = await deleteMatchingCode(context, transaction, guess);
+        if (!isCodeValid) {
+            // Throwing here would roll back the count of wrong guesses.
+            return undefined;
+        }
+        return { result: await runQueries(transaction) };
+    });
     if (!redemption) {
         throw new FieldError('invalid_code', 'code', t => t('code.wrong'));
     }
@@ -40,7 +44,7 @@ async function deleteMatchingCode(context: AppContext, transaction: Transaction,
     const codeKeys = { guessesPerClientAndCode: `${clientKey} ${newestCode.id}` };
     await rateLimiter.consumePoints(transaction, dailyKeys);
     await rateLimiter.consumePoints(transaction, codeKeys).catch((error: unknown) => {
-        // A new code lifts this limit, so the user is not told to wait.
+        // A new code resets this counter, so the error has no retry delay.
         throw error instanceof RateLimitError
             ? new FieldError('invalid_code', 'code', t => t('code.tooManyGuesses'))
             : error;

@@ -9,10 +9,11 @@ import {
     CODE_LIFETIME_MINUTES,
     computeCodeHmac,
     deleteCode,
-    deleteReplacedCodes,
     generateCode,
     getClientKey,
     insertCode,
+    listSentCodeIds,
+    markCodeSent,
 } from './codes.js';
 
 /** Covers storing and mailing the code, and leaves time for the last queries within the app's 10 s timeout. */
@@ -38,16 +39,17 @@ export async function sendCode(context: AppContext, request: CodeRequest): Promi
         hourlyCodesPerNetwork: network,
     };
     const code = generateCode();
-    const newCode = {
-        email,
-        codeHmac: computeCodeHmac(authSecret, email, code),
-        clientHmac: computeHmac(authSecret, clientKey),
-    };
+    const codeHmac = computeCodeHmac(authSecret, email, code);
+    const clientHmac = computeHmac(authSecret, clientKey);
 
     // The code is stored and counted first, because the mail can arrive before the SMTP server acknowledges it.
-    const codeId = await runTransaction(database, async transaction => {
+    const { codeId, previousCodeIds } = await runTransaction(database, async transaction => {
         await rateLimiter.consumePoints(transaction, rateLimitKeys);
-        return insertCode(transaction, newCode);
+        return {
+            codeId: await insertCode(transaction, { email, codeHmac, clientHmac }),
+            // A code that is still being sent is not replaced, because its mail can arrive after this one.
+            previousCodeIds: await listSentCodeIds(transaction, email, clientHmac),
+        };
     });
 
     let mailStatus: MailStatus;
@@ -61,10 +63,26 @@ export async function sendCode(context: AppContext, request: CodeRequest): Promi
         throw convertMailError(error as Error);
     }
 
-    if (mailStatus === 'accepted') {
-        await deleteReplacedCodes(database, newCode, codeId);
-    } else {
+    if (mailStatus === 'unconfirmed') {
         logger.warn('The SMTP server received a code mail and did not acknowledge it');
+    }
+    await recordSentCode(context, codeId, mailStatus === 'accepted' ? previousCodeIds : []);
+}
+
+/** Only logs a database error, because the code is already mailed and valid. */
+async function recordSentCode(
+    { database, logger }: AppContext,
+    codeId: number,
+    replacedCodeIds: number[],
+): Promise<void> {
+    try {
+        await markCodeSent(database, codeId);
+        // One statement for all rows would lock them in no defined order, which could deadlock with a guess.
+        for (const replacedCodeId of replacedCodeIds) {
+            await deleteCode(database, replacedCodeId);
+        }
+    } catch (error) {
+        logger.warn({ err: error }, 'Recording a sent code failed');
     }
 }
 

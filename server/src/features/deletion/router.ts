@@ -73,8 +73,9 @@ async function handleForm(context: AppContext, request: Request, response: Respo
         const view = await runFormAction(context, request, form);
         sendPage(request, response, { view, form: { ...form, code: '' } });
     } catch (error) {
+        const isCodeForm = form.action === 'resendCode' || form.action === 'delete';
         // At a rate limit, a code that was already sent can still be entered.
-        const view = form.action !== 'sendCode' || error instanceof RateLimitError ? 'code' : 'email';
+        const view = isCodeForm || error instanceof RateLimitError ? 'code' : 'email';
         sendPage(request, response, { view, form, error: prepareErrorResponse(error, request, response) });
     }
 }
@@ -88,7 +89,9 @@ async function runFormAction(context: AppContext, request: Request, form: FormVa
         return hadAccount ? 'deleted' : 'noAccount';
     }
     const { email } = parseInput(codeRequestSchema, form);
-    await sendCode(context, { email, network, language: getLanguage(request), mailTemplate: 'deletion' });
+    if (form.action !== 'enterCode') {
+        await sendCode(context, { email, network, language: getLanguage(request), mailTemplate: 'deletion' });
+    }
     return 'code';
 }
 

@@ -5,14 +5,14 @@ import { verifyRequestSchema } from '../auth/schemas.js';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-const typedTextSchema = z.string().catch('');
+const textFieldSchema = z.string().catch('');
 
 /** The form as it was submitted, to show it again. `action` is the value of the button that was pressed. */
 export const formValuesSchema = z.object({
-    action: z.enum(['sendCode', 'resendCode', 'delete']).catch('sendCode'),
-    email: typedTextSchema,
-    code: typedTextSchema,
-    confirmation: typedTextSchema,
+    action: z.enum(['sendCode', 'resendCode', 'enterCode', 'delete']).catch('sendCode'),
+    email: textFieldSchema,
+    code: textFieldSchema,
+    confirmation: textFieldSchema,
     idempotencyKey: z.guid().catch(() => randomUUID()),
 });
 

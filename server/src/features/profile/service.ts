@@ -29,6 +29,10 @@ export async function getProfile(database: Database, userId: string): Promise<Pr
     return requireProfile(await findProfile(database, eq(profiles.id, userId)));
 }
 
+export async function hasAccount(database: Database, email: string): Promise<boolean> {
+    return (await findProfile(database, eq(profiles.email, email))) !== undefined;
+}
+
 export async function getOrCreateProfile(runner: QueryRunner, email: string): Promise<Profile> {
     const name = email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_LENGTH));
     await runner.insert(profiles).values({ email, name }).onConflictDoNothing();
