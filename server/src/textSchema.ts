@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { failWith } from './validation.js';
+import { failWithMessage } from './validation.js';
 
 /** PostgreSQL rejects NUL in text, and UTF-8 cannot encode an unpaired surrogate. */
 function isStorable(text: string): boolean {
@@ -18,14 +18,14 @@ function isSingleLine(text: string): boolean {
 /** Text that a person typed. It is trimmed, and its length is then counted in code points. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
     return z
-        .string(failWith('fields.required'))
+        .string(failWithMessage('fields.required'))
         .trim()
-        .refine(isStorable, failWith('fields.unstorableCharacter'))
-        .refine(hasVisibleCharacter, failWith('fields.required'))
-        .min(minLength, failWith('fields.tooShort'))
-        .max(maxLength, failWith('fields.tooLong'));
+        .refine(isStorable, failWithMessage('fields.unstorableCharacter'))
+        .refine(hasVisibleCharacter, failWithMessage('fields.required'))
+        .min(minLength, failWithMessage('fields.tooShort'))
+        .max(maxLength, failWithMessage('fields.tooLong'));
 }
 
 export function createSingleLineSchema(minLength: number, maxLength: number): z.ZodString {
-    return createTextSchema(minLength, maxLength).refine(isSingleLine, failWith('fields.lineBreak'));
+    return createTextSchema(minLength, maxLength).refine(isSingleLine, failWithMessage('fields.lineBreak'));
 }

@@ -3,7 +3,7 @@ import { ApiError, type FieldMessages } from './errors.js';
 import type { Message, MessageKey } from './i18n.js';
 
 /** Options for a Zod check: its issue carries `key` as the message, and ends the validation of its field. */
-export function failWith(key: MessageKey): { error: MessageKey; abort: true } {
+export function failWithMessage(key: MessageKey): { error: MessageKey; abort: true } {
     return { error: key, abort: true };
 }
 

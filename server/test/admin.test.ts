@@ -39,13 +39,20 @@ describe('threads', () => {
         expect(show.stdout).toContain('    One[2J\n    two 😀\n');
     });
 
-    test('reply sets the status to answered and e-mails the member', async ({ environment, member, smtp }) => {
+    test('reply answers the thread', async ({ environment, member }) => {
         const { id } = await createThread(member);
 
         await runAdmin(environment, 'threads', 'reply', id, 'Fixed in 1.1.');
 
         const { body } = await member.get(`/support/threads/${id}`);
         expect(body).toMatchObject({ status: 'answered', messages: [{}, { fromStaff: true, body: 'Fixed in 1.1.' }] });
+    });
+
+    test('reply e-mails the member', async ({ environment, member, smtp }) => {
+        const { id } = await createThread(member);
+
+        await runAdmin(environment, 'threads', 'reply', id, 'Fixed in 1.1.');
+
         expect(smtp.mails.at(-1)).toEqual({
             recipients: [EMAIL],
             subject: `Re: ${NEW_THREAD.subject}`,

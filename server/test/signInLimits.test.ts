@@ -5,6 +5,7 @@ import {
     expectError,
     getWrongCode,
     runConcurrently,
+    runSequentially,
     type ApiClient,
 } from './helpers/apiClient.js';
 import { EMAIL, test } from './helpers/fixtures.js';
@@ -71,7 +72,7 @@ describe('codes per address and network', () => {
     });
 
     test('refused requests do not count toward the daily limits', async ({ api, database }) => {
-        await runConcurrently(60, () => api.postCode(EMAIL));
+        await runSequentially(60, () => api.postCode(EMAIL));
         await advanceOneHour(database);
 
         await api.postCode(EMAIL).expect(204);
@@ -84,9 +85,11 @@ describe('codes per address and network', () => {
     });
 
     test('an address gets 50 mails a day from all networks together', async ({ api, smtp }) => {
-        const responses = await runConcurrently(55, index => api.postCode(EMAIL, `198.51.100.${index}`));
+        await runSequentially(45, index => api.postCode(EMAIL, `198.51.100.${index}`).expect(204));
 
-        expect(countStatuses(responses)).toEqual({ 204: 50, 429: 5 });
+        const responses = await runConcurrently(10, index => api.postCode(EMAIL, `2001:db8:${index}::1`));
+
+        expect(countStatuses(responses)).toEqual({ 204: 5, 429: 5 });
         expect(smtp.mails).toHaveLength(50);
     });
 });
@@ -95,7 +98,7 @@ describe('wrong guesses', () => {
     test('60 from a stranger leave the code of the owner valid', async ({ api }) => {
         const code = await api.requestCode(EMAIL);
 
-        await runConcurrently(60, () => api.verifyCode(EMAIL, getWrongCode(code), STRANGER_IP));
+        await runSequentially(60, () => api.verifyCode(EMAIL, getWrongCode(code), STRANGER_IP));
 
         await api.verifyCode(EMAIL, code).expect(200);
     });
@@ -106,9 +109,7 @@ describe('wrong guesses', () => {
     ])(
         `after 15 from ${STRANGER_IP}, the right code from $clientIp gets $expectedStatus`,
         async ({ clientIp, expectedStatus }, { api }) => {
-            for (let codeIndex = 0; codeIndex < 3; codeIndex++) {
-                await sendWrongGuesses(api, 5, STRANGER_IP);
-            }
+            await runSequentially(3, () => sendWrongGuesses(api, 5, STRANGER_IP));
 
             await api.verifyCode(EMAIL, await api.requestCode(EMAIL, clientIp), clientIp).expect(expectedStatus);
         },
@@ -121,7 +122,7 @@ describe('wrong guesses', () => {
         'after $guessCount from as many networks, the right code gets $expectedStatus',
         async ({ guessCount, expectedStatus }, { api }) => {
             const code = await api.requestCode(EMAIL);
-            await runConcurrently(guessCount, index =>
+            await runSequentially(guessCount, index =>
                 api.verifyCode(EMAIL, getWrongCode(code), `198.51.100.${index}`).expect(400),
             );
 
@@ -130,7 +131,7 @@ describe('wrong guesses', () => {
     );
 
     test('do not count while the address has no code', async ({ api }) => {
-        await runConcurrently(50, index => api.verifyCode(EMAIL, '123456', `198.51.100.${index}`).expect(400));
+        await runSequentially(50, index => api.verifyCode(EMAIL, '123456', `198.51.100.${index}`).expect(400));
 
         await api.verifyCode(EMAIL, await api.requestCode(EMAIL)).expect(200);
     });

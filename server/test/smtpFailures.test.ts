@@ -15,7 +15,7 @@ describe('an SMTP server that is down', () => {
         expect(body.message).toBe('We couldn’t send your code. Try again soon.');
     });
 
-    test('uses up no rate limit', async ({ startApi, smtp, database }) => {
+    test('counts toward no rate limit', async ({ startApi, smtp, database }) => {
         const proxy = await startTcpProxy(smtp.url);
         const api = await startApi({ SMTP_URL: proxy.url });
         proxy.stop();
@@ -107,7 +107,7 @@ describe('a slow SMTP server', () => {
         await api.verifyCode(EMAIL, previousCode).expect(200);
     });
 
-    test('uses up the rate limit if it disconnects before the acknowledgement', async ({ startApi, smtp }) => {
+    test('counts toward the rate limit if it disconnects before the acknowledgement', async ({ startApi, smtp }) => {
         const proxy = await startTcpProxy(smtp.url);
         const api = await startApi({ SMTP_URL: proxy.url });
         smtp.behavior.acknowledgementDelayMs = 5_000;

@@ -5,6 +5,7 @@ import {
     expectError,
     NEW_THREAD,
     runConcurrently,
+    runSequentially,
     type Member,
 } from './helpers/apiClient.js';
 import { test } from './helpers/fixtures.js';
@@ -109,22 +110,26 @@ describe('Idempotency-Key', () => {
 });
 
 describe('rate limits', () => {
-    test('each member can create 10 threads an hour', async ({ api, member }) => {
+    test('a member can create 10 threads an hour', async ({ member }) => {
         const responses = await runConcurrently(11, () => member.post('/support/threads').send(NEW_THREAD));
-        const otherMember = await api.signIn('ben@example.com');
 
         expect(countStatuses(responses)).toEqual({ 201: 10, 429: 1 });
-        await otherMember.post('/support/threads').send(NEW_THREAD).expect(201);
+    });
+
+    test('the threads of another member do not count', async ({ api, member }) => {
+        const otherMember = await api.signIn('ben@example.com');
+        await runConcurrently(10, () => createThread(otherMember));
+
+        await member.post('/support/threads').send(NEW_THREAD).expect(201);
     });
 
     test('a member can send 60 replies an hour', async ({ member }) => {
-        const { id } = await createThread(member);
+        const path = `/support/threads/${(await createThread(member)).id}/messages`;
+        await runSequentially(55, () => member.post(path).send({ body: 'Hi' }).expect(201));
 
-        const responses = await runConcurrently(61, () =>
-            member.post(`/support/threads/${id}/messages`).send({ body: 'Hi' }),
-        );
+        const responses = await runConcurrently(10, () => member.post(path).send({ body: 'Hi' }));
 
-        expect(countStatuses(responses)).toEqual({ 201: 60, 429: 1 });
+        expect(countStatuses(responses)).toEqual({ 201: 5, 429: 5 });
     });
 
     test('a retry succeeds after the limit is reached', async ({ member }) => {
@@ -146,7 +151,7 @@ describe('rate limits', () => {
 
     test('30 concurrent retries of the last allowed reply all succeed', async ({ member }) => {
         const path = `/support/threads/${(await createThread(member)).id}/messages`;
-        await runConcurrently(59, () => member.post(path).send({ body: 'Hi' }).expect(201));
+        await runSequentially(59, () => member.post(path).send({ body: 'Hi' }).expect(201));
 
         const responses = await runConcurrently(30, () => postWithKey(member, path, { body: 'Thanks' }));
 

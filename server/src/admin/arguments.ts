@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { idParamsSchema } from '../http/idParams.js';
 import { DEFAULT_LANGUAGE, getTranslator } from '../i18n.js';
-import { failWith, getIssueMessage } from '../validation.js';
+import { getIssueMessage } from '../validation.js';
 
 export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, value: string): Value {
     const result = schema.safeParse(value);
@@ -13,5 +14,5 @@ export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, val
 }
 
 export function parseId(value: string): string {
-    return parseArgument('id', z.guid(failWith('fields.invalidId')), value.trim());
+    return parseArgument('id', idParamsSchema.shape.id, value.trim());
 }

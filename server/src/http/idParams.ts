@@ -1,4 +1,4 @@
 import { z } from 'zod';
-import { failWith } from '../validation.js';
+import { failWithMessage } from '../validation.js';
 
-export const idParamsSchema = z.object({ id: z.guid(failWith('fields.invalidId')) });
+export const idParamsSchema = z.object({ id: z.guid(failWithMessage('fields.invalidId')) });

@@ -6,7 +6,7 @@ import type { startSmtpServer } from './smtpServer.js';
 /** Sent as X-Forwarded-For. */
 export const DEFAULT_IP = '192.0.2.1';
 export const NEW_THREAD = { subject: 'Reels are back', message: 'Reels show up on profile pages again.' };
-/** The app gives up after this time, so every response must arrive sooner. */
+/** The app's request timeout. */
 export const APP_TIMEOUT_MS = 10_000;
 export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -59,8 +59,15 @@ export function expectError(response: Response, status: number, code: ErrorCode)
     expect({ status: response.status, ...errorResponseSchema.parse(response.body) }).toMatchObject({ status, code });
 }
 
+/** Requests that wait 3 s for a database connection get a 503, so use `runSequentially` for a large `count`. */
 export function runConcurrently<Result>(count: number, runTask: (index: number) => PromiseLike<Result>) {
     return Promise.all(Array.from({ length: count }, (_, index) => runTask(index)));
+}
+
+export async function runSequentially(count: number, runTask: (index: number) => PromiseLike<unknown>) {
+    for (let index = 0; index < count; index++) {
+        await runTask(index);
+    }
 }
 
 export function countStatuses(responses: Response[]) {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { failWith } from '../../validation.js';
+import { failWithMessage } from '../../validation.js';
 import { profileSchema } from '../profile/schemas.js';
 
 export const CODE_LENGTH = 6;
 
 const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z\d-]+$/;
-const INVALID_EMAIL = failWith('fields.invalidEmail');
-const INVALID_CODE = failWith('fields.invalidCode');
+const INVALID_EMAIL = failWithMessage('fields.invalidEmail');
+const INVALID_CODE = failWithMessage('fields.invalidCode');
 
 export const emailSchema = z
     .string(INVALID_EMAIL)

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { runTransaction } from '../../database/connection.js';
 import { FieldError } from '../../errors.js';
 import type { AccessPolicy, BodyFormat } from '../../http/route.js';
-import { failWith } from '../../validation.js';
+import { failWithMessage } from '../../validation.js';
 import { memberAccess } from '../auth/access.js';
 import type { Session } from '../auth/sessions.js';
 import { MAX_SIDE_PIXELS } from './image.js';
@@ -13,7 +13,7 @@ const MAX_MEGABYTES = 5;
 
 export const avatarUploadSchema = z
     .object({
-        avatar: z.instanceof(Buffer, failWith('fields.missingPicture')).meta({
+        avatar: z.instanceof(Buffer, failWithMessage('fields.missingPicture')).meta({
             type: 'string',
             format: 'binary',
             description: `A JPEG, PNG or WebP file of up to ${MAX_MEGABYTES} MB and ${MAX_SIDE_PIXELS} pixels a side.`,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { failWith } from '../../validation.js';
+import { failWithMessage } from '../../validation.js';
 import { verifyRequestSchema } from '../auth/schemas.js';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -19,7 +19,7 @@ export const formValuesSchema = z.object({
 export const deletionRequestSchema = verifyRequestSchema.extend({
     confirmation: z
         .string()
-        .refine(word => word.trim().toUpperCase() === CONFIRMATION_WORD, failWith('fields.missingConfirmation')),
+        .refine(word => word.trim().toUpperCase() === CONFIRMATION_WORD, failWithMessage('fields.missingConfirmation')),
 });
 
 export type FormValues = z.output<typeof formValuesSchema>;
