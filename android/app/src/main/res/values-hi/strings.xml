@@ -5,7 +5,7 @@
 
     <string name="overlay_blocked_reason">ब्लॉक है</string>
     <string name="overlay_blocked_detail">आपने Plainfeed में इस ऐप को ब्लॉक किया है।</string>
-    <string name="overlay_schedule_reason">आपके शेड्यूल “%1$s” से ब्लॉक है</string>
+    <string name="overlay_schedule_reason">आपके शेड्यूल “%1$s” की वजह से ब्लॉक है</string>
     <plurals name="overlay_limit_reason">
         <item quantity="one">%1$d मिनट की रोज़ की सीमा पूरी हुई</item>
         <item quantity="other">%1$d मिनट की रोज़ की सीमा पूरी हुई</item>
