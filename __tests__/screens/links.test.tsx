@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { flushEffects, pressControl, pressSystemBack, startApp, triggerDeviceEvent } from '../support/app';
 import {
     emitWebViewEvent,
@@ -37,7 +37,7 @@ describe('link policy', () => {
     });
 
     test('the WebView gets its answer before the browser opens', () => {
-        getWebView('photo').onShouldStartLoadWithRequest({ url: 'https://example.com/' });
+        act(() => void getWebView('photo').onShouldStartLoadWithRequest({ url: 'https://example.com/' }));
 
         expect(phone.device.onSystemCall).not.toHaveBeenCalled();
     });

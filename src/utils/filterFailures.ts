@@ -21,7 +21,7 @@ export function describeAffectedFilters(service: Service, failures: RuleCheck[],
     );
     return titles.length === 0
         ? t('filters.health.allAffected')
-        : t('filters.health.affected', { filters: titles.join(', ') });
+        : t('filters.health.affected', { filters: titles.join(t('common.listSeparator')) });
 }
 
 /** The report is for the maintainers, so it is not translated. It holds no URL, name or page text. */
