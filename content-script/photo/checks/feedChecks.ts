@@ -20,12 +20,10 @@ function hasAdStructure(post: Element): boolean {
 export function createFeedChecks(context: PhotoContext, deliveredItems: DeliveredItems): PageCheck<PhotoRouteName>[] {
     const postSelector = prepareSelector(context, 'post-selectors', context.config.rules.feed.postSelectors);
 
-    /** Unless some post matches a delivered item, a post without one shows only that the markup has no codes. */
+    /** Returns no post if the markup has no codes to compare with the delivered items. */
     function findPostsOfUnknownItems(posts: Element[]): Element[] {
-        const hasMatchingCodes = posts.some(post => deliveredItems.getItem(getPostCode(post)));
-        return posts.filter(
-            post => hasMatchingCodes && deliveredItems.isFromUnknownItem(getPostCode(post)) && hasMedia(post),
-        );
+        const hasCodes = posts.some(post => getPostCode(post) !== null);
+        return posts.filter(post => hasCodes && deliveredItems.isFromUnknownItem(getPostCode(post)) && hasMedia(post));
     }
 
     function findLeakedAds(posts: Element[]): Element[] {
