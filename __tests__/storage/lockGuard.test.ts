@@ -145,8 +145,8 @@ describe('after a stricter change', () => {
         expect(isHeld(changeAppRule({ limitMinutes: 31 }))).toBe(true);
     });
 
-    test('loosening another setting waits', () => {
-        expect(isHeld(changeSharedLimit(31))).toBe(true);
+    test('giving another app the earlier value waits', () => {
+        expect(isHeld(changeAppRule({ packageName: BLOCKED_APP_RULE.packageName }))).toBe(true);
     });
 });
 

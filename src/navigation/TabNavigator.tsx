@@ -57,7 +57,13 @@ export function TabNavigator(): ReactElement | null {
                     tabBarInactiveTintColor: palette.mutedText,
                     tabBarLabelPosition: 'below-icon',
                     tabBarLabel: ({ color }) => (
-                        <Typography variant="small" maxFontSizeMultiplier={MAX_TAB_FONT_SCALE} style={{ color }}>
+                        <Typography
+                            variant="small"
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                            maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+                            style={{ color }}
+                        >
                             {title}
                         </Typography>
                     ),
