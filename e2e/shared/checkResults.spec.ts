@@ -61,6 +61,17 @@ test('a leak check that has passed fails for later content', async ({ photoSite,
     await photoSite.expectCheckHistory('test', 'leak', ['passed', 'failed']);
 });
 
+test('a large page is checked again, after a longer delay', async ({ photoSite, page }) => {
+    await openWithRules(photoSite, '<a href="/noor/">noor</a> '.repeat(3000), { leakChecks: [RULE] });
+
+    await appendHtml(page, 'main', TARGET);
+    await photoSite.runChecks();
+    await photoSite.expectCheckHistory('test', 'leak', ['passed']);
+
+    await page.clock.runFor(30_000);
+    await photoSite.expectCheckHistory('test', 'leak', ['passed', 'failed']);
+});
+
 test('a leak check does not pass on a page without its context', async ({ photoSite, page }) => {
     await openWithRules(photoSite, TARGET, { leakChecks: [{ ...RULE, contextSelectors: ['#context'] }] });
 

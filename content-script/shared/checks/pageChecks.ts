@@ -5,6 +5,8 @@ import { type RouteScope, type RuleIdentity, selectActiveRules, selectRouteRules
 import { prepareSelector } from '../rules/selectors';
 
 const CHECK_DELAY_MS = 3000;
+/** About 100 cards of a feed. */
+const LARGE_PAGE_LINK_COUNT = 300;
 
 /** `inconclusive` records nothing: the page does not show what the check is about. */
 export type CheckOutcome = 'passed' | 'failed' | 'inconclusive';
@@ -12,6 +14,11 @@ export type CheckOutcome = 'passed' | 'failed' | 'inconclusive';
 export interface PageCheck<RouteName extends string = string> extends RuleIdentity, RouteScope<RouteName> {
     cause: FailureCause;
     evaluate: () => CheckOutcome;
+}
+
+/** A check searches the whole document, so on a large page the delay grows in proportion to keep its CPU share. */
+function getRecheckDelayMs(): number {
+    return CHECK_DELAY_MS * Math.max(1, document.links.length / LARGE_PAGE_LINK_COUNT);
 }
 
 /**
@@ -26,7 +33,7 @@ export function startPageChecks<RouteName extends string>(
     const { config, failures, pageBlock, styleSheets } = context;
     const activeChecks = selectActiveRules(checks, config.switches);
     const loadingSelector = prepareSelector(context, 'loading-selectors', config.rules.loadingSelectors);
-    const observer = new MutationObserver(scheduleChecks);
+    const observer = new MutationObserver(() => scheduleChecks(getRecheckDelayMs()));
     const previousOutcomes = new Map<PageCheck, CheckOutcome>();
     let pendingChecks: PageCheck[] = [];
     let timerId: number | undefined;
@@ -56,24 +63,24 @@ export function startPageChecks<RouteName extends string>(
             check => check.cause === 'leak' || previousOutcomes.get(check) !== 'passed',
         );
         if (unconfirmedChecks.length > 0) {
-            scheduleChecks();
+            scheduleChecks(CHECK_DELAY_MS);
         } else if (pendingChecks.length > 0) {
             observer.observe(document, { childList: true, subtree: true });
         }
     }
 
-    function scheduleChecks(): void {
+    function scheduleChecks(delayMs: number): void {
         observer.disconnect();
         clearTimeout(timerId);
         if (pendingChecks.length > 0) {
-            timerId = setTimeout(failures.isolateCallback('page-checks', evaluatePendingChecks), CHECK_DELAY_MS);
+            timerId = setTimeout(failures.isolateCallback('page-checks', evaluatePendingChecks), delayMs);
         }
     }
 
-    addEventListener('load', scheduleChecks);
+    addEventListener('load', () => scheduleChecks(CHECK_DELAY_MS));
     context.route.subscribe('page-check-routes', route => {
         pendingChecks = selectRouteRules(activeChecks, route.name);
         previousOutcomes.clear();
-        scheduleChecks();
+        scheduleChecks(CHECK_DELAY_MS);
     });
 }
