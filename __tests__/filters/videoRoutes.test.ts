@@ -31,6 +31,7 @@ describe.each([
     `/source/${VIDEO_ID}/shorts?bp=1`,
     '/feed/subscriptions/shorts',
     `/watch?v=${DETECTED_SHORT_ID}`,
+    `/embed/${DETECTED_SHORT_ID}`,
     `/playlist?list=UUSH${CHANNEL_ID_SUFFIX}`,
     `/playlist?list=UUPS${CHANNEL_ID_SUFFIX}`,
     `/watch?v=${VIDEO_ID}&list=UUSH${CHANNEL_ID_SUFFIX}`,
@@ -64,7 +65,15 @@ test('allows the uploads of a channel whose id starts with UCSH', () => {
     expect(decideRoute(`/playlist?list=UUSH${CHANNEL_ID_SUFFIX.slice(2)}`)).toEqual(ALLOW);
 });
 
-describe.each(['/feed/trending', '/feed/explore', '/gaming', '/podcasts/', '/playables/1'])('%s', path => {
+describe.each([
+    '/feed/trending',
+    '/feed/explore',
+    '/gaming',
+    '/podcasts/',
+    '/playables/1',
+    '/news',
+    '/channel/UCkYQyvc_i9hXEo4xic9Hh2g',
+])('%s', path => {
     test('opens search by default', () => {
         expect(decideRoute(path)).toMatchObject({ action: 'redirect', url: '/#searching' });
     });
@@ -81,8 +90,8 @@ test.each(['/post/Ugk1', '/@maya/posts', '/channel/UC123/community'])('hideStori
 describe('Subscriptions only', () => {
     const switches = { messagesOnly: true, hideShortVideo: false };
 
-    test('redirects Home to Subscriptions', () => {
-        expect(decideRoute('/', switches)).toMatchObject({ action: 'redirect', url: '/feed/subscriptions' });
+    test.each(['/', '/index', '/feed/what_to_watch'])('redirects Home at %s to Subscriptions', path => {
+        expect(decideRoute(path, switches)).toMatchObject({ action: 'redirect', url: '/feed/subscriptions' });
     });
 
     test.each([
@@ -91,10 +100,14 @@ describe('Subscriptions only', () => {
         '/@maya',
         '/@maya/live',
         '/@maya/streams',
+        '/@maya/shows',
+        '/@maya/membership',
         '/channel/UC123/videos',
         '/ted',
         '/playlist?list=PL1',
         '/playlist?list=WL',
+        '/show/VLPL1',
+        '/feed/clips',
         '/feed/history',
         '/feed/you',
         '/signin?next=%2F',

@@ -5,34 +5,46 @@ import { isShowingAd } from './adState';
 import { addMediaListener } from './mediaEvents';
 import { addPageChangeListener } from './pageChanges';
 
-const WATCH_PATH = '/watch';
+/**
+ * Returns a function that reads the second at which a `watch` route's video continues, which is 0 after its end. It
+ * returns null before the video has started, and on other routes.
+ */
+function createResumeTimeReader({ route }: PageContext): () => number | null {
+    let timeBeforeAd: number | null = null;
 
-/** Returns a function that reads the playback time of a `/watch` page's video in seconds, and 0 on other pages. */
-function createPlaybackTimeReader({ route }: PageContext): () => number {
-    let timeBeforeAd = 0;
+    function isWatchPage(): boolean {
+        return route.current.name === 'watch' && route.current.id !== null;
+    }
+
     addMediaListener('timeupdate', media => {
-        if (location.pathname === WATCH_PATH && media.currentTime > 0 && !isShowingAd(media)) {
+        if (isWatchPage() && media.currentTime > 0 && !isShowingAd(media)) {
             timeBeforeAd = media.currentTime;
         }
     });
     addPageChangeListener(route, 'playback-time', () => {
-        timeBeforeAd = 0;
+        timeBeforeAd = null;
     });
     return () => {
-        const pageMedia = location.pathname === WATCH_PATH ? findMedia() : [];
-        return pageMedia.some(isShowingAd) ? timeBeforeAd : Math.max(0, ...pageMedia.map(media => media.currentTime));
+        const pageMedia = isWatchPage() ? findMedia() : [];
+        if (pageMedia.some(isShowingAd)) {
+            return timeBeforeAd;
+        }
+        const video = pageMedia.find(media => media.currentTime > 0);
+        return video?.ended ? 0 : (video?.currentTime ?? null);
     };
 }
 
 /** Executes `reloadPage` and `sharePage`. */
 export function startPageUrlCommands(context: PageContext): void {
-    const readPlaybackTime = createPlaybackTimeReader(context);
+    const readResumeTime = createResumeTimeReader(context);
 
     function getUrlWithPlaybackTime(): string {
         const url = new URL(location.href);
-        const seconds = Math.floor(readPlaybackTime());
-        if (seconds > 0) {
-            url.searchParams.set('t', String(seconds));
+        const seconds = readResumeTime();
+        if (seconds !== null && seconds >= 1) {
+            url.searchParams.set('t', String(Math.floor(seconds)));
+        } else if (seconds !== null) {
+            url.searchParams.delete('t');
         }
         return url.href;
     }

@@ -8,12 +8,12 @@ import type { VideoContext } from './context';
 import { observeUntilScroll } from './observeUntilScroll';
 import { isMix } from './playlists';
 
-const TOGGLE = ':is(.ytwAutonavToggleButtonHost,.ytm-autonav-toggle-button-container)';
+const TOGGLE_SELECTOR = ':is(.ytwAutonavToggleButtonHost,.ytm-autonav-toggle-button-container)';
 /** Present in `localStorage` while the site's Autoplay setting is off because this script turned it off. */
 const RESTORE_STORAGE_KEY = 'plainfeed:restore-autoplay';
 
 function findToggle(isOn: boolean): HTMLElement | null {
-    return document.querySelector(`${TOGGLE}:is([aria-pressed=${isOn}],[aria-checked=${isOn}])`);
+    return document.querySelector(`${TOGGLE_SELECTOR}:is([aria-pressed=${isOn}],[aria-checked=${isOn}])`);
 }
 
 /** Returns the toggle if it is on, after recording that for `findToggleToRestore`. */
@@ -43,9 +43,9 @@ function startPlaybackGuard({ route }: VideoContext): void {
     let endedVideoId: string | null = null;
 
     function isRecommendation(): boolean {
-        const { name, id, url, isTraversal } = route.current;
+        const { name, id, url } = route.current;
         const playlistId = url.searchParams.get('list');
-        const hasAdvanced = name === 'watch' && endedVideoId !== null && id !== endedVideoId && !isTraversal;
+        const hasAdvanced = name === 'watch' && endedVideoId !== null && id !== endedVideoId;
         return hasAdvanced && (playlistId === null || isMix(playlistId));
     }
 
@@ -58,7 +58,14 @@ function startPlaybackGuard({ route }: VideoContext): void {
         endedVideoId = null;
     });
     preventPlayback(isRecommendation);
-    route.subscribe('autoplay-guard', () => isRecommendation() && pauseMedia());
+    route.subscribe('autoplay-guard', ({ isTraversal }) => {
+        // The page gets no input event for the system's Back button.
+        if (isTraversal) {
+            endedVideoId = null;
+        } else if (isRecommendation()) {
+            pauseMedia();
+        }
+    });
 }
 
 /** Keeps the site's Autoplay off during `hideSuggested`, and afterwards turns it back on if the user had it on. */
@@ -69,7 +76,7 @@ export function startAutoplayControl(context: VideoContext): void {
     }
     observeUntilScroll(context, {
         id: 'autoplay-toggle',
-        selector: TOGGLE,
+        selector: TOGGLE_SELECTOR,
         attributeFilter: ['aria-pressed', 'aria-checked'],
         onElement: createClicker(isAutoplayForbidden ? findToggleToDisable : findToggleToRestore),
     });

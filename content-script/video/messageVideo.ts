@@ -1,7 +1,7 @@
 import { createElementObserver } from '../shared/dom/elementObserver';
 import { setMark } from '../shared/dom/marks';
 import { createSwipeCapture } from '../shared/dom/swipe';
-import { getJsonValue, type JsonObject } from '../shared/responses/jsonPaths';
+import { getJsonValue, isJsonObject, type JsonObject } from '../shared/responses/jsonPaths';
 import { prepareSelector } from '../shared/rules/selectors';
 import type { VideoContext } from './context';
 import type { ResponseEvents } from './responses';
@@ -26,11 +26,12 @@ function unmuteFirstPlayback({ target }: Event): void {
 
 /** Without a sequence, the player has no next Short to preload. */
 function clearShortsSequence(response: JsonObject, videoId: string | null): void {
-    if (Array.isArray(response.entries)) {
-        response.entries = response.entries.filter(
+    const sequence = response.reelWatchSequenceResponse ?? response;
+    if (isJsonObject(sequence) && Array.isArray(sequence.entries)) {
+        sequence.entries = sequence.entries.filter(
             entry => getJsonValue(entry, 'command.reelWatchEndpoint.videoId') === videoId,
         );
-        delete response.continuationEndpoint;
+        delete sequence.continuationEndpoint;
     }
 }
 

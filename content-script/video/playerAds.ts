@@ -15,6 +15,8 @@ const MIN_AD_DURATION_SECONDS = 5;
 const MAX_AD_DURATION_SECONDS = 180;
 /** About 2.5 seconds of playback: `timeupdate` fires every 250 ms, and at most twice in an ad that is skipped. */
 const CONCLUSIVE_TIME_UPDATE_COUNT = 10;
+/** Plays a card's video inline, so its duration says nothing about the page's video. */
+const PREVIEW_SELECTOR = 'ytm-video-preview';
 
 /** False for a stream that may hold the video, with or without an ad stitched in. */
 function isSeparateStream({ duration }: HTMLMediaElement, lengthSeconds: number | null): boolean {
@@ -56,15 +58,20 @@ export function startAdSkipping(context: VideoContext, catalog: VideoCatalog): v
         return;
     }
     const recordTimeUpdate = createAdPlaybackCheck(context);
+    /** The latest stream that was not an ad. It can play on while the route already has the next video's length. */
+    let videoStreamUrl: string | null = null;
 
     addMediaListener('timeupdate', media => {
-        if (media.paused || media.currentTime >= media.duration) {
+        if (media.paused || media.currentTime >= media.duration || media.closest(PREVIEW_SELECTOR)) {
             return;
         }
         const lengthSeconds = catalog.getLengthSeconds(context.route.current.id);
-        const isAd = isShowingAd(media);
-        recordTimeUpdate(isAd || hasAdDuration(media, lengthSeconds));
-        if (isAd && isSeparateStream(media, lengthSeconds)) {
+        const hasAdClass = isShowingAd(media);
+        const isAd = hasAdClass || (media.currentSrc !== videoStreamUrl && hasAdDuration(media, lengthSeconds));
+        recordTimeUpdate(isAd);
+        if (!isAd) {
+            videoStreamUrl = media.currentSrc;
+        } else if (hasAdClass && isSeparateStream(media, lengthSeconds)) {
             media.currentTime = media.duration;
         }
     });

@@ -4,12 +4,14 @@ import { createClicker } from './clicker';
 import type { VideoContext } from './context';
 import { SEARCH_HASH } from './routes';
 
-const SEARCH_BUTTON = '.topbar-button-search-button';
-const SEARCH_FIELD = 'input[name=search_query]';
-const TOP_BAR_IN_SEARCH_MODE = 'header[data-mode=searching]';
+const SEARCH_BUTTON_SELECTOR = '.topbar-button-search-button';
+const SEARCH_FIELD_SELECTOR = 'input[name=search_query]';
+const SEARCH_MODE_SELECTOR = 'header[data-mode=searching]';
 
 function isSearchOpen(): boolean {
-    return Boolean(document.activeElement?.matches(SEARCH_FIELD) || document.querySelector(TOP_BAR_IN_SEARCH_MODE));
+    return Boolean(
+        document.activeElement?.matches(SEARCH_FIELD_SELECTOR) || document.querySelector(SEARCH_MODE_SELECTOR),
+    );
 }
 
 /**
@@ -24,7 +26,7 @@ export function startSearchOpening(context: VideoContext): void {
     let isPending = true;
     const setObserving = createElementObserver(context, {
         id: 'search-opening',
-        selector: SEARCH_BUTTON,
+        selector: SEARCH_BUTTON_SELECTOR,
         onElement: createClicker(findSearchButton),
     });
 
@@ -37,7 +39,7 @@ export function startSearchOpening(context: VideoContext): void {
         if (isSearchOpen() || route.current.isTraversal) {
             stopOpening();
         }
-        return isPending ? document.querySelector(SEARCH_BUTTON) : null;
+        return isPending ? document.querySelector(SEARCH_BUTTON_SELECTOR) : null;
     }
 
     addUserInputListener(stopOpening);

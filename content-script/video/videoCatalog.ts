@@ -5,7 +5,8 @@ import type { ResponseEvents } from './responses';
 
 /** Where `get_watch` and `navigation/resolve_url` nest a player response. */
 const PLAYER_RESPONSE_PATHS = ['playerResponse', 'endpoint.watchEndpoint.unserializedPrefetchData.playerResponse'];
-const SHORT_URL_PATTERN = /\/shorts\/([\w-]{11})/;
+/** Matches a whole value, because a description can contain such a link. */
+const SHORT_URL_PATTERN = /^\S*\/shorts\/([\w-]{11})\S*$/;
 
 /** What the document's player responses said about each video. They can arrive before or after the URL changes. */
 export interface VideoCatalog extends Pick<EventChannel, 'addListener'> {

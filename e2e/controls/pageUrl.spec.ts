@@ -1,5 +1,5 @@
 import { expect, type Site, test } from '../support/site';
-import { WATCH_PATH } from '../video/markup';
+import { VIDEO_ID, WATCH_PATH } from '../video/markup';
 import { pauseAt, PLAYER_PAGE, playStream } from '../video/player';
 
 async function openPausedVideo(site: Site, path: string) {
@@ -47,6 +47,26 @@ test('sharePage posts a video at its playback time', async ({ videoSite }) => {
     await openPausedVideo(videoSite, WATCH_PATH);
 
     await expectSharedPath(videoSite, `${WATCH_PATH}&t=42`);
+});
+
+test('sharePage posts a recorded stream at its playback time', async ({ videoSite }) => {
+    await openPausedVideo(videoSite, `/live/${VIDEO_ID}`);
+
+    await expectSharedPath(videoSite, `/live/${VIDEO_ID}?t=42`);
+});
+
+test('sharePage posts a video that has ended without a time', async ({ videoSite, page }) => {
+    await openPausedVideo(videoSite, `${WATCH_PATH}&t=5`);
+    await pauseAt(page, 60);
+
+    await expectSharedPath(videoSite, WATCH_PATH);
+});
+
+test('sharePage keeps the linked time of a video that has not started', async ({ videoSite }) => {
+    await videoSite.serve('*', PLAYER_PAGE);
+    await videoSite.open(`${WATCH_PATH}&t=5`);
+
+    await expectSharedPath(videoSite, `${WATCH_PATH}&t=5`);
 });
 
 test("sharePage during an ad posts the video's time", async ({ videoSite, page }) => {

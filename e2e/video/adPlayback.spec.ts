@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, type OpenOptions, type Site, test } from '../support/site';
-import { VIDEO_ID, WATCH_PATH } from './markup';
+import { buildPage, NEXT_VIDEO_ID, NEXT_VIDEO_PATH, VIDEO_ID, WATCH_PATH } from './markup';
 import { PLAYER_PAGE, playStream, waitForTimeUpdates } from './player';
 import { buildPlayerResponse, parseInPage } from './responses';
 
@@ -82,6 +82,29 @@ test('does not report an ad that was skipped', async ({ videoSite, page }) => {
     await videoSite.expectCheckHistory('ad-playback', 'leak', ['passed']);
 });
 
+test('does not report a brief video that keeps playing while a longer one loads', async ({ videoSite, page }) => {
+    await openPlayer(videoSite, 60);
+    await playStream(page, 60);
+    await waitForTimeUpdates(page, 2);
+
+    await parseInPage(page, buildPlayerResponse(NEXT_VIDEO_ID, NEXT_VIDEO_PATH, 600));
+    await videoSite.pushState(NEXT_VIDEO_PATH);
+
+    await waitForTimeUpdates(page, TIME_UPDATE_COUNT);
+    await videoSite.expectFailures([]);
+});
+
+test("does not report a related video's preview", async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage('<ytm-video-preview><video></video></ytm-video-preview>'));
+    await videoSite.open(WATCH_PATH, { switches: { hideSuggested: false } });
+    await parseInPage(page, buildPlayerResponse(VIDEO_ID, WATCH_PATH, 600));
+
+    await playStream(page, 60);
+
+    await waitForTimeUpdates(page, TIME_UPDATE_COUNT);
+    await videoSite.expectFailures([]);
+});
+
 test('a report lasts until another video plays without an ad', async ({ videoSite, page }) => {
     await openPlayer(videoSite, 40);
     await playStream(page, 60, 'ad-showing');
@@ -90,7 +113,7 @@ test('a report lasts until another video plays without an ad', async ({ videoSit
     await waitForTimeUpdates(page, TIME_UPDATE_COUNT);
     await videoSite.expectCheckHistory('ad-playback', 'leak', ['failed']);
 
-    await videoSite.pushState('/watch?v=nextVideo01');
+    await videoSite.pushState(NEXT_VIDEO_PATH);
 
     await videoSite.expectCheckHistory('ad-playback', 'leak', ['failed', 'passed']);
 });

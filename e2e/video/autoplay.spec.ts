@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import { buildPhoneScript } from '../../scripts/buildPhoneScript';
 import { expectPlaybackPrevented, expectPlaying } from '../support/media';
 import { expect, type Site, test } from '../support/site';
-import { buildPage, buildVideo, WATCH_PATH } from './markup';
+import { buildPage, buildVideo, NEXT_VIDEO_PATH, WATCH_PATH } from './markup';
 import { appendHtml, scrollToEnd } from './pageActions';
 import { PLAYER_PAGE, playStream, playToEnd } from './player';
 
-const NEXT_VIDEO_PATH = '/watch?v=nextVideo01';
 const TOGGLE_HANDLER = "this.ariaPressed = this.ariaPressed !== 'true'";
 
 function buildAutoplayToggle(isPressed: boolean, handler = TOGGLE_HANDLER) {
@@ -140,4 +139,21 @@ test.describe('after a video has ended', () => {
 
         await expectPlaying(page.locator('video'));
     });
+});
+
+test('after Back from a video that has ended, the earlier one plays when the site edits its URL', async ({
+    videoSite,
+    page,
+}) => {
+    await videoSite.serve('*', PLAYER_PAGE);
+    await videoSite.open(`${WATCH_PATH}&si=1`);
+    await videoSite.pushState(NEXT_VIDEO_PATH);
+    await playStream(page, 30);
+    await playToEnd(page);
+
+    await page.goBack();
+    await page.evaluate(path => history.replaceState(null, '', path), WATCH_PATH);
+    await playStream(page, 30);
+
+    await expectPlaying(page.locator('video'));
 });

@@ -58,6 +58,26 @@ test('the Open App sheet is closed', async ({ videoSite, page }) => {
     await expect(page.locator('#sheet')).toHaveCount(0);
 });
 
+test.describe('on a scrolled page, the Open App sheet is closed', () => {
+    test.beforeEach(async ({ videoSite, page }) => {
+        await videoSite.open(WATCH_PATH);
+        await scrollToEnd(page);
+    });
+
+    test('when it is a child of body', async ({ page }) => {
+        await appendHtml(page, 'body', buildSheet('open-app'));
+
+        await expect(page.locator('#sheet')).toHaveCount(0);
+    });
+
+    test('when it locks the page', async ({ page }) => {
+        await appendHtml(page, 'ytm-app', buildSheet('open-app'));
+        await page.evaluate(() => document.body.setAttribute('modal-open-body', ''));
+
+        await expect(page.locator('#sheet')).toHaveCount(0);
+    });
+});
+
 test('a sheet with another image stays open', async ({ videoSite, page }) => {
     await videoSite.open(WATCH_PATH);
 

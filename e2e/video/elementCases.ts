@@ -63,6 +63,11 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
             SEARCH_PATH,
             buildListWith(buildElement('grid-shelf-view-model', 'filtered', SHORTS_TILE)),
         ],
+        [
+            'a Short with an absolute link',
+            SEARCH_PATH,
+            buildListWith(buildElement(`a href="https://www.youtube.com${SHORT_PATH}"`, 'filtered', '<img>Title')),
+        ],
         ['a Short in a search card', SEARCH_PATH, buildListWith(buildListCard('filtered', SHORT_PATH))],
         [
             'a card that only its badge marks as a Short',
@@ -109,6 +114,8 @@ export const ELEMENT_CASES: Partial<Record<SettingKey, [name: string, path: stri
             SEARCH_PATH,
             buildListWith(buildElement('new-card', 'filtered', `<a href="${AD_CLICK_URL}">Visit</a>`)),
         ],
+        ['a product sticker', WATCH_PATH, buildListWith(buildElement('yt-overlay-product-sticker', 'filtered'))],
+        ['a promotion bar', '/', buildGridWith(buildElement('yt-mealbar-promo-renderer', 'filtered'))],
         ['a promoted video', SEARCH_PATH, buildListWith(buildElement('ytm-promoted-video-renderer', 'filtered'))],
         [
             'the ad below the player',

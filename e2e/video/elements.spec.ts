@@ -9,6 +9,7 @@ import {
 } from './elementCases';
 import {
     ALL_SWITCHES_OFF,
+    buildElement,
     buildGrid,
     buildList,
     buildListCard,
@@ -16,6 +17,7 @@ import {
     buildSection,
     SHORT_PATH,
     SHORTS_SHELF,
+    SHORTS_TILE,
     TRUSTED_TYPES_HEADERS,
     WATCH_PATH,
 } from './markup';
@@ -69,6 +71,29 @@ test('keeps a post whose text links to a Short', async ({ videoSite, page }) => 
     await expect(page.getByRole('link')).toBeVisible();
 });
 
+test('keeps a search result whose description links to a Short', async ({ videoSite, page }) => {
+    const links = `<a href="${WATCH_PATH}">Title</a><a class="ytAttributedStringLink" href="${SHORT_PATH}">Link</a>`;
+    await videoSite.serve('*', buildPage(buildList(buildElement('ytm-video-with-context-renderer', 'video', links))));
+
+    await videoSite.open(SEARCH_PATH);
+
+    await expect(page.getByTestId('video')).toBeVisible();
+});
+
+for (const [name, item] of Object.entries({
+    Shorts: SHORTS_TILE,
+    posts: buildElement('ytm-backstage-post-thread-renderer', 'post'),
+})) {
+    test(`hideSuggested keeps a shelf of ${name} in Subscriptions`, async ({ videoSite, page }) => {
+        const section = buildSection('section', buildElement('ytm-rich-shelf-renderer', 'shelf', item));
+        await videoSite.serve('*', buildPage(buildGrid(section, 'FEsubscriptions')));
+
+        await videoSite.open(SUBSCRIPTIONS_PATH, { switches: { hideShortVideo: false } });
+
+        await expect(page.getByTestId('shelf')).toBeVisible();
+    });
+}
+
 test('keeps Subscriptions while the home feed is hidden', async ({ videoSite, page }) => {
     await videoSite.serve('*', buildPage(buildGridWith('', 'FEsubscriptions')));
 
@@ -85,6 +110,14 @@ test('hides the Open App link with every switch off, and keeps Sign in', async (
     await videoSite.open(WATCH_PATH, { switches: ALL_SWITCHES_OFF });
 
     await expect(page.getByRole('link')).toHaveText(['Sign in']);
+});
+
+test("hides the app's promotion below a video with every switch off", async ({ videoSite, page }) => {
+    await videoSite.serve('*', buildPage(buildElement('ytm-watch-metadata-app-promo-renderer', 'promotion')));
+
+    await videoSite.open(WATCH_PATH, { switches: ALL_SWITCHES_OFF });
+
+    await expect(page.getByTestId('promotion')).toHaveCSS('display', 'none');
 });
 
 test('hides a Short in the task that inserts it', async ({ videoSite, page }) => {

@@ -17,6 +17,11 @@ const HEALTHY_PAGES: [name: string, path: string, html: string][] = [
     ['a Home whose request is pending or has failed', '/', buildPage(`<ytm-browse></ytm-browse>${TERMS_LINK}`)],
     ['a video whose request has failed', WATCH_PATH, buildDocument(`<button>Retry</button>${TERMS_LINK}`)],
     ['a renamed card wrapper', '/', HOME_PAGE.replaceAll('ytm-rich-item-renderer', 'new-item')],
+    [
+        'renamed tags around related videos that stay hidden',
+        WATCH_PATH,
+        buildPage(`<new-section section-identifier="related-items">${buildListCard('video')}</new-section>`),
+    ],
     ['a tab bar without a Shorts tab', '/', HOME_PAGE + buildPivotItem('home', 'pivot-w2w')],
     ['a slow load', '/', buildPage(`<div class="spinner"></div>${TERMS_LINK}`)],
     ['a slow navigation from Home to a video', WATCH_PATH, HOME_PAGE],
@@ -28,6 +33,16 @@ const HEALTHY_PAGES: [name: string, path: string, html: string][] = [
     ['a sign-in page', '/signin', buildDocument(TERMS_LINK)],
     ['signed-out Subscriptions', '/feed/subscriptions', buildPage(TERMS_LINK)],
     ['search results', '/results?search_query=bread', buildPage(buildList(buildListCard('video')))],
+    [
+        'a search result for a channel with a custom URL',
+        '/results?search_query=maya',
+        buildPage(buildList('<yt-lockup-view-model><a href="/c/maya"><img></a></yt-lockup-view-model>')),
+    ],
+    [
+        "the queue of a finite playlist whose id starts like a Mix's",
+        `${WATCH_PATH}&list=RDCLAK1`,
+        buildPage(`<ytm-watch><a href="${WATCH_PATH}&list=RDCLAK1"><img></a></ytm-watch>`),
+    ],
 ];
 
 const REDESIGNED_ROUTES = [
@@ -56,7 +71,7 @@ for (const [name, path, html] of HEALTHY_PAGES) {
 
         await videoSite.runChecks();
 
-        await videoSite.expectState({ failingSettingKeys: [] });
+        await videoSite.expectFailures([]);
     });
 }
 
@@ -67,6 +82,16 @@ test('a spinner below rendered videos does not suppress the report of a redesign
     await videoSite.runChecks();
 
     await videoSite.expectState({ failingSettingKeys: ['hideShortVideo'] });
+});
+
+test('reports a shelf of Shorts whose tiles and path are both renamed', async ({ videoSite }) => {
+    const shelf = '<grid-shelf-view-model><new-tile><a href="/clips/1"><img></a></new-tile></grid-shelf-view-model>';
+    await videoSite.serve('*', buildPage(buildList(shelf + buildListCard('video'))));
+    await videoSite.open('/results?search_query=bread');
+
+    await videoSite.runChecks();
+
+    await videoSite.expectFailures(['unknown-video-links']);
 });
 
 for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
@@ -81,14 +106,17 @@ for (const { path, failingSettingKeys } of REDESIGNED_ROUTES) {
     });
 }
 
-test('passes on a known key with an unknown schema, and reports it until a valid response', async ({
-    videoSite,
-    page,
-}) => {
+test('passes on a known key with an unknown schema', async ({ videoSite, page }) => {
     const response = buildSearchResponse({ edges: 'unknown' });
     await videoSite.open('/');
 
     expect(await parseInPage(page, response)).toEqual(response);
+});
+
+test('reports a known key with an unknown schema until a valid response', async ({ videoSite, page }) => {
+    await videoSite.open('/');
+
+    await parseInPage(page, buildSearchResponse({ edges: 'unknown' }));
     await videoSite.expectState({ failingSettingKeys: [null] });
 
     await parseInPage(page, buildSearchResponse([VIDEO_ITEM]));

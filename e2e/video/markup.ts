@@ -6,6 +6,8 @@ export const SHORT_ID = 'aB3_dE-6gH9';
 export const SHORT_PATH = `/shorts/${SHORT_ID}`;
 export const VIDEO_ID = 'zY8_xW-5vU2';
 export const WATCH_PATH = `/watch?v=${VIDEO_ID}`;
+export const NEXT_VIDEO_ID = 'nextVideo01';
+export const NEXT_VIDEO_PATH = `/watch?v=${NEXT_VIDEO_ID}`;
 export const AD_CLICK_URL = 'https://www.googleadservices.com/pagead/aclk?sa=L';
 export const TRUSTED_TYPES_HEADERS = { 'Content-Security-Policy': "require-trusted-types-for 'script'" };
 

@@ -63,6 +63,15 @@ test('the sequence of next Shorts is emptied', async ({ videoSite, page }) => {
     expect(await parseInPage(page, sequence)).toEqual({ responseContext: {}, entries: [sentEntry] });
 });
 
+test('a sequence that another response nests loses its next Shorts too', async ({ videoSite, page }) => {
+    const entries = [{ command: { reelWatchEndpoint: { videoId: 'nextShort01' } } }];
+    await videoSite.open(SHORT_PATH, FROM_CHAT);
+
+    const response = await parseInPage(page, { responseContext: {}, reelWatchSequenceResponse: { entries } });
+
+    expect(response.reelWatchSequenceResponse).toEqual({ entries: [] });
+});
+
 for (const swipe of [swipeUp, swipeDown]) {
     test(`${swipe.name} returns to the chat and silences the page`, async ({ videoSite, page }) => {
         await videoSite.open(SHORT_PATH, FROM_CHAT);

@@ -42,6 +42,7 @@ const FILTERED_ITEMS: Partial<Record<SettingKey, Record<string, object>>> = {
         'a section with only an ad': { itemSectionRenderer: { contents: [{ searchPyvRenderer: {} }] } },
         "a brand's shelf": { richSectionRenderer: { content: { brandVideoShelfRenderer: { content: [VIDEO_ITEM] } } } },
         'an ad with an unknown key': { richItemRenderer: { content: UNKNOWN_AD_ITEM } },
+        'a sheet that opens by itself': { bottomSheetOverlayRenderer: { displayImmediately: true } },
         'an ad between Shorts': { command: { reelWatchEndpoint: { adClientParams: { isAd: true } } } },
     },
     hideSuggested: {
@@ -93,6 +94,7 @@ test('keeps items that only resemble filtered ones', async ({ videoSite, page })
         { itemSectionRenderer: { contents: [] } },
         { messageRenderer: { text: { runs: [{ text: 'A link', navigationEndpoint: { reelWatchEndpoint: {} } }] } } },
         { command: { reelWatchEndpoint: { adClientParams: { isAd: false } } } },
+        { bottomSheetOverlayRenderer: {} },
         { newCommentRenderer: { text: AD_CLICK_URL } },
         { newSectionRenderer: { videos: [VIDEO_ITEM, UNKNOWN_AD_ITEM] } },
         null,
@@ -102,6 +104,14 @@ test('keeps items that only resemble filtered ones', async ({ videoSite, page })
 
     expect(await parseInPage(page, response)).toEqual(response);
 });
+
+for (const rootKey of ['response', 'reelWatchSequenceResponse', 'onResponseReceivedEndpoints', 'auxiliaryUi']) {
+    test(`prunes a response whose only root key is ${rootKey}`, async ({ videoSite, page }) => {
+        await videoSite.open('/');
+
+        expect(await parseInPage(page, { [rootKey]: { adSlotRenderer: {} } })).toEqual({ [rootKey]: {} });
+    });
+}
 
 test('leaves JSON that is no response unchanged', async ({ videoSite, page }) => {
     await videoSite.open('/');

@@ -38,6 +38,15 @@ test("an ordinary video stays open when the site prefetches a Short's response",
     expect(await videoSite.readMessages('shortVideoDetected')).toEqual([]);
 });
 
+test('an ordinary video stays open when its description links to it as a Short', async ({ videoSite, page }) => {
+    const description = `Also at https://youtube.com/shorts/${VIDEO_ID}`;
+    await videoSite.open(WATCH_PATH);
+
+    await parseInPage(page, { responseContext: {}, microformat: { microformatDataRenderer: { description } } });
+
+    await videoSite.expectState({ blockedBy: null });
+});
+
 test('shortVideoDetected is posted once, also while hideShortVideo is off', async ({ videoSite, page }) => {
     await videoSite.open(SHORT_WATCH_PATH, { switches: { hideShortVideo: false } });
 
