@@ -58,6 +58,8 @@ test.each([
     ['missingField', 'formatVersion', { formatVersion: undefined }],
     ['missingField', 'service', { service: undefined }],
     ['missingField', 'routes', { routes: undefined }],
+    ['missingField', 'routes.short', { routes: RULES.routes.filter(route => route.name !== 'short') }],
+    ['invalidField', 'routeRules.0.routes.0', { routeRules: [{ id: 'a', settingKey: 'hideAds', routes: ['shorts'] }] }],
     ['unknownField', 'script', { script: 'alert(1)' }],
     ['invalidField', 'service', { service: 'audio' }],
     ['invalidField', 'version', { version: 2.5 }],

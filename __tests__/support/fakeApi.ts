@@ -31,7 +31,7 @@ export const THREAD = {
     ],
 };
 
-export const REPLY = { id: 'message-3', fromStaff: false, body: 'Thanks', createdAt: '2027-01-04T10:00:00Z' };
+const REPLY = { id: 'message-3', fromStaff: false, body: 'Thanks', createdAt: '2027-01-04T10:00:00Z' };
 
 export const TOKEN = 'token-of-ana';
 

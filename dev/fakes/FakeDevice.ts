@@ -19,7 +19,7 @@ type NativeDependencies = Omit<
 >;
 
 /** A call whose effect lies outside the app, followed by its argument. */
-export type SystemCall =
+type SystemCall =
     | 'openAccessibilitySettings'
     | 'openUsageAccessSettings'
     | 'openAppInfo'

@@ -4,7 +4,7 @@ import { getThreadQueryKey, THREADS_QUERY_KEY } from './queryKeys';
 import { useSession, type SendRequest } from './SessionContext';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
 
-export type ThreadSummary = ApiSchemas['SupportThread'];
+type ThreadSummary = ApiSchemas['SupportThread'];
 
 export type ThreadList = ApiSchemas['SupportThreadList'];
 

@@ -14,7 +14,7 @@ interface ApiFormOptions<Values extends TextValues> {
     connectionErrorMessage?: string;
 }
 
-export interface ApiForm<Values extends TextValues> {
+interface ApiForm<Values extends TextValues> {
     form: UseFormReturn<Values>;
     submitForm: () => Promise<void>;
 }

@@ -19,7 +19,7 @@ export const TRANSLATION_LOADERS = {
 
 type Language = keyof typeof TRANSLATION_LOADERS;
 
-export interface AppLocale {
+interface AppLocale {
     language: Language;
     /** The BCP 47 tag with the phone's region, such as `es-MX`. */
     languageTag: string;

@@ -20,7 +20,7 @@ const schema = v.object({
 
 type FilterSettings = v.InferOutput<typeof schema>;
 
-export interface SwitchChange {
+interface SwitchChange {
     service: Service;
     settingKey: SettingKey;
     isOn: boolean;

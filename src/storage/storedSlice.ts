@@ -21,7 +21,7 @@ export interface StoredSlice<State> {
 
 export type SliceFormat = Omit<StoredSlice<unknown>, 'reducer'>;
 
-export interface SliceReadResult {
+interface SliceReadResult {
     state: unknown;
     /** True when all or part of the stored value was invalid and has been replaced by its default. */
     isDamaged: boolean;

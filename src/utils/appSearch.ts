@@ -1,6 +1,6 @@
 import type { LaunchableApp } from '../native/NativeBlocking';
 
-export interface SearchableApp extends LaunchableApp {
+interface SearchableApp extends LaunchableApp {
     searchKey: string;
 }
 

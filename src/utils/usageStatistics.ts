@@ -3,7 +3,7 @@ import { sumDurations } from './usageTime';
 
 export const DAYS_PER_WEEK = 7;
 
-export interface DailyAverage {
+interface DailyAverage {
     averageMs: number;
     dayCount: number;
 }

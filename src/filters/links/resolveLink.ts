@@ -18,7 +18,7 @@ export type ServiceLinkAction =
     /** `service` can be the current one. */
     { type: 'openTab'; service: Service; url: string } | ({ type: 'openSingleVideo' } & SingleVideo);
 
-export type LinkAction =
+type LinkAction =
     /** Load the URL unchanged in this WebView. */
     | { type: 'allow' }
     | ServiceLinkAction

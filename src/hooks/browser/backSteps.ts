@@ -10,7 +10,7 @@ export type BackStep =
     | 'openOtherTab'
     | 'leaveApp';
 
-export interface BackContext extends Pick<BrowserState, 'page' | 'url' | 'canGoBack'> {
+interface BackContext extends Pick<BrowserState, 'page' | 'url' | 'canGoBack'> {
     /** The source of the link that opened the current page. */
     linkSource: LinkSource | null;
     /** An `entryTab` was last opened from outside the app: by a handoff, a shortcut or a link. */

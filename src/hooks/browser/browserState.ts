@@ -13,7 +13,7 @@ const FIRST_SERVER_ERROR = 500;
 
 const LOAD_ERRORS = ['offline', 'httpError', 'timedOut', 'crashed'] as const;
 
-export type LoadError = (typeof LOAD_ERRORS)[number];
+type LoadError = (typeof LOAD_ERRORS)[number];
 
 export interface PageLink {
     url: string;

@@ -36,7 +36,7 @@ export type SettingsLock = v.InferOutput<typeof schema>;
 
 export type UndoPoint = v.InferOutput<typeof undoPointSchema>;
 
-export type LockPhase =
+type LockPhase =
     { type: 'off' | 'locked' } | { type: 'waiting' | 'awaitingConfirmation' | 'unlocked'; remainingMs: number };
 
 export function getLockPhase({ isEnabled, unlockRequest, editWindowEndsAt }: SettingsLock, now: number): LockPhase {
