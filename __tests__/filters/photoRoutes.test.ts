@@ -38,6 +38,7 @@ const BROWSING_PATHS = [
     '/accounts/activity/',
     '/Accounts/Activity',
     '/maya/reposts/',
+    '/maya/saved/reels/1/',
     '/popular/reels/',
     '/explore/search/',
     '/explore/search/keyword/?q=cats',

@@ -9,6 +9,7 @@ test.describe('in a chat with a draft', () => {
     const CHAT = `<p><a href="/reel/sent/">Link</a></p>
         <p><button onclick="${PUSH_TWICE_SCRIPT}">Button</button></p>
         <p><button onclick="location.assign('/reel/sent/')">New document</button></p>
+        <p><button onclick="history.pushState(null, '', '/reel/sent/'); app.innerHTML = 'Reel'">Render</button></p>
         <p><a href="/maya/">Profile</a></p>
         <div role="textbox" contenteditable="true"></div>`;
 
@@ -27,6 +28,12 @@ test.describe('in a chat with a draft', () => {
             await expect(page.getByRole('textbox')).toHaveText('See you at');
         });
     }
+
+    test('the chat returns when the site renders the reel although its URL was refused', async ({ page }) => {
+        await page.getByText('Render').tap();
+
+        await expect(page.getByRole('textbox')).toBeVisible();
+    });
 
     test('a profile opens in the tab', async ({ photoSite, page }) => {
         await page.getByText('Profile').tap();

@@ -96,6 +96,8 @@ for (const href of ['/maya/reel/link/', '/p/badge/']) {
 
 const SIGNED_OUT_ELEMENTS = {
     'Reels tab': '<a id="target" href="#"><svg aria-label="Reels" width="24" height="24"></svg></a>',
+    'Reels tab in Korean': '<a id="target" href="#"><svg aria-label="릴스" width="24" height="24"></svg></a>',
+    'Reels tab with a language parameter': `<a id="target" href="/maya/reels/?hl=fi">${ICON}</a>`,
     'app banner': '<div id="target" class="_acc8 _ag6v">Use the app</div>',
 };
 

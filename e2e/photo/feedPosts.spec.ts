@@ -24,6 +24,8 @@ const FILTERED_POSTS = {
     'an ad with only a redirect link': {
         media: `<a href="https://www.facebook.com/ads/ig_redirect/?d=1">${IMAGE}</a>`,
     },
+    'an ad that links to its explanation': { authorRow: '<a href="https://www.facebook.com/ads/about/">?</a>' },
+    'an ad labelled in Swahili': { authorRow: '<span>Imedhaminiwa</span>' },
     'an ad labelled "Ad"': { authorRow: '<span>Ad</span>' },
     'an ad labelled in Japanese': { authorRow: '<span>広告</span>' },
     'an ad label with zero-width characters': { authorRow: '<span>Spon\u200bsor\u200ded\ufeff</span>' },
@@ -34,6 +36,7 @@ const FILTERED_POSTS = {
 
 const KEPT_POSTS = {
     'a paid partnership': { authorRow: '<div role="button">Paid partnership</div>' },
+    'a "Following" button in Japanese': { authorRow: '<div role="button">フォロー中</div>' },
     'a photo with a music link': { authorRow: AUDIO_LINK },
     'a carousel with music and a video': { authorRow: AUDIO_LINK, media: `<ul><li>${VIDEO}</li></ul>` },
     'a video with a music link': { authorRow: AUDIO_LINK, media: VIDEO },

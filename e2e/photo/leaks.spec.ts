@@ -56,6 +56,32 @@ test.describe('the Reels player at an unlisted URL', () => {
     });
 });
 
+test.describe('the report of a Reels player', () => {
+    test.beforeEach(async ({ photoSite }) => {
+        await openMain(photoSite, '/clips/abc/', `<span>maya</span>${VIDEO}${VIDEO}`);
+        await photoSite.runChecks();
+    });
+
+    const NEXT_PAGES = [
+        { name: 'the same page without its videos', path: '/clips/abc/', tilePath: '/p/1/', isCleared: true },
+        { name: 'a profile with a reel at a listed URL', path: '/maya/', tilePath: '/maya/reel/1/', isCleared: true },
+        { name: 'a profile without a reel', path: '/maya/', tilePath: '/p/1/', isCleared: false },
+    ];
+
+    for (const { name, path, tilePath, isCleared } of NEXT_PAGES) {
+        test(`${isCleared ? 'ends' : 'stays'} on ${name}`, async ({ photoSite, page }) => {
+            await photoSite.pushState(path);
+            await page
+                .locator('main')
+                .evaluate((main, html) => (main.innerHTML = html), `<a href="${tilePath}">${IMAGE}</a>`);
+
+            await photoSite.runChecks();
+
+            await photoSite.expectCheckHistory('reel-player', 'leak', isCleared ? ['failed', 'passed'] : ['failed']);
+        });
+    }
+});
+
 test.describe('the search page', () => {
     const GRIDS = {
         'links to an unlisted path': '<a href="/item/1/"><img alt="Photo"></a>'.repeat(3),
@@ -69,6 +95,13 @@ test.describe('the search page', () => {
             await expectFailuresAfterChecks(photoSite, ['explore-grid']);
         });
     }
+
+    test('is not reported for accounts whose avatars link to their stories', async ({ photoSite }) => {
+        const results = '<a href="/stories/maya/"><img alt="" width="44" height="44"></a>'.repeat(5);
+        await openMain(photoSite, '/explore/search/', `<input>${results}`);
+
+        await expectFailuresAfterChecks(photoSite, []);
+    });
 
     test('passes with results and a hidden grid', async ({ photoSite }) => {
         const results = '<a href="/maya/"><img alt="" width="44" height="44">maya</a>'.repeat(5);
@@ -162,4 +195,19 @@ test.describe('a story', () => {
 
         await photoSite.expectCheckHistory('story-ads', 'leak', ['failed', 'passed']);
     });
+});
+
+test('a story is not reported for a label on the page that opened it', async ({ photoSite }) => {
+    await openMain(photoSite, '/direct/t/1/', '<div>Sponsored</div>');
+
+    await photoSite.pushState('/stories/maya/1/');
+    await photoSite.pushState('/stories/maya/2/');
+
+    await expectFailuresAfterChecks(photoSite, []);
+});
+
+test('a highlight is not reported for a title that reads like a label', async ({ photoSite }) => {
+    await openMain(photoSite, '/stories/highlights/1/', '<a href="/maya/"><span>Anzeige</span></a>');
+
+    await expectFailuresAfterChecks(photoSite, []);
 });

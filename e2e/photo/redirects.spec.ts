@@ -44,7 +44,13 @@ test.describe('when the site keeps undoing a redirect', () => {
         await expect(page.locator('img')).toBeHidden();
     });
 
-    for (const [name, script] of Object.entries({ keeps: '', ...STORAGE_SCRIPTS })) {
+    const SCRIPTS = {
+        keeps: '',
+        ...STORAGE_SCRIPTS,
+        'clears and fills': STORAGE_SCRIPTS.clears + STORAGE_SCRIPTS.fills,
+    };
+
+    for (const [name, script] of Object.entries(SCRIPTS)) {
         test(`Home is blocked on a site that ${name} sessionStorage`, async ({ photoSite }) => {
             await photoSite.serve('*', buildDocument(`<script>${script} history.replaceState(null, '', '/')</script>`));
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/site';
-import { appendHtml, buildPost, getVisiblePostIds, openMain, STORIES_TRAY } from './fixtures/markup';
+import { appendHtml, buildPost, getVisiblePostIds, IMAGE, openMain, STORIES_TRAY } from './fixtures/markup';
 
 const DIVIDERS = {
     image: '<div id="divider"><img src="/illo-confirm-refresh-light.png"><span>完了</span><a href="/">…</a></div>',
@@ -89,6 +89,30 @@ const ACCOUNT_BLOCKS = [
         content: `<header><section><h4>Suggested for you</h4>${ACCOUNTS}<p>Bio</p></section></header>`,
         kept: 'p',
     },
+    {
+        name: "that share a parent with a profile's posts",
+        path: '/maya/',
+        content: `<div><h4>Suggested for you</h4>${ACCOUNTS}<p><a href="/maya/p/1/">${IMAGE}</a></p></div>`,
+        kept: 'p',
+    },
+    {
+        name: "that share a parent with a profile's highlights",
+        path: '/maya/',
+        content: `<div><h4>Suggested for you</h4>${ACCOUNTS}<p><a href="/stories/highlights/1/">${IMAGE}</a></p></div>`,
+        kept: 'p',
+    },
+    {
+        name: "in a profile's header, in an unlisted language",
+        path: '/maya/',
+        content: `<header><p>Bio</p>${ACCOUNTS.replace('<button>Follow</button>', '<div role="button">Takip Et</div>')}</header>`,
+        kept: 'p',
+    },
+    {
+        name: 'of a signed-out profile',
+        path: '/maya/',
+        content: `<header>maya</header><div><h4>Related accounts</h4>${ACCOUNTS}</div>`,
+        kept: 'header',
+    },
     { name: 'below a post', path: '/p/friend/', content: FRIEND_POST + TITLED_BLOCK, kept: '#friend' },
     { name: 'at an unlisted URL', path: '/new/page/', content: `<p>Page</p>${TITLED_BLOCK}`, kept: 'p' },
     {
@@ -124,6 +148,23 @@ test('keeps the header of a profile whose name is a label', async ({ photoSite, 
     );
 
     await expect(page.getByText('12 posts')).toBeVisible();
+});
+
+test("keeps a profile's posts while the accounts above them are loading", async ({ photoSite, page }) => {
+    await openMain(
+        photoSite,
+        '/maya/',
+        `<div><h4>Suggested for you</h4><p><a href="/maya/p/1/">${IMAGE}</a></p></div>`,
+    );
+
+    await expect(page.locator('p')).toBeVisible();
+});
+
+test('keeps the comments after one whose author is named like a label', async ({ photoSite, page }) => {
+    const comments = '<ul><li><h3><a href="/follow/">follow</a></h3></li><li id="next"><img alt="">Nice</li></ul>';
+    await openMain(photoSite, '/p/friend/comments/', comments);
+
+    await expect(page.locator('#next')).toBeVisible();
 });
 
 test('keeps a follower dialog that has a suggestions title', async ({ photoSite, page }) => {

@@ -2,11 +2,13 @@ import type { CheckOutcome, PageCheck } from '../../shared/checks/pageChecks';
 import { findAll, findHighestAncestor, isVisible } from '../../shared/dom/tree';
 import { getLinkUrl } from '../../shared/navigation/links';
 import type { PhotoContext } from '../context';
-import { ITEM_ROUTES, type PhotoRouteName, UNLISTED_URL_ROUTES } from '../routes';
+import { type PhotoRouteName, UNLISTED_URL_ROUTES } from '../routes';
 
 const EXPLORE_TAB_SELECTOR = 'a[href="/explore/"]';
 const HOME_TAB_SELECTOR = 'a[href="/"]';
 const UNTITLED_SEARCH_FIELD_SELECTOR = 'main:not(:has(header,h1)) nav input';
+/** Excludes `story`, to which an avatar in the search results can link. */
+const TILE_ROUTES: PhotoRouteName[] = ['post', 'reel', 'other'];
 const GRID_COLUMN_COUNT = 3;
 /** A tile is a third of the viewport's width, and an avatar about a tenth. */
 const MIN_TILE_WIDTH_RATIO = 0.25;
@@ -58,19 +60,31 @@ function checkSearchGrid(context: PhotoContext): CheckOutcome {
     const pictures = findAll(':is(a,[role=link],[role=button]) :is(img,video):not(article *)').filter(isVisible);
     const itemPictures = pictures.filter(picture => {
         const routeName = getLinkRouteName(context, picture);
-        return routeName !== null && (routeName === 'other' || ITEM_ROUTES.includes(routeName));
+        return routeName !== null && TILE_ROUTES.includes(routeName);
     });
     const hasLargePicture = pictures.some(picture => picture.clientWidth >= innerWidth * MIN_TILE_WIDTH_RATIO);
     return hasLargePicture || itemPictures.length >= GRID_COLUMN_COUNT ? 'failed' : 'passed';
 }
 
-/** Fails for several visible videos that belong to no post or tile. Passes where a reel's URL has the player. */
-function checkReelPlayer({ route }: PhotoContext): CheckOutcome {
-    const videoCount = findAll('video:not(article *,a *)').filter(isVisible).length;
-    if (route.current.name === 'reel') {
-        return videoCount > 0 ? 'passed' : 'inconclusive';
-    }
-    return videoCount >= MIN_PLAYER_VIDEO_COUNT ? 'failed' : 'inconclusive';
+/**
+ * The check fails for several visible videos that belong to no post or tile. It passes once that URL has lost them, as
+ * after a slow navigation, and where a listed `reel` URL has the player or a link.
+ */
+function createReelPlayerCheck(context: PhotoContext): () => CheckOutcome {
+    let failedPath: string | null = null;
+    return () => {
+        const { name, url } = context.route.current;
+        const videoCount = findAll('video:not(article *,a *)').filter(isVisible).length;
+        if (name === 'reel') {
+            return videoCount > 0 ? 'passed' : 'inconclusive';
+        }
+        if (videoCount >= MIN_PLAYER_VIDEO_COUNT) {
+            failedPath = url.pathname;
+            return 'failed';
+        }
+        const hasReelLink = findAll('a[href*="/reel"]').some(link => getLinkRouteName(context, link) === 'reel');
+        return url.pathname === failedPath || hasReelLink ? 'passed' : 'inconclusive';
+    };
 }
 
 /** Returns the checks that recognise a filter's target by its layout, independently of the rule file's selectors. */
@@ -94,7 +108,7 @@ export function createLayoutChecks(context: PhotoContext): PageCheck<PhotoRouteN
             settingKey: 'hideShortVideo',
             cause: 'leak',
             routes: [...UNLISTED_URL_ROUTES, 'reel'],
-            evaluate: () => checkReelPlayer(context),
+            evaluate: createReelPlayerCheck(context),
         },
     ];
 }

@@ -8,7 +8,7 @@ const NAME_LINK_PATTERN = /^\/(explore|reels)\//;
 /** "Follow" is a short word in every language; "and 2 others" is not. */
 const FOLLOW_LABEL_PATTERN = /^[\p{L}\p{M}]{2,12}$/u;
 
-function isUserChosenName({ label, node }: TextLabel): boolean {
+export function isUserChosenName({ label, node }: TextLabel): boolean {
     const path = node.parentElement?.closest('a')?.pathname ?? '';
     return NAME_LINK_PATTERN.test(path) || normalizeLabel(path) === `/${label}/`;
 }

@@ -1,4 +1,4 @@
-import { getEarlierEntries, returnToEntry } from '../../shared/navigation/history';
+import { getEarlierEntries, getReplacedUrls, returnToEntry } from '../../shared/navigation/history';
 import type { RouteDecision } from '../../shared/navigation/routes';
 import type { PhotoContext } from '../context';
 import { decidePhotoRoute } from '../routes';
@@ -13,12 +13,6 @@ import {
 
 function getEarlierUrls(): URL[] {
     return getEarlierEntries().map(entry => entry.url);
-}
-
-/** Returns the URL that this document's load removed from the history, if any. */
-function getReplacedUrls(): URL[] {
-    const { activation } = navigation;
-    return activation?.navigationType === 'replace' && activation.from?.url ? [new URL(activation.from.url)] : [];
 }
 
 /** A new document derives the context from the history, because the site can clear or fill `sessionStorage`. */

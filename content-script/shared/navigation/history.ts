@@ -11,6 +11,12 @@ export function getEarlierEntries(): HistoryEntry[] {
         .flatMap(({ key, url }) => (url ? [{ key, url: new URL(url) }] : []));
 }
 
+/** Returns the URL that this document's load removed from the history, if any. */
+export function getReplacedUrls(): URL[] {
+    const { activation } = navigation;
+    return activation?.navigationType === 'replace' && activation.from?.url ? [new URL(activation.from.url)] : [];
+}
+
 /** Traverses to the nearest earlier entry that `isTarget` accepts, which keeps its state, or loads `fallbackUrl`. */
 export function returnToEntry(isTarget: (url: URL) => boolean, fallbackUrl: string): void {
     const entry = getEarlierEntries().findLast(({ url }) => isTarget(url));
