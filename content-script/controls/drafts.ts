@@ -1,5 +1,5 @@
 import type { PageContext } from '../shared/context/pageContext';
-import { getPageKey } from './pageChanges';
+import { getPageKey } from '../shared/navigation/pageChanges';
 
 /** A rich-text editor cancels `beforeinput` or `paste` and inserts the text itself, so no `input` follows. */
 const EDIT_EVENTS = ['beforeinput', 'paste', 'input'];

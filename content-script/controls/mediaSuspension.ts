@@ -1,8 +1,7 @@
 import { addCommandListener } from '../shared/context/bridge';
 import type { PageContext } from '../shared/context/pageContext';
-import { findMedia } from '../shared/dom/media';
-import { addMediaListener } from './mediaEvents';
-import { addPageChangeListener } from './pageChanges';
+import { addMediaListener, findMedia } from '../shared/dom/media';
+import { addPageChangeListener } from '../shared/navigation/pageChanges';
 
 /** Keeps all media paused from `suspendMedia` until `resumeMedia` or `resumePlayback`. */
 export function startMediaSuspension({ route }: PageContext): void {

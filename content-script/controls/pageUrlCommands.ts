@@ -1,9 +1,8 @@
 import { addCommandListener, postPageMessage } from '../shared/context/bridge';
 import type { PageContext } from '../shared/context/pageContext';
-import { findMedia } from '../shared/dom/media';
-import { isShowingAd } from './adState';
-import { addMediaListener } from './mediaEvents';
-import { addPageChangeListener } from './pageChanges';
+import { isShowingAd } from '../shared/dom/adState';
+import { addMediaListener, findMedia } from '../shared/dom/media';
+import { addPageChangeListener } from '../shared/navigation/pageChanges';
 
 /**
  * Returns a function that reads the second at which a `watch` route's video continues, which is 0 after its end. It

@@ -1,9 +1,8 @@
 import { addCommandListener, postPageMessage } from '../shared/context/bridge';
 import type { PageContext } from '../shared/context/pageContext';
-import { findMedia, pauseMedia, preventPlayback } from '../shared/dom/media';
-import { isShowingAd } from './adState';
-import { addMediaListener } from './mediaEvents';
-import { addPageChangeListener } from './pageChanges';
+import { isShowingAd } from '../shared/dom/adState';
+import { addMediaListener, findMedia, pauseMedia, preventPlayback } from '../shared/dom/media';
+import { addPageChangeListener } from '../shared/navigation/pageChanges';
 
 /** The streams of one video, such as its quality levels, differ in duration by less than this. */
 const DURATION_TOLERANCE_SECONDS = 1;

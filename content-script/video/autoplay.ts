@@ -1,8 +1,7 @@
 import { isFilterActive } from '../../src/filters/settings';
-import { isShowingAd } from '../controls/adState';
-import { addMediaListener } from '../controls/mediaEvents';
+import { isShowingAd } from '../shared/dom/adState';
 import { addUserInputListener } from '../shared/dom/events';
-import { pauseMedia, preventPlayback } from '../shared/dom/media';
+import { addMediaListener, pauseMedia, preventPlayback } from '../shared/dom/media';
 import { createClicker } from './clicker';
 import type { VideoContext } from './context';
 import { observeUntilScroll } from './observeUntilScroll';

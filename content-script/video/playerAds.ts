@@ -1,7 +1,7 @@
 import { isFilterActive } from '../../src/filters/settings';
-import { isShowingAd } from '../controls/adState';
-import { addMediaListener } from '../controls/mediaEvents';
-import { addPageChangeListener } from '../controls/pageChanges';
+import { isShowingAd } from '../shared/dom/adState';
+import { addMediaListener } from '../shared/dom/media';
+import { addPageChangeListener } from '../shared/navigation/pageChanges';
 import type { RuleIdentity } from '../shared/rules/activeRules';
 import type { VideoContext } from './context';
 import type { VideoCatalog } from './videoCatalog';

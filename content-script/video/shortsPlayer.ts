@@ -1,4 +1,5 @@
 import { isFilterActive } from '../../src/filters/settings';
+import { addMediaListener } from '../shared/dom/media';
 import { prepareSelector } from '../shared/rules/selectors';
 import type { VideoContext } from './context';
 import type { VideoRouteName } from './routes';
@@ -14,12 +15,12 @@ export function startShortsPlayerGuard(context: VideoContext): void {
     }
     const playerSelector = prepareSelector(context, 'shorts-player-selectors', config.rules.elements.shortsPlayer);
 
-    function blockShortsPlayer({ target }: Event): void {
+    function blockShortsPlayer(media: HTMLMediaElement): void {
         const isUnknownRoute = ROUTES_OF_NEW_PATHS.includes(route.current.name);
-        if (isUnknownRoute && target instanceof Element && target.closest(playerSelector)?.checkVisibility()) {
+        if (isUnknownRoute && media.closest(playerSelector)?.checkVisibility()) {
             pageBlock.blockPage('hideShortVideo');
         }
     }
 
-    window.addEventListener('play', blockShortsPlayer, true);
+    addMediaListener('play', blockShortsPlayer);
 }

@@ -3,7 +3,7 @@ import {
     createCommonRulesSchema,
     jsonPathSchema,
     labelSchema,
-    nameSchema,
+    ruleIdSchema,
     selectorSchema,
     selectorsSchema,
     settingKeySchema,
@@ -32,7 +32,7 @@ const OPTIONAL_ROUTE_NAMES = ['call', 'create', 'reelDetails'] as const;
 
 const commonRulesSchema = createCommonRulesSchema(REQUIRED_ROUTE_NAMES, OPTIONAL_ROUTE_NAMES);
 
-const ruleEntries = { id: nameSchema, settingKey: settingKeySchema };
+const ruleEntries = { id: ruleIdSchema, settingKey: settingKeySchema };
 const labelsSchema = v.array(labelSchema);
 
 /** Drops a feed item that has a value at one of `paths`: any value, or one of `values`. */

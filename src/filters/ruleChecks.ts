@@ -1,7 +1,5 @@
 import * as v from 'valibot';
-import { SETTING_KEYS } from './settings';
-
-const MAX_RULE_ID_LENGTH = 64;
+import { ruleIdSchema, settingKeySchema } from './ruleFields';
 
 const FAILURE_CAUSES = [
     /** A page has rendered without an element that the filter depends on. */
@@ -20,11 +18,11 @@ const FAILURE_CAUSES = [
     'unsupportedBrowser',
 ] as const;
 
-/** Identifies one check of one rule. `ruleId` appears in reports, so it cannot hold a URL or a sentence. */
+/** Identifies one check of one rule. */
 export const ruleCheckSchema = v.object({
-    ruleId: v.pipe(v.string(), v.maxLength(MAX_RULE_ID_LENGTH), v.regex(/^[a-z][a-zA-Z0-9-]*$/)),
+    ruleId: ruleIdSchema,
     /** Null for a check that belongs to no switch. */
-    settingKey: v.nullable(v.picklist(SETTING_KEYS)),
+    settingKey: v.nullable(settingKeySchema),
     cause: v.picklist(FAILURE_CAUSES),
 });
 

@@ -5,8 +5,8 @@ export const RULE_FORMAT_VERSION = 1;
 
 const PROTOTYPE_KEYS = ['__proto__', 'constructor', 'prototype'];
 
-/** A rule id. */
-export const nameSchema = v.pipe(
+/** A rule id appears in reports, so it cannot hold a URL or a sentence. */
+export const ruleIdSchema = v.pipe(
     v.string(),
     v.regex(/^[a-z][a-zA-Z0-9-]{0,63}$/, 'Expected up to 64 letters, digits and hyphens, starting with a-z'),
 );
@@ -49,7 +49,7 @@ export function createCommonRulesSchema<RouteName extends string>(
 
     /** Applies on `routes`, or on every route but `exceptRoutes`. With a null `settingKey` it is always on. */
     const selectorRuleSchema = v.strictObject({
-        id: nameSchema,
+        id: ruleIdSchema,
         settingKey: v.nullable(settingKeySchema),
         routes: v.optional(routeNamesSchema),
         exceptRoutes: v.optional(routeNamesSchema),
@@ -84,7 +84,9 @@ export function createCommonRulesSchema<RouteName extends string>(
         version: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
         routes: v.pipe(v.array(routeSchema), requiredRoutesCheck),
         /** Each rule blocks its `routes`. */
-        routeRules: v.array(v.strictObject({ id: nameSchema, settingKey: settingKeySchema, routes: routeNamesSchema })),
+        routeRules: v.array(
+            v.strictObject({ id: ruleIdSchema, settingKey: settingKeySchema, routes: routeNamesSchema }),
+        ),
         /** Each rule hides the matches of its `selectors`. */
         styleRules: v.array(selectorRuleSchema),
         /** Elements that a filter depends on. Each check fails on a page with its context and no match. */

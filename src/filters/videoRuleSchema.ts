@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createCommonRulesSchema, jsonPathSchema, nameSchema, selectorsSchema, settingKeySchema } from './ruleFields';
+import { createCommonRulesSchema, jsonPathSchema, ruleIdSchema, selectorsSchema, settingKeySchema } from './ruleFields';
 
 const REQUIRED_ROUTE_NAMES = [
     'home',
@@ -23,7 +23,7 @@ const textsSchema = v.array(v.pipe(v.string(), v.nonEmpty()));
 /** Removes a renderer and its list item. `paths`, `suffixes` and `urlPrefixes` narrow that down by a value below it. */
 const itemRuleSchema = v.pipe(
     v.strictObject({
-        id: nameSchema,
+        id: ruleIdSchema,
         settingKey: settingKeySchema,
         /** Without them, the rule applies to each renderer of a `listPaths` list that is no wrapper and holds no leaf. */
         keys: v.optional(jsonKeysSchema),
@@ -39,7 +39,7 @@ const itemRuleSchema = v.pipe(
 
 /** Deletes the field at the end of each path, at any depth of a response. */
 const fieldRuleSchema = v.strictObject({
-    id: nameSchema,
+    id: ruleIdSchema,
     settingKey: settingKeySchema,
     paths: jsonPathsSchema,
 });

@@ -8,15 +8,19 @@ export function pauseMedia(root?: ParentNode): void {
     findMedia(root).forEach(media => media.pause());
 }
 
+/** Calls `listener` with the target of each media event of `type`, before the site's own listeners. */
+export function addMediaListener(
+    type: keyof HTMLMediaElementEventMap,
+    listener: (media: HTMLMediaElement) => void,
+): void {
+    addEventListener(type, ({ target }) => target instanceof HTMLMediaElement && listener(target), true);
+}
+
 /** Pauses each media element that starts to play while `isForbidden` holds: hidden media is still audible. */
 export function preventPlayback(isForbidden: (media: HTMLMediaElement) => boolean): void {
-    addEventListener(
-        'play',
-        ({ target }) => {
-            if (target instanceof HTMLMediaElement && isForbidden(target)) {
-                target.pause();
-            }
-        },
-        true,
-    );
+    addMediaListener('play', media => {
+        if (isForbidden(media)) {
+            media.pause();
+        }
+    });
 }

@@ -1,11 +1,11 @@
 import type { PageContext } from '../context/pageContext';
 import { findMedia, preventPlayback } from '../dom/media';
 import { selectRouteRules } from './activeRules';
-import { prepareHidingRules } from './selectors';
+import { EMPTY_SELECTOR, prepareHidingRules } from './selectors';
 
 /** Assigns `selector` through `selectorText`, so that rule data cannot add a declaration or an at-rule. */
 function insertHidingRule(sheet: CSSStyleSheet, selector: string): void {
-    const index = sheet.insertRule(':not(*) { display: none !important }');
+    const index = sheet.insertRule(`${EMPTY_SELECTOR} { display: none !important }`);
     (sheet.cssRules[index] as CSSStyleRule).selectorText = selector;
 }
 

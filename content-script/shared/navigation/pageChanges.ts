@@ -1,4 +1,4 @@
-import type { PageRoute, RouteTracker } from '../shared/context/routeTracker';
+import type { PageRoute, RouteTracker } from '../context/routeTracker';
 
 /** Identifies the page of `route`. It ignores the hash and query, which the sites change for menus and timestamps. */
 export function getPageKey({ url, id }: PageRoute): string {
