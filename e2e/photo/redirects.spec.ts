@@ -33,6 +33,12 @@ for (const [action, script] of Object.entries(STORAGE_SCRIPTS)) {
     });
 }
 
+test('a load without a redirect leaves sessionStorage untouched', async ({ photoSite, page }) => {
+    await openMain(photoSite, '/maya/', '');
+
+    expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
+});
+
 test.describe('when the site keeps undoing a redirect', () => {
     test('Explore shows its search field and no grid', async ({ photoSite, page }) => {
         const script = `<script>history.replaceState(null, '', '/explore/')</script>`;

@@ -1,6 +1,6 @@
 import { addUserInputListener } from '../dom/events';
 import { getReplacedUrls } from './history';
-import { createSessionValue } from './sessionValue';
+import { createSessionValue, type SessionValue } from './sessionValue';
 
 const REDIRECT_WINDOW_MS = 15_000;
 const MAX_REDIRECTS_PER_WINDOW = 2;
@@ -10,19 +10,30 @@ const MAX_REDIRECTS_PER_WINDOW = 2;
  * User input resets the count, because a redirect that follows it is not part of a loop.
  */
 export function createRedirectLimit(): () => boolean {
-    /** Null in the first document, and when the site left no room to store the list. */
-    const timestamps = createSessionValue<number[] | null>('redirects', null);
-    let isCountUnknown = timestamps.current === null;
-    timestamps.current ??= [];
+    const [replacedUrl] = getReplacedUrls();
+    let storedTimestamps: SessionValue<number[]> | undefined;
+    let hasUserInput = false;
+
+    /** Deferred, because the first access to `sessionStorage` is slow. */
+    function loadTimestamps(): SessionValue<number[]> {
+        storedTimestamps ??= createSessionValue<number[]>('redirects', []);
+        return storedTimestamps;
+    }
+
+    // A document that a redirect may have loaded reads the count before the site can clear it.
+    if (replacedUrl || !navigation.activation) {
+        loadTimestamps();
+    }
     addUserInputListener(() => {
-        timestamps.current = [];
-        isCountUnknown = false;
+        hasUserInput = true;
+        loadTimestamps().current = [];
     });
     return () => {
         const now = Date.now();
-        const recentTimestamps = (timestamps.current ?? []).filter(timestamp => now - timestamp < REDIRECT_WINDOW_MS);
-        timestamps.current = [...recentTimestamps, now];
-        const isBackAtReplacedPath = getReplacedUrls().some(url => url.pathname === location.pathname);
-        return recentTimestamps.length < MAX_REDIRECTS_PER_WINDOW && !(isCountUnknown && isBackAtReplacedPath);
+        const timestamps = loadTimestamps();
+        timestamps.current = [...timestamps.current.filter(timestamp => now - timestamp < REDIRECT_WINDOW_MS), now];
+        const isUncountedLoop =
+            timestamps.isStorageFull && !hasUserInput && replacedUrl?.pathname === location.pathname;
+        return timestamps.current.length <= MAX_REDIRECTS_PER_WINDOW && !isUncountedLoop;
     };
 }

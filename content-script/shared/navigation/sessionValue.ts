@@ -3,6 +3,8 @@ const RESERVED_LENGTH = 512;
 
 export interface SessionValue<Value> {
     current: Value;
+    /** True if the storage had no room for the value, so the previous document may have lost its own. */
+    readonly isStorageFull: boolean;
 }
 
 function readStoredValue<Value>(storageKey: string): Value | null {
@@ -13,11 +15,13 @@ function readStoredValue<Value>(storageKey: string): Value | null {
     }
 }
 
-function writeStoredValue(storageKey: string, value: unknown): void {
+/** Returns false if the quota is used up. The next document then starts from its initial value. */
+function writeStoredValue(storageKey: string, value: unknown): boolean {
     try {
         sessionStorage.setItem(storageKey, JSON.stringify(value).padEnd(RESERVED_LENGTH));
+        return true;
     } catch {
-        // The quota is used up, so the next document starts from its initial value.
+        return false;
     }
 }
 
@@ -27,8 +31,8 @@ function writeStoredValue(storageKey: string, value: unknown): void {
  */
 export function createSessionValue<Value>(name: string, initialValue: Value): SessionValue<Value> {
     const storageKey = `plainfeed:${name}`;
-    const value = { current: readStoredValue<Value>(storageKey) ?? initialValue };
-    writeStoredValue(storageKey, value.current);
+    const current = readStoredValue<Value>(storageKey) ?? initialValue;
+    const value = { current, isStorageFull: !writeStoredValue(storageKey, current) };
     addEventListener('pagehide', () => writeStoredValue(storageKey, value.current));
     return value;
 }
