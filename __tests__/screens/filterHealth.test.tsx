@@ -92,6 +92,14 @@ describe('a failure', () => {
     });
 });
 
+test('a script error clears when a switch is turned off, because its feature may never run again', async () => {
+    await reportCheck('photo', { cause: 'scriptError', settingKey: null });
+    await pressControl(BANNER_TEXT);
+    await pressControl('Hide ads', 'switch');
+
+    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+});
+
 describe('a dismissed banner', () => {
     beforeEach(async () => {
         await reportCheck('photo');

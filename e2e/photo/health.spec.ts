@@ -165,3 +165,21 @@ test.describe('required elements', () => {
         });
     });
 });
+
+test.describe('a profile that stays on screen after the URL has changed to Home', () => {
+    test.beforeEach(async ({ photoSite, page }) => {
+        await page.clock.install();
+        await openMain(photoSite, '/friend/tagged/', '<a href="/p/tile/"><img alt=""></a>');
+        await photoSite.pushState('/');
+        await photoSite.runChecks();
+    });
+
+    test('is not reported', ({ photoSite }) => photoSite.expectFailures([]));
+
+    test('does not prevent the report of a redesigned Home', async ({ photoSite }) => {
+        await appendHtml(photoSite.page, 'main', REDESIGNED_POST);
+        await photoSite.runChecks();
+
+        await photoSite.expectFailures(['feed-posts']);
+    });
+});

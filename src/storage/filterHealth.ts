@@ -71,8 +71,9 @@ const slice = createSlice({
         builder
             .addCase(setFilterSwitch, (state, { payload: { service, settingKey, isOn } }) => {
                 if (!isOn) {
+                    // A script error can come from a feature of this switch. If not, the reloaded page reports it again.
                     state[service].failures = state[service].failures.filter(
-                        failure => failure.settingKey !== settingKey,
+                        failure => failure.settingKey !== settingKey && failure.cause !== 'scriptError',
                     );
                 }
             })

@@ -11,14 +11,32 @@ function createContextTest(context: PageContext, rule: SelectorCheck): () => boo
     return () => !selectors || document.querySelector(joinSelectors(selectors)) !== null;
 }
 
-function createRequirementCheck(context: PageContext, rule: SelectorCheck, cause: FailureCause): PageCheck {
+/** Returns a function that is false while a slow navigation still shows the previous route, which adds no link. */
+function createNewContentTest({ route }: PageContext): () => boolean {
+    let previousRouteName = route.current.name;
+    let previousLinks = new WeakSet<Element>();
+    route.subscribe('previous-links', ({ name }) => {
+        if (name !== previousRouteName) {
+            previousRouteName = name;
+            previousLinks = new WeakSet(document.links);
+        }
+    });
+    return () => [...document.links].some(link => !previousLinks.has(link));
+}
+
+function createRequirementCheck(
+    context: PageContext,
+    rule: SelectorCheck,
+    cause: FailureCause,
+    canFail = (): boolean => true,
+): PageCheck {
     const hasContext = createContextTest(context, rule);
 
     function evaluate(): CheckOutcome {
         if (document.querySelector(joinSelectors(rule.selectors))) {
             return 'passed';
         }
-        return hasContext() ? 'failed' : 'inconclusive';
+        return hasContext() && canFail() ? 'failed' : 'inconclusive';
     }
     return { ...rule, cause, evaluate };
 }
@@ -38,8 +56,11 @@ function createLeakCheck(context: PageContext, rule: SelectorCheck): PageCheck {
 /** Runs the rule file's `requiredElements`, `expectedMatches` and `leakChecks`. */
 export function startSelectorChecks(context: PageContext): void {
     const { requiredElements, expectedMatches = [], leakChecks = [] } = context.config.rules;
+    const hasNewContent = createNewContentTest(context);
     startPageChecks(context, [
-        ...prepareRules(context, requiredElements).map(rule => createRequirementCheck(context, rule, 'missingElement')),
+        ...prepareRules(context, requiredElements).map(rule =>
+            createRequirementCheck(context, rule, 'missingElement', hasNewContent),
+        ),
         ...prepareRules(context, expectedMatches).map(rule => createRequirementCheck(context, rule, 'missingMatch')),
         ...prepareRules(context, leakChecks).map(rule => createLeakCheck(context, rule)),
     ]);
