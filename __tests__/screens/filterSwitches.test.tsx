@@ -53,6 +53,12 @@ describe('the reload after a change', () => {
         expect(countReloads('photo')).toBe(2);
     });
 
+    test.each([PROFILE_URL, `${PROFILE_URL}?t=95`])('is not restarted when the old page reports %s', async url => {
+        await showPage('photo', url);
+
+        expect(countReloads('photo')).toBe(1);
+    });
+
     test('is not repeated once the page reports the new filters', async () => {
         await showPage('photo', PROFILE_URL, { activeSettingKeys: SETTING_KEYS });
 

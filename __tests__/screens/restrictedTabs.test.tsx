@@ -83,11 +83,30 @@ describe('a restricted Photo tab', () => {
     });
 
     test('offers the inbox on a covered page', async () => {
-        await showPage('photo', PROFILE_URL, { hasDraft: true });
+        await showPage('photo', PROFILE_URL);
         await setRestriction('photo');
         await pressControl('Open messages');
 
         expect(getLoadedUrls('photo')).toEqual([INBOX_URL]);
+    });
+
+    test('asks before the inbox replaces a covered draft', async () => {
+        await showPage('photo', PROFILE_URL, { hasDraft: true });
+        await setRestriction('photo');
+        await pressControl('Open messages');
+        expect(getLoadedUrls('photo')).toEqual([]);
+
+        await pressControl('Discard');
+
+        expect(getLoadedUrls('photo')).toEqual([INBOX_URL]);
+    });
+
+    test('offers the way back from a blocked route', async () => {
+        await setRestriction('photo');
+        await showPage('photo', PROFILE_URL, { blockedBy: 'messagesOnly', isRouteBlocked: true });
+        await pressControl('Go back');
+
+        expect(getSentCommands('photo')).toContain('leaveBlockedContent');
     });
 
     test('does not reload a sign-in page', async () => {

@@ -3,8 +3,6 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { START_PAGE_PATHS } from '../../constants/startPages';
-import { useDependencies } from '../../context/DependenciesContext';
 import { isLoadError } from '../../hooks/browser/browserState';
 import type { Browser } from '../../hooks/browser/useBrowser';
 import { useTabRestriction } from '../../hooks/useTabRestriction';
@@ -12,6 +10,7 @@ import type { Restriction } from '../../native/NativeBlocking';
 import { ActionButton } from '../ActionButton';
 import { LoadingIndicator } from '../LoadingIndicator';
 import { StatePanel } from '../StatePanel';
+import { OpenMessagesButton } from './OpenMessagesButton';
 import { ClosedTabPanel } from './TabRestrictionNotices';
 
 interface PageStatusPanelProps {
@@ -26,17 +25,11 @@ export function PageStatusPanel({ browser, closedBy, onBack }: PageStatusPanelPr
     const { service, state } = browser;
     const { status, page } = state;
     const restriction = useTabRestriction(service);
-    const inboxUrl = useDependencies().serviceOrigins.photo + START_PAGE_PATHS.messages;
 
     if (closedBy) {
         return (
             <ClosedTabPanel service={service} restriction={closedBy}>
-                {service === 'photo' && (
-                    <ActionButton
-                        label={t('browser.restricted.openMessages')}
-                        onPress={() => browser.replaceUrl(inboxUrl)}
-                    />
-                )}
+                {service === 'photo' && <OpenMessagesButton browser={browser} />}
             </ClosedTabPanel>
         );
     }

@@ -20,7 +20,7 @@ function isSubjectToRestriction(service: Service, page: PageState | null, isView
     if (service === 'video' && !isViewer) {
         return true;
     }
-    return page !== null && (page.pageKind === 'home' || page.pageKind === 'other');
+    return page !== null && !page.isRouteBlocked && (page.pageKind === 'home' || page.pageKind === 'other');
 }
 
 /** Applies the tab's restriction to the page. A video that is playing on screen when it begins may finish first. */

@@ -6,6 +6,9 @@ import { useAppSelector } from '../../storage/hooks';
 import type { Browser } from './useBrowser';
 import { usePageSwitches } from './usePageSwitches';
 
+/** `reloadPage` sets this parameter itself, so a change of it is no navigation. */
+const PLAYBACK_TIME_PARAMETER = /[?&]t=\w+/;
+
 /** Reloads the tab whenever its page reports other filters than the current ones. */
 export function useReloadOnFilterChange({ service, state, dispatch, requestLoad }: Browser): void {
     const { page, isInterruptible } = state;
@@ -19,13 +22,15 @@ export function useReloadOnFilterChange({ service, state, dispatch, requestLoad 
     // The user changes filters on other screens. A change in the focused tab comes from a timer or a schedule.
     const shouldReload = isOutdated && (isInterruptible || !isFocused);
 
-    // Repeats for each reported state, because a navigation can cancel the reload.
+    // A navigation can cancel the reload, so it is requested again for each page that is still outdated.
+    const pageId =
+        page && [page.url.replace(PLAYBACK_TIME_PARAMETER, ''), page.rulesVersion, ...page.activeSettingKeys].join();
     const requestReload = useEffectEvent(() => requestLoad({ type: 'applyFilters' }));
     useEffect(() => {
         if (shouldReload) {
             requestReload();
         }
-    }, [shouldReload, page]);
+    }, [shouldReload, pageId]);
 
     useEffect(() => {
         if (!isOutdated) {
